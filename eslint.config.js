@@ -1,0 +1,61 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+// A folder may import only from the layers after its own.
+const LAYERS = [
+  ["navigation"],
+  ["screens"],
+  ["components"],
+  ["hooks", "theme"],
+  ["store"],
+  ["services/sync"],
+  ["services/csv", "services/report", "services/files"],
+  ["services/database"],
+  ["modules"],
+  ["domain"],
+  ["utils"],
+];
+const TOOLING = ["testing", "simulation", "bench", "browser-tests"];
+const TESTS = ["**/*.test.*"];
+const paths = (folders) => folders.map((folder) => `./${folder}`);
+
+const zones = LAYERS.map((layer, index) => ({
+  target: paths(layer),
+  from: paths([...LAYERS.slice(0, index).flat(), "App.tsx", ...TOOLING]),
+}));
+
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+].map((entry) => ({ ...entry, message: "Hermes, the phone's engine, lacks it." }));
+
+module.exports = defineConfig([
+  { ignores: ["dist", ".cache", ".expo", "ios", "android", "test-results"] },
+  expo,
+  {
+    rules: {
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ["App.tsx", ...LAYERS.flat().map((folder) => `${folder}/**`)],
+    ignores: TESTS,
+    rules: {
+      "no-console": "error",
+      "import/no-restricted-paths": ["error", { zones }],
+    },
+  },
+  { files: ["utils/reportFault.ts"], rules: { "no-console": "off" } },
+  {
+    files: ["domain/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "node:*"] }] },
+  },
+  {
+    files: ["*.js", "scripts/**", "modules/**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  { files: ["testing/jest/*.js"], languageOptions: { globals: { jest: "readonly" } } },
+]);
