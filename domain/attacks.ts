@@ -1,0 +1,83 @@
+import {
+  DAY_MS,
+  dayOf,
+  instantOf,
+  laterOf,
+  offsetMsOf,
+  timestampAfter,
+  type Day,
+  type DayRange,
+  type Timestamp,
+} from "./days";
+import type { Attack, AttackFields } from "./records";
+import { MAX_ATTACK_MS } from "./schemas";
+
+export type AttackTimes = Pick<AttackFields, "startAt" | "endAt">;
+
+export type SeverityBand = "light" | "medium" | "strong";
+
+/** Severity 0 is aura without pain: still an attack, so it is light. */
+export const bandOf = (severity: number): SeverityBand =>
+  severity >= 7 ? "strong" : severity >= 4 ? "medium" : "light";
+
+export const blankAttack = (startAt: Timestamp, now: Timestamp): AttackFields => ({
+  startAt,
+  endAt: null,
+  severity: 5,
+  symptomIds: [],
+  triggerIds: [],
+  notes: "",
+  createdAt: new Date(now).toISOString(),
+});
+
+/** Too long ago for an attack that began then to be going on still. */
+export const isPastLimit = (startAt: Timestamp, now: Timestamp) =>
+  instantOf(now) - instantOf(startAt) > MAX_ATTACK_MS;
+
+/** What the End button sets. */
+export const endingNow = (startAt: Timestamp, now: Timestamp) => laterOf(now, startAt);
+
+/** Where counting stops. An open attack counts up to now, and for 7 days at most. */
+export const countedEnd = ({ startAt, endAt }: AttackTimes, now: Timestamp): Timestamp =>
+  endAt ??
+  (isPastLimit(startAt, now) ? timestampAfter(startAt, MAX_ATTACK_MS) : endingNow(startAt, now));
+
+export const durationMs = (attack: AttackTimes, now: Timestamp) =>
+  instantOf(countedEnd(attack, now)) - instantOf(attack.startAt);
+
+/** Every calendar day that the attack spans. An end at exactly midnight adds no day. */
+export const daysOf = (attack: AttackTimes, now: Timestamp): DayRange => {
+  const end = countedEnd(attack, now);
+  const from = dayOf(attack.startAt);
+  const endsAtMidnight = end.startsWith("00:00:00", 11);
+  return { from, to: Math.max(from, dayOf(end) - (endsAtMidnight ? 1 : 0)) };
+};
+
+/** The instants between which the attack lies inside the range. */
+export const instantsWithin = (attack: AttackTimes, range: DayRange, now: Timestamp) => {
+  const end = countedEnd(attack, now);
+  const days = daysOf(attack, now);
+  const [first, last] = [instantOf(attack.startAt), instantOf(end)];
+  const startOf = (day: Day) => {
+    if (day <= days.from) return first;
+    if (day > days.to) return last;
+    // The clocks may have changed during the attack; the nearer end is the better witness.
+    const witness = day - days.from <= days.to + 1 - day ? attack.startAt : end;
+    return Math.min(last, Math.max(first, day * DAY_MS - offsetMsOf(witness)));
+  };
+  return { start: startOf(range.from), end: startOf(range.to + 1) };
+};
+
+export const byStart = (a: Attack, b: Attack) =>
+  instantOf(a.startAt) - instantOf(b.startAt) || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+
+/**
+ * Sync and import can bring several open attacks together. Only the latest is ongoing, and only
+ * for 7 days; the others wait to be told their end.
+ */
+export const sortOutOpen = (open: readonly Attack[], now: Timestamp) => {
+  const latestFirst = [...open].sort(byStart).reverse();
+  const [latest] = latestFirst;
+  const ongoing = latest && !isPastLimit(latest.startAt, now) ? latest : null;
+  return { ongoing, unended: ongoing ? latestFirst.slice(1) : latestFirst };
+};
