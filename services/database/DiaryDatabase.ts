@@ -1,0 +1,103 @@
+import { migrate } from "./migrations";
+import type { Sql } from "./sql";
+
+/** What the database takes from the device; tests and the simulation bring their own. */
+export type Host = { now(): number; newId(): string };
+
+export type Transaction = Host & {
+  sql: Sql;
+  /** The kinds of record that were written, for the listeners. */
+  touched: Set<string>;
+  /** In background work: rolls back and starts again later if the user is waiting. */
+  giveWay(): void;
+};
+
+export type Commit = { kinds: ReadonlySet<string>; origin: "user" | "sync" };
+
+/** After this many restarts, background work finishes even if the user has to wait. */
+const MAX_RESTARTS = 5;
+
+class GaveWay extends Error {}
+
+/**
+ * The one door to SQLite. expo-sqlite's transactions take in whatever else runs on the connection
+ * meanwhile, so all work, reads included, passes through one queue.
+ */
+export class DiaryDatabase {
+  private tail: Promise<unknown> = Promise.resolve();
+  private waiting = 0;
+  private readonly listeners = new Set<(commit: Commit) => void>();
+
+  private constructor(
+    private readonly sql: Sql,
+    readonly host: Host,
+  ) {}
+
+  static async open(sql: Sql, host: Host) {
+    // Deleted text is overwritten, and the default rollback journal keeps no copy after a commit.
+    await sql.execAsync("PRAGMA secure_delete = ON");
+    await migrate(sql);
+    return new DiaryDatabase(sql, host);
+  }
+
+  onCommit(listener: (commit: Commit) => void) {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    this.waiting++;
+    const result = this.tail.then(() => {
+      this.waiting--;
+      return work(this.sql);
+    });
+    this.tail = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Resolves only after the commit. A failure leaves nothing written. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.transact(work, "user", false);
+  }
+
+  /** Sync's writes. They may be run more than once, so they must not change anything in memory. */
+  async writeInBackground<Result>(work: (transaction: Transaction) => Promise<Result>) {
+    for (let restarts = 0; ; restarts++) {
+      try {
+        return await this.transact(work, "sync", restarts < MAX_RESTARTS);
+      } catch (error) {
+        if (!(error instanceof GaveWay)) throw error;
+      }
+    }
+  }
+
+  /** Rewrites the file, dropping any stale bytes that page splits left behind. */
+  compact() {
+    return this.read((sql) => sql.execAsync("VACUUM"));
+  }
+
+  private transact<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+    origin: Commit["origin"],
+    yields: boolean,
+  ) {
+    return this.read(async (sql) => {
+      const touched = new Set<string>();
+      const giveWay = () => {
+        if (yields && this.waiting > 0) throw new GaveWay();
+      };
+      let result: Result;
+      await sql.execAsync("BEGIN");
+      try {
+        result = await work({ ...this.host, sql, touched, giveWay });
+        await sql.execAsync("COMMIT");
+      } catch (error) {
+        // After some faults, a full disk among them, SQLite has rolled back already.
+        await sql.execAsync("ROLLBACK").catch(() => undefined);
+        throw error;
+      }
+      if (touched.size > 0) this.listeners.forEach((notify) => notify({ kinds: touched, origin }));
+      return result;
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import { Refusal } from "../../utils/Refusal";
+import { selectCount, type Sql } from "./sql";
+
+/** Entry N takes a database from version N to N + 1. A released entry never changes. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  -- Fields are JSON, so that those which only a newer release knows survive an edit here.
+  CREATE TABLE records (
+    id TEXT PRIMARY KEY NOT NULL,
+    kind TEXT NOT NULL,
+    updated_at INTEGER NOT NULL,
+    data TEXT,                          -- NULL in a tombstone
+    queued INTEGER NOT NULL DEFAULT 0,  -- waits to be sent to iCloud
+    base TEXT,                          -- queued attack: the iCloud version that it builds on
+    sent TEXT,                          -- queued attack: the version last handed to iCloud
+    import_mark INTEGER,                -- the import that brought it, until the next pull
+    server_date INTEGER,                -- tombstone: when iCloud stored it
+    -- Copied from the fields by the write path, for the indexes.
+    day TEXT,
+    attack_id TEXT,
+    is_open INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX records_by_day ON records (kind, day) WHERE data IS NOT NULL;
+  CREATE INDEX open_attacks ON records (id) WHERE is_open = 1;
+  CREATE INDEX doses_by_attack ON records (attack_id) WHERE attack_id IS NOT NULL;
+  CREATE INDEX queue ON records (kind = 'dose') WHERE queued = 1;
+  CREATE INDEX imported ON records (import_mark) WHERE import_mark IS NOT NULL;
+  CREATE INDEX tombstones ON records (server_date) WHERE data IS NULL;
+
+  -- Kept beside the records, so that a restored backup rolls back whole.
+  CREATE TABLE binding (
+    only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
+    account TEXT NOT NULL,
+    diary_id TEXT NOT NULL,
+    token TEXT,
+    nonce TEXT,
+    marker_date INTEGER
+  );
+
+  -- iCloud records that this release cannot read.
+  CREATE TABLE set_aside (
+    id TEXT PRIMARY KEY NOT NULL,
+    kind TEXT NOT NULL,
+    updated_at INTEGER NOT NULL
+  );
+
+  -- Edits to an attack that lost against another device's.
+  CREATE TABLE replaced_edits (
+    serial INTEGER PRIMARY KEY AUTOINCREMENT,
+    attack_id TEXT NOT NULL,
+    version TEXT NOT NULL,
+    changed TEXT NOT NULL
+  );
+  CREATE INDEX replaced_by_attack ON replaced_edits (attack_id);
+
+  CREATE TABLE imports (last_mark INTEGER NOT NULL);
+  INSERT INTO imports VALUES (0);
+  `,
+];
+
+export const migrate = async (sql: Sql, migrations = MIGRATIONS) => {
+  const version = await selectCount(sql, "PRAGMA user_version");
+  if (version > migrations.length) {
+    throw new Refusal("It was saved by a newer version of this app. Update the app to open it.");
+  }
+  if (version === migrations.length) return;
+  const steps = migrations.slice(version).join(";");
+  try {
+    await sql.execAsync(`BEGIN; ${steps}; PRAGMA user_version = ${migrations.length}; COMMIT`);
+  } catch (error) {
+    await sql.execAsync("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+};

@@ -1,0 +1,99 @@
+import type { OpenFields, Version } from "../../domain/records";
+import { batches } from "../../utils/batches";
+import type { Transaction } from "./DiaryDatabase";
+import { IN_LIST, selectJson, type Sql } from "./sql";
+
+/** A record with its sync state. The columns are explained in the migrations. */
+export type Row = Version & {
+  queued: boolean;
+  base: OpenFields | null;
+  sent: OpenFields | null;
+  importMark: number | null;
+  serverDate: number | null;
+};
+
+const ROWS_PER_STATEMENT = 200;
+
+// Stored JSON is spliced in as text. SQLite's JSON functions never rewrite what the user typed.
+const ROW_JSON = `
+  '{"id":' || json_quote(id) || ',"kind":' || json_quote(kind) || ',"updatedAt":' || updated_at
+  || ',"data":' || ifnull(data, 'null') || ',"queued":' || iif(queued, 'true', 'false')
+  || ',"base":' || ifnull(base, 'null') || ',"sent":' || ifnull(sent, 'null')
+  || ',"importMark":' || ifnull(import_mark, 'null')
+  || ',"serverDate":' || ifnull(server_date, 'null') || '}'`;
+
+export const selectRows = (sql: Sql, where: string, params: (string | number)[] = []) =>
+  selectJson<Row>(sql, ROW_JSON, `records WHERE ${where}`, params);
+
+export const rowsWithIds = async (sql: Sql, ids: readonly string[]) => {
+  const rows = await selectRows(sql, `id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return new Map(rows.map((row) => [row.id, row]));
+};
+
+/** A version that iCloud holds as it is. */
+export const settled = ({ id, kind, updatedAt, data }: Version): Row => ({
+  ...{ id, kind, updatedAt, data },
+  ...{ queued: false, base: null, sent: null, importMark: null, serverDate: null },
+});
+
+/** A local version that follows `previous` and waits to be sent. */
+export const queuedAfter = (previous: Row | undefined, version: Version): Row => {
+  const row = { ...settled(version), queued: true };
+  if (!previous || !version.data) return row;
+  row.importMark = previous.importMark;
+  if (version.kind === "attack") {
+    row.base = previous.queued ? previous.base : previous.data;
+    row.sent = previous.sent;
+  }
+  return row;
+};
+
+/** Above the version that it follows, even if this device's clock is behind the last writer's. */
+export const nextStamp = (previous: { updatedAt: number } | undefined, now: number) =>
+  Math.max(now, (previous?.updatedAt ?? 0) + 1);
+
+export const tombstoneOf = (row: Pick<Version, "id" | "kind" | "updatedAt">, now: number) =>
+  queuedAfter(undefined, { id: row.id, kind: row.kind, updatedAt: nextStamp(row, now), data: null });
+
+const asText = (fields: OpenFields | null) => fields && JSON.stringify(fields);
+
+const columnsOf = ({ id, kind, updatedAt, data, ...state }: Row) => {
+  const date = data?.startAt ?? data?.takenAt ?? data?.startDate;
+  return [
+    ...[id, kind, updatedAt, asText(data), Number(state.queued)],
+    ...[asText(state.base), asText(state.sent), state.importMark, state.serverDate],
+    typeof date === "string" ? date.slice(0, 10) : null,
+    (kind === "dose" && data?.attackId) || null,
+    Number(kind === "attack" && data?.endAt === null),
+  ];
+};
+
+const COLUMNS = [
+  ...["id", "kind", "updated_at", "data", "queued", "base", "sent", "import_mark", "server_date"],
+  ...["day", "attack_id", "is_open"],
+];
+const PUT_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join()})
+  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`;
+
+const dropReplacedEdits = ({ sql }: Transaction, attackIds: readonly string[]) =>
+  sql.runAsync(`DELETE FROM replaced_edits WHERE attack_id ${IN_LIST}`, [JSON.stringify(attackIds)]);
+
+/** The one statement through which records are written: by forms, import and sync alike. */
+export const putRows = async (transaction: Transaction, rows: readonly Row[]) => {
+  for (const batch of batches(rows, ROWS_PER_STATEMENT)) {
+    transaction.giveWay();
+    await transaction.sql.runAsync(PUT_ROWS, [JSON.stringify(batch.map(columnsOf))]);
+  }
+  for (const { kind } of rows) transaction.touched.add(kind);
+  const gone = rows.filter(({ kind, data }) => kind === "attack" && !data).map(({ id }) => id);
+  if (gone.length > 0) await dropReplacedEdits(transaction, gone);
+};
+
+/** Removes rows without leaving tombstones. */
+export const dropRows = async (transaction: Transaction, rows: readonly Row[]) => {
+  if (rows.length === 0) return;
+  const ids = rows.map(({ id }) => id);
+  await transaction.sql.runAsync(`DELETE FROM records WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+  await dropReplacedEdits(transaction, ids);
+  for (const { kind } of rows) transaction.touched.add(kind);
+};
