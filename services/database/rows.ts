@@ -53,7 +53,12 @@ export const nextStamp = (previous: { updatedAt: number } | undefined, now: numb
   Math.max(now, (previous?.updatedAt ?? 0) + 1);
 
 export const tombstoneOf = (row: Pick<Version, "id" | "kind" | "updatedAt">, now: number) =>
-  queuedAfter(undefined, { id: row.id, kind: row.kind, updatedAt: nextStamp(row, now), data: null });
+  queuedAfter(undefined, {
+    id: row.id,
+    kind: row.kind,
+    updatedAt: nextStamp(row, now),
+    data: null,
+  });
 
 const asText = (fields: OpenFields | null) => fields && JSON.stringify(fields);
 
@@ -76,7 +81,9 @@ const PUT_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join()})
   SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`;
 
 const dropReplacedEdits = ({ sql }: Transaction, attackIds: readonly string[]) =>
-  sql.runAsync(`DELETE FROM replaced_edits WHERE attack_id ${IN_LIST}`, [JSON.stringify(attackIds)]);
+  sql.runAsync(`DELETE FROM replaced_edits WHERE attack_id ${IN_LIST}`, [
+    JSON.stringify(attackIds),
+  ]);
 
 /** The one statement through which records are written: by forms, import and sync alike. */
 export const putRows = async (transaction: Transaction, rows: readonly Row[]) => {

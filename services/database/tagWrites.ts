@@ -8,7 +8,11 @@ import { readTags } from "./queries";
 const findTag = async ({ sql }: Transaction, kind: TagKind, name: string) =>
   listTags(await readTags(sql)).byKey.get(tagKey(kind, name));
 
-const writeToAll = async (transaction: Transaction, tag: ListedTag, changes: Partial<TagFields>) => {
+const writeToAll = async (
+  transaction: Transaction,
+  tag: ListedTag,
+  changes: Partial<TagFields>,
+) => {
   for (const id of tag.ids) await writeFields(transaction, "tag", id, changes);
 };
 

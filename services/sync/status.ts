@@ -1,0 +1,11 @@
+export type Question = "firstAccount" | "otherAccount" | "diaryGone";
+
+export type PauseCause = "noModule" | "signedOut" | "restricted" | "unavailable" | "full";
+
+export type SyncStatus =
+  | { state: "off" | "syncing" | "waiting" }
+  /** `refused` counts the records that iCloud would not take. */
+  | { state: "upToDate"; refused: number }
+  | { state: "paused"; cause: PauseCause }
+  | { state: "question"; question: Question }
+  | { state: "fault"; code: string };

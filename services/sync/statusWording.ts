@@ -1,0 +1,61 @@
+import { counted } from "../../domain/wording";
+import type { PauseCause, Question, SyncStatus } from "./status";
+
+const PAUSE_DETAILS: Record<PauseCause, string> = {
+  noModule: "This version of the app has no iCloud. Sync needs an iPhone or iPad build with it.",
+  signedOut: "Sign in to iCloud in the Settings app, and allow this app to use it.",
+  restricted: "iCloud is restricted on this device. Check Screen Time or ask who manages it.",
+  unavailable: "Your iCloud account needs attention. Open the Settings app to confirm it.",
+  full: "Your iCloud storage is full. Free some space and your changes will be sent.",
+};
+
+export const QUESTIONS: Record<Question, { title: string; detail: string; agree: string }> = {
+  firstAccount: {
+    title: "Sync with this iCloud account?",
+    detail: "Nothing has been sent yet. Syncing adds this diary to the account now signed in.",
+    agree: "Sync with this account",
+  },
+  otherAccount: {
+    title: "The iCloud account has changed",
+    detail:
+      "Nothing has been sent to it, and your diary is still on this device. Syncing joins this diary with any that the account holds.",
+    agree: "Sync with this account",
+  },
+  diaryGone: {
+    title: "This diary’s iCloud data was deleted or reset",
+    detail: "Your diary is still on this device. Syncing again sends all of it to iCloud.",
+    agree: "Sync again",
+  },
+};
+
+export const describeStatus = (
+  status: SyncStatus,
+  waiting: number,
+): { title: string; detail?: string } => {
+  switch (status.state) {
+    case "off":
+      return { title: "Off" };
+    case "syncing":
+      return { title: "Syncing" };
+    case "waiting":
+      return { title: "Waiting for a connection" };
+    case "paused":
+      return { title: "Sync paused: not signed in to iCloud", detail: PAUSE_DETAILS[status.cause] };
+    case "question":
+      return QUESTIONS[status.question];
+    case "fault":
+      return {
+        title: "Sync stopped",
+        detail:
+          status.code === "deviceStorage"
+            ? "This device could not store the changes. Free some space, then tap Sync now."
+            : `iCloud is not set up correctly for this app (${status.code}). Your diary is safe on this device.`,
+      };
+    case "upToDate":
+      if (status.refused === 0 || waiting === 0) return { title: "Up to date" };
+      return {
+        title: `iCloud refused ${counted(status.refused, "change")}`,
+        detail: "They are safe on this device, and the rest is up to date. Sync now tries again.",
+      };
+  }
+};
