@@ -7,7 +7,8 @@ export const fisherMidP = (population: number, marked: number, drawn: number, hi
   const most = Math.min(drawn, marked);
   const likeliest = Math.floor(((drawn + 1) * (marked + 1)) / (population + 2));
   const stepUp = (count: number) =>
-    ((marked - count) * (drawn - count)) / ((count + 1) * (population - marked - drawn + count + 1));
+    ((marked - count) * (drawn - count)) /
+    ((count + 1) * (population - marked - drawn + count + 1));
 
   // Weights are relative to the likeliest count, so ten years of days cannot overflow them.
   let total = 0;

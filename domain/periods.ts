@@ -72,7 +72,10 @@ export const extensionFor = (
   others: readonly PeriodSpan[],
   typicalLength: number,
 ) => {
-  const entry = { start: dayOf(fields.startDate), end: fields.endDate ? dayOf(fields.endDate) : null };
+  const entry = {
+    start: dayOf(fields.startDate),
+    end: fields.endDate ? dayOf(fields.endDate) : null,
+  };
   const near = others.find((other) => Math.abs(other.start - entry.start) <= SAME_PERIOD_DAYS);
   if (!near) return null;
   const [first, second] = near.start < entry.start ? [near, entry] : [entry, near];

@@ -18,9 +18,7 @@ export const DISCLAIMER =
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
-const MONTH_NAMES = Array.from({ length: 12 }, (_, month) =>
-  calendarOf(month * 31).format("MMM"),
-);
+const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => calendarOf(month * 31).format("MMM"));
 
 /** Written from the text of the date, because a report formats hundreds of these. */
 export const describeDate = (value: string) =>
