@@ -1,0 +1,76 @@
+import { TextDecoder, getBOMEncoding } from "@exodus/bytes/encoding-lite.js";
+import JSZip from "jszip";
+
+import { Refusal } from "../../utils/Refusal";
+import { MAX_BYTES, SAVE_AS_CSV } from "./format";
+
+export type PickedFile = { name: string; size: number; bytes(): Promise<Uint8Array> };
+export type TextFile = { name: string; text: string };
+
+/** JSZip documents `internalStream` and describes `_data`, but leaves both out of its types. */
+type ZipEntry = JSZip.JSZipObject & {
+  _data: { uncompressedSize?: number };
+  internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
+};
+
+const tooLarge = () =>
+  new Refusal("This file holds more than 50 MB. Split it, and import the parts one by one.");
+const damaged = () => new Refusal("This zip is damaged or has a password. Export or zip it again.");
+
+const decode = (name: string, bytes: Uint8Array): TextFile => {
+  try {
+    const decoder = new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true });
+    return { name, text: decoder.decode(bytes) };
+  } catch {
+    throw new Refusal(`${name} is not UTF-8 text. ${SAVE_AS_CSV}`);
+  }
+};
+
+const sizeOf = (entry: ZipEntry) => (entry._data.uncompressedSize ?? 0) >>> 0;
+
+/** Unpacks into the declared size, so a zip that lies about it stops at its first byte too many. */
+const inflate = (entry: ZipEntry) =>
+  new Promise<Uint8Array>((resolve, reject) => {
+    const bytes = new Uint8Array(sizeOf(entry));
+    let filled = 0;
+    const stream = entry.internalStream("uint8array");
+    stream
+      .on("data", (chunk) => {
+        if (filled + chunk.length <= bytes.length) {
+          bytes.set(chunk, filled);
+        } else {
+          stream.pause();
+          reject(damaged());
+        }
+        filled += chunk.length;
+      })
+      .on("error", () => reject(damaged()))
+      .on("end", () => resolve(bytes))
+      .resume();
+  });
+
+const baseName = (path: string) => path.split(/[/\\]/).at(-1) ?? path;
+
+/** macOS adds a hidden twin of each file that it zips. */
+const isCsv = ({ dir, name }: ZipEntry) =>
+  !dir && /\.(csv|tsv)$/i.test(name) && !baseName(name).startsWith(".");
+
+const unzip = async (bytes: Uint8Array) => {
+  const zip = await JSZip.loadAsync(bytes).catch(() => Promise.reject(damaged()));
+  const entries = (Object.values(zip.files) as ZipEntry[]).filter(isCsv);
+  if (entries.length === 0) throw new Refusal(`This file holds no CSV. ${SAVE_AS_CSV}`);
+  if (entries.reduce((sum, entry) => sum + sizeOf(entry), 0) > MAX_BYTES) throw tooLarge();
+  const files: TextFile[] = [];
+  for (const entry of entries) files.push(decode(baseName(entry.name), await inflate(entry)));
+  return files;
+};
+
+const ZIP_SIGNATURE = [0x50, 0x4b];
+
+/** The text of a single CSV file, or of each one in a zip. */
+export const unpack = async (file: PickedFile): Promise<TextFile[]> => {
+  if (file.size > MAX_BYTES) throw tooLarge();
+  const bytes = await file.bytes();
+  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte) && bytes[2]! < 0x20;
+  return isZip ? unzip(bytes) : [decode(file.name, bytes)];
+};
