@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { openDatabaseAsync } from "expo-sqlite";
 
+import { connect } from "./connection";
 import { DiaryDatabase } from "./DiaryDatabase";
 
 export const openOnDevice = async () =>
-  DiaryDatabase.open(await openDatabaseAsync("diary.db"), {
+  DiaryDatabase.open(await connect("diary.db"), {
     now: () => Date.now(),
     newId: () => randomUUID(),
   });

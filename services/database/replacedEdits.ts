@@ -40,6 +40,9 @@ export const keepLosingEdit = async (
   touched.add("replaced");
 };
 
+/** The commits after which the list may differ: an edit also goes when its attack does. */
+export const REPLACED_EDIT_KINDS = ["replaced", "attack"];
+
 export const readReplacedEdits = (sql: Sql) =>
   selectJson<ReplacedEdit>(
     sql,

@@ -18,8 +18,8 @@ export type Marker = z.infer<typeof markerSchema>;
 const envelopeSchema = z.object({
   kind: z.string(),
   format: z.int(),
-  // The last instant that a date can hold: a stamp past it could be neither shown nor exported.
-  updatedAt: z.int().min(0).max(8.64e15),
+  // Past the year 9999, a stamp could not be written to a CSV file.
+  updatedAt: z.int().min(0).max(250e12),
   deleted: z.boolean(),
   data: z.unknown().optional(),
 });

@@ -1,0 +1,3 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+export const connect = (name: string) => openDatabaseAsync(name);

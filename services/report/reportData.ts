@@ -1,0 +1,38 @@
+import type { TypicalLengths } from "../../domain/cycle";
+import type { DayRange, Timestamp } from "../../domain/days";
+import { joinPeriods } from "../../domain/periods";
+import { comparePhases } from "../../domain/phaseComparison";
+import { attacksTouching } from "../../domain/statistics";
+import { listTags } from "../../domain/tags";
+import { readDosesOf, readEntries, readPeriods, readTags } from "../database/queries";
+import type { Sql } from "../database/sql";
+
+export type ReportOptions = {
+  range: DayRange;
+  now: Timestamp;
+  withNotes: boolean;
+  uses24Hours: boolean;
+  /** Null with cycle tracking off: the report then holds nothing about cycles. */
+  typical: TypicalLengths | null;
+};
+
+export type ReportData = Awaited<ReturnType<typeof readReportData>>;
+
+export const readReportData = async (sql: Sql, options: ReportOptions) => {
+  const { range, now, typical } = options;
+  const entries = await readEntries(sql, range);
+  const attacks = attacksTouching(entries.attacks, range, now);
+  const attackIds = attacks.map(({ id }) => id);
+  return {
+    ...options,
+    attacks,
+    /** Taken within the range, for whichever attack. */
+    doses: entries.doses,
+    /** Of the listed attacks, whenever they were taken. */
+    attackDoses: await readDosesOf(sql, attackIds),
+    tags: listTags(await readTags(sql)),
+    comparison:
+      typical &&
+      comparePhases({ attacks, periods: joinPeriods(await readPeriods(sql)), typical, now, range }),
+  };
+};
