@@ -76,9 +76,15 @@ export class DeviceWatch {
       return;
     }
     if (!held.has(after.key)) return this.judgeOwnMaking(before, after);
+    // Two devices that tidy away the same orphaned dose make the very same tombstone.
+    const isTidied = (fact?: Fact) => fact?.id === after.id && fact.stamp === after.stamp - 1;
+    if (after.kind === "dose" && !after.fields && [before, ...held.values()].some(isTidied)) {
+      this.memory.claims.add(after.id);
+    }
 
     demand(!wasUnsent || after.stamp >= before.stamp, "a newer edit was lost", before, after);
-    const overruled = this.memory.overruled.get(after.id);
+    // Once that tombstone is purged, its like can only come from a new deletion.
+    const overruled = !purged.has(after.id) && this.memory.overruled.get(after.id);
     demand(overruled !== after.key || !before?.fields, "an import was undone", before);
     const typed = this.memory.typed.get(after.id);
     if (wasUnsent && typed && after.fields && after.fields.notes !== typed) {
