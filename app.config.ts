@@ -1,12 +1,14 @@
 import type { ExpoConfig } from "expo/config";
 
+import { version } from "./package.json";
+
 const APP_ID = process.env.APP_ID ?? "app.migrainecycletracker";
 const SPLASH_COLOR = "#111512";
 
 const config: ExpoConfig = {
   name: "Migraine Cycle Tracker",
   slug: "migraine-cycle-tracker",
-  version: "1.0.0",
+  version,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   backgroundColor: SPLASH_COLOR,

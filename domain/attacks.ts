@@ -20,10 +20,13 @@ export type SeverityBand = "light" | "medium" | "strong";
 export const bandOf = (severity: number): SeverityBand =>
   severity >= 7 ? "strong" : severity >= 4 ? "medium" : "light";
 
+/** What the slider shows before it is touched. */
+export const FIRST_SEVERITY = 5;
+
 export const blankAttack = (startAt: Timestamp, now: Timestamp): AttackFields => ({
   startAt,
   endAt: null,
-  severity: 5,
+  severity: FIRST_SEVERITY,
   symptomIds: [],
   triggerIds: [],
   notes: "",

@@ -40,7 +40,13 @@ export const phaseOf = (cycleDay: number, periodLen: number, cycleLen: number): 
   return cycleDay <= cycleLen + OVERRUN_DAYS ? "luteal" : null;
 };
 
-export type CycleDay = { periodStart: Day; cycleDay: number; phase: Phase | null };
+export type CycleDay = {
+  periodStart: Day;
+  cycleDay: number;
+  periodLen: number;
+  cycleLen: number;
+  phase: Phase | null;
+};
 
 /** Null before the first period. */
 export const cycleDayOn = (
@@ -51,6 +57,7 @@ export const cycleDayOn = (
   const period = periods.findLast(({ start }) => start <= day);
   if (!period) return null;
   const cycleDay = day - period.start + 1;
-  const phase = phaseOf(cycleDay, periodLength(period, typical), cycleLength(periods, typical));
-  return { periodStart: period.start, cycleDay, phase };
+  const [periodLen, cycleLen] = [periodLength(period, typical), cycleLength(periods, typical)];
+  const phase = phaseOf(cycleDay, periodLen, cycleLen);
+  return { periodStart: period.start, cycleDay, periodLen, cycleLen, phase };
 };

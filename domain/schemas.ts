@@ -1,6 +1,14 @@
 import { z } from "zod";
 
-import { DAY_MS, MINUTE_MS, dayOf, instantOf, type Timestamp } from "./days";
+import {
+  DAY_MS,
+  MINUTE_MS,
+  dayOf,
+  instantOf,
+  type Day,
+  type PlainDate,
+  type Timestamp,
+} from "./days";
 import { TAG_KINDS, type FieldsOf, type PeriodFields, type RecordKind } from "./records";
 
 export const MAX_SEVERITY = 10;
@@ -14,6 +22,7 @@ const FUTURE_SLACK_MS = 5 * MINUTE_MS;
 /** Earlier years are slips of the finger, and would stretch every day-by-day count. */
 const isPlausibleYear = (value: string) => value >= "1900";
 const YEAR_MESSAGE = "Check the year.";
+const END_BEFORE_START = "The end can’t be before the start.";
 const TIME_MESSAGE = "Choose a date and a time.";
 
 const timestamp = z.iso
@@ -46,7 +55,7 @@ const attack = z
     const length = instantOf(endAt) - instantOf(startAt);
     const refuse = (message: string) =>
       context.addIssue({ code: "custom", path: ["endAt"], message });
-    if (length < 0) refuse("The end can’t be before the start.");
+    if (length < 0) refuse(END_BEFORE_START);
     if (length > MAX_ATTACK_MS) refuse("An attack can’t be longer than 7 days.");
   });
 
@@ -62,7 +71,7 @@ const period = z
   .object({ startDate: plainDate, endDate: plainDate.nullable() })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ["endDate"],
-    error: "The end can’t be before the start.",
+    error: END_BEFORE_START,
   });
 
 const tag = z.object({
@@ -86,6 +95,16 @@ export const isRecordKind = (kind: string): kind is RecordKind =>
 
 /** A message for each field that has a fault. */
 export type Problems = Record<string, string>;
+
+/** The faults of a report's first and last day. */
+export const rangeProblems = (dates: { from: PlainDate; to: PlainDate }, today: Day): Problems => {
+  for (const [field, date] of Object.entries(dates)) {
+    const message = plainDate.safeParse(date).error?.issues[0]?.message;
+    if (message) return { [field]: message };
+  }
+  if (dates.to < dates.from) return { to: END_BEFORE_START };
+  return dayOf(dates.to) > today ? { to: "The last day can’t be in the future." } : {};
+};
 
 const TIME_NAMES = { startAt: "start", endAt: "end", takenAt: "dose" } as const;
 type Times = Partial<Record<keyof typeof TIME_NAMES, Timestamp | null> & PeriodFields>;

@@ -1,0 +1,51 @@
+import { loadAsync as loadFonts } from "expo-font";
+import { hideAsync as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { DialogHost } from "./components/DialogHost";
+import { AppNavigator } from "./navigation/AppNavigator";
+import { CrashGuard } from "./screens/Fault/CrashGuard";
+import { UnopenedDiary } from "./screens/Fault";
+import { launch, type Launch } from "./store/launch";
+import { LookProvider } from "./theme/LookProvider";
+import { FONT_FILES } from "./theme/typeScale";
+import { reportFault } from "./utils/reportFault";
+
+void preventAutoHideAsync();
+
+export const App = () => {
+  const [outcome, setOutcome] = useState<Launch | null>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const fonts = loadFonts(FONT_FILES).catch((error: unknown) => reportFault("fonts", error));
+    const launching = launch();
+    void Promise.all([launching, fonts]).then(([launched]) => setOutcome(launched));
+    return () => void launching.then(({ stop }) => stop());
+  }, [attempt]);
+
+  // The dark splash stays until the preferences are known, so no bright frame can slip through.
+  if (!outcome) return null;
+  return (
+    <GestureHandlerRootView style={styles.root} onLayout={() => void hideSplash()}>
+      <SafeAreaProvider>
+        <LookProvider>
+          <CrashGuard>
+            {outcome.fault ? (
+              <UnopenedDiary cause={outcome.fault} onRetry={() => setAttempt(attempt + 1)} />
+            ) : (
+              <DialogHost>
+                <AppNavigator />
+              </DialogHost>
+            )}
+          </CrashGuard>
+        </LookProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

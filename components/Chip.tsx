@@ -1,0 +1,46 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { TARGET_SIZE, themedSheet } from "../theme/look";
+import { Tappable } from "./Tappable";
+import { Words } from "./Words";
+
+type Props = {
+  label: string;
+  spokenLabel?: string;
+  role?: "checkbox" | "radio" | "button";
+  isChosen?: boolean;
+  onPress(): void;
+};
+
+export const Chip = ({ label, spokenLabel, role = "button", isChosen, onPress }: Props) => {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={isChosen}
+      style={[styles.chip, isChosen && styles.chosen]}
+      onPress={() => onPress()}
+    >
+      <Words tone={isChosen ? "onAction" : role === "button" ? "accent" : "ink"}>{label}</Words>
+    </Tappable>
+  );
+};
+
+export const ChipRow = (props: ViewProps) => <View style={layout.row} {...props} />;
+
+const layout = StyleSheet.create({ row: { flexDirection: "row", flexWrap: "wrap", gap: 8 } });
+
+const useStyles = themedSheet((colors) => ({
+  chip: {
+    minWidth: TARGET_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: 24,
+    borderWidth: 1.5,
+    borderColor: colors.line,
+  },
+  chosen: { backgroundColor: colors.action, borderColor: colors.accent },
+}));

@@ -1,0 +1,28 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+
+import { useDeviceCalendar } from "../../hooks/useDeviceCalendar";
+import { PickerButton } from "./PickerButton";
+import type { DateInputProps } from "./types";
+import { fromPickerDate, toPickerDate } from "./wallClock";
+
+/** Android has one dialog for the date and another for the time. */
+export const DateInput = ({ label, withTime, value, text, suggest, onChange }: DateInputProps) => {
+  const { uses24Hours } = useDeviceCalendar();
+
+  const open = (mode: "date" | "time", from: Date) =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: from,
+      is24Hour: uses24Hours,
+      onValueChange: (_, date) =>
+        withTime && mode === "date" ? open("time", date) : onChange(fromPickerDate(date, withTime)),
+    });
+
+  return (
+    <PickerButton
+      label={label}
+      text={text}
+      onPress={() => open("date", toPickerDate(value ?? suggest()))}
+    />
+  );
+};

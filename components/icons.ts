@@ -1,0 +1,17 @@
+export { default as BackIcon } from "lucide-static/icons/arrow-left.svg";
+export { default as HistoryIcon } from "lucide-static/icons/calendar.svg";
+export { default as InsightsIcon } from "lucide-static/icons/chart-no-axes-column.svg";
+export { default as SavedIcon } from "lucide-static/icons/check.svg";
+export { default as PreviousIcon } from "lucide-static/icons/chevron-left.svg";
+export { default as NextIcon } from "lucide-static/icons/chevron-right.svg";
+export { default as UnendedIcon } from "lucide-static/icons/circle-question-mark.svg";
+export { default as OngoingIcon } from "lucide-static/icons/clock.svg";
+export { default as PeriodIcon } from "lucide-static/icons/droplet.svg";
+export { default as ReportIcon } from "lucide-static/icons/file-text.svg";
+export { default as TodayIcon } from "lucide-static/icons/house.svg";
+export { default as NoticeIcon } from "lucide-static/icons/info.svg";
+export { default as CalmIcon } from "lucide-static/icons/leaf.svg";
+export { default as LessIcon } from "lucide-static/icons/minus.svg";
+export { default as MoreIcon } from "lucide-static/icons/plus.svg";
+export { default as SettingsIcon } from "lucide-static/icons/settings.svg";
+export { default as ClearIcon } from "lucide-static/icons/x.svg";

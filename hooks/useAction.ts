@@ -1,0 +1,32 @@
+import { useCallback, useRef, useState } from "react";
+
+import { Refusal } from "../utils/Refusal";
+import { reportFault } from "../utils/reportFault";
+
+const NOT_SAVED =
+  "That could not be saved, and nothing you entered is lost. Check that the device has free space, then try again.";
+
+/** Runs one action at a time, so that a double tap acts once, and keeps its failure for display. */
+export const useAction = (failure = NOT_SAVED) => {
+  const isRunning = useRef(false);
+  const [problem, setProblem] = useState<string>();
+
+  const run = useCallback(
+    async (action: () => unknown) => {
+      if (isRunning.current) return;
+      isRunning.current = true;
+      setProblem(undefined);
+      try {
+        await action();
+      } catch (error) {
+        if (!(error instanceof Refusal)) reportFault("action", error);
+        setProblem(error instanceof Refusal ? error.message : failure);
+      } finally {
+        isRunning.current = false;
+      }
+    },
+    [failure],
+  );
+
+  return { run, problem };
+};

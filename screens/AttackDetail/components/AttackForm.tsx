@@ -1,0 +1,130 @@
+import { useStore } from "@tanstack/react-form";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Dialog } from "../../../components/Dialog";
+import { TextField } from "../../../components/fields/TextField";
+import { Page } from "../../../components/Page";
+import { Problem } from "../../../components/Problem";
+import { SeveritySlider } from "../../../components/SeveritySlider";
+import { BackBar } from "../../../components/TitleBar";
+import { Words } from "../../../components/Words";
+import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
+import { deleteAttack } from "../../../services/database/attackWrites";
+import { showDialog } from "../../../store/dialog";
+import { diaryDatabase } from "../../../store/diary";
+import { isEmpty } from "../../../utils/fields";
+import { useAttackForm, type AttackSource } from "../useAttackForm";
+import { Doses } from "./Doses";
+import { ReplacedEdits } from "./ReplacedEdits";
+import { TagChips } from "./TagChips";
+import { Times } from "./Times";
+
+const TAG_FIELDS = [
+  { name: "symptomIds", kind: "symptom", title: "Symptoms" },
+  { name: "triggerIds", kind: "trigger", title: "Triggers" },
+] as const;
+
+export const AttackForm = (source: AttackSource) => {
+  const { id, initial, stored } = source;
+  const { form, problems, wasSubmitted, failure, save, end, leave } = useAttackForm(source);
+  const isOngoing = useOpenAttacks().ongoing?.id === id;
+  const hasEnd = useStore(form.store, ({ values }) => values.endAt !== null);
+
+  const askToDelete = (attackId: string) =>
+    showDialog(
+      <Dialog
+        title="Delete this attack?"
+        message="Its medication entries and notes go with it. This can’t be undone."
+        choices={[
+          {
+            label: "Delete",
+            kind: "caution",
+            run: () => deleteAttack(diaryDatabase(), attackId).then(leave),
+          },
+        ]}
+      />,
+    );
+
+  const footer = (
+    <>
+      <Problem
+        message={
+          failure ??
+          (wasSubmitted && !isEmpty(problems) ? "Correct the marked field to save." : undefined)
+        }
+      />
+      <View style={styles.actions}>
+        {isOngoing && !hasEnd && (
+          <Button
+            label="End"
+            spokenLabel="End attack"
+            kind="soft"
+            testID="end-attack"
+            style={styles.action}
+            onPress={end}
+          />
+        )}
+        <Button label="Save" testID="save-details" style={styles.action} onPress={save} />
+      </View>
+    </>
+  );
+
+  return (
+    <Page header={<BackBar title={id ? "Attack" : "Add attack"} />} footer={footer}>
+      {id && !stored && (
+        <Card ground="cautionWash">
+          <Words>This attack has been deleted. Save brings it back as you see it here.</Words>
+        </Card>
+      )}
+      {id && stored && <ReplacedEdits attackId={id} current={stored} />}
+      <Times
+        form={form}
+        problems={problems}
+        openState={isOngoing ? "ongoing" : id ? "unended" : "new"}
+      />
+      <Card title="Severity">
+        <form.Field name="severity">
+          {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
+        </form.Field>
+      </Card>
+      <Doses form={form} problems={wasSubmitted ? problems : {}} isOngoing={isOngoing} />
+      {TAG_FIELDS.map(({ name, kind, title }) => (
+        <Card key={name} title={title}>
+          <form.Field name={name}>
+            {(field) => (
+              <TagChips
+                kind={kind}
+                chosenIds={field.state.value}
+                keptIds={initial[name]}
+                onChange={field.handleChange}
+              />
+            )}
+          </form.Field>
+        </Card>
+      ))}
+      <Card>
+        <form.Field name="notes">
+          {(field) => (
+            <TextField
+              label="Notes"
+              multiline
+              value={field.state.value}
+              problem={problems.notes}
+              onChangeText={field.handleChange}
+            />
+          )}
+        </form.Field>
+      </Card>
+      {id && stored && (
+        <Button label="Delete attack" kind="caution" onPress={() => askToDelete(id)} />
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", gap: 8 },
+  action: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Problem } from "../../../components/Problem";
+import { Words } from "../../../components/Words";
+import type { AttackFields } from "../../../domain/records";
+import { tagNames } from "../../../domain/tags";
+import { describeMoment } from "../../../domain/wording";
+import { useAction } from "../../../hooks/useAction";
+import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
+import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
+import {
+  REPLACED_EDIT_KINDS,
+  dismissReplacedEdit,
+  readReplacedEdits,
+  restoreReplacedEdit,
+  type EditableField,
+} from "../../../services/database/replacedEdits";
+import { diaryDatabase, useDiary } from "../../../store/diary";
+
+type Props = { attackId: string; current: AttackFields };
+
+const FIELD_NAMES: Record<EditableField, string> = {
+  severity: "Severity",
+  startAt: "Start",
+  endAt: "End",
+  symptomIds: "Symptoms",
+  triggerIds: "Triggers",
+  notes: "Notes",
+};
+
+export const ReplacedEdits = ({ attackId, current }: Props) => {
+  const edits = useDiaryQuery(readReplacedEdits, REPLACED_EDIT_KINDS) ?? [];
+  const tags = useDiary((diary) => diary.tags);
+  const { uses24Hours } = useDeviceCalendar();
+  const { run, problem } = useAction();
+
+  const describe = (fields: AttackFields, name: EditableField) => {
+    const value = fields[name];
+    const isTime = (name === "startAt" || name === "endAt") && typeof value === "string";
+    if (isTime) return describeMoment(value, uses24Hours);
+    return (
+      (Array.isArray(value) ? tagNames(value, tags).join(", ") : String(value ?? "")) || "none"
+    );
+  };
+
+  return edits
+    .filter((edit) => edit.attackId === attackId)
+    .map((edit) => (
+      <Card
+        key={edit.serial}
+        title="An edit was replaced"
+        ground="cautionWash"
+        testID="replaced-edit"
+      >
+        <Words type="small">
+          This attack was changed on two devices at once, and the later change was kept.
+        </Words>
+        {edit.changed.map((name) => (
+          <View key={name}>
+            <Words type="strong">{FIELD_NAMES[name]}</Words>
+            <Words>Replaced: {describe(edit.version, name)}</Words>
+            <Words tone="quietInk">Now: {describe(current, name)}</Words>
+          </View>
+        ))}
+        <Problem message={problem} />
+        <Button
+          label="Restore"
+          onPress={() => run(() => restoreReplacedEdit(diaryDatabase(), edit))}
+        />
+        <Button
+          label="Dismiss"
+          kind="plain"
+          onPress={() => run(() => dismissReplacedEdit(diaryDatabase(), edit))}
+        />
+      </Card>
+    ));
+};

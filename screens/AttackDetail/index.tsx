@@ -1,0 +1,61 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useCallback, useState } from "react";
+
+import { EmptyState } from "../../components/EmptyState";
+import { Button } from "../../components/Button";
+import { NoticeIcon } from "../../components/icons";
+import { Page } from "../../components/Page";
+import { BackBar } from "../../components/TitleBar";
+import { draftOf, type AttackDraft } from "../../domain/attackDraft";
+import { FIRST_SEVERITY, blankAttack } from "../../domain/attacks";
+import { useDiaryQuery } from "../../hooks/useDiaryQuery";
+import { readAttack, readDosesOf } from "../../services/database/queries";
+import type { Sql } from "../../services/database/sql";
+import { currentTime } from "../../store/clock";
+import type { StackRoutes } from "../../types/routes";
+import { AttackForm } from "./components/AttackForm";
+
+type Props = NativeStackScreenProps<StackRoutes, "Attack">;
+
+const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
+  const stored = useDiaryQuery(
+    useCallback(
+      async (sql: Sql) => {
+        const attack = await readAttack(sql, id);
+        return attack && draftOf(attack, await readDosesOf(sql, [id]));
+      },
+      [id],
+    ),
+  );
+  // Once shown, the form stays even if another device deletes the attack, with all that was typed.
+  const [first, setFirst] = useState<AttackDraft>();
+  if (stored && !first) setFirst(stored);
+
+  if (first) return <AttackForm id={id} initial={first} stored={stored ?? null} />;
+  return (
+    <Page header={<BackBar title="Attack" />}>
+      {stored === null && (
+        <EmptyState icon={NoticeIcon} title="This attack has been deleted">
+          <Button label="Go back" kind="soft" onPress={onLeave} />
+        </EmptyState>
+      )}
+    </Page>
+  );
+};
+
+const NewAttack = ({ startAt, severity }: { startAt?: string; severity?: string }) => {
+  const [initial] = useState(() =>
+    draftOf({
+      ...blankAttack(startAt ?? currentTime(), currentTime()),
+      severity: Number(severity ?? FIRST_SEVERITY),
+    }),
+  );
+  return <AttackForm id={null} initial={initial} stored={null} />;
+};
+
+export const AttackDetail = ({ route: { params }, navigation }: Props) =>
+  params?.id ? (
+    <StoredAttack key={params.id} id={params.id} onLeave={navigation.goBack} />
+  ) : (
+    <NewAttack {...params} />
+  );

@@ -1,0 +1,24 @@
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { NoticeIcon } from "../../components/icons";
+import { Page } from "../../components/Page";
+import { TitleBar } from "../../components/TitleBar";
+
+type Props = { title: string; detail: string; onRetry(): void };
+
+export const Fault = ({ title, detail, onRetry }: Props) => (
+  <Page
+    header={<TitleBar title="Migraine diary" />}
+    footer={<Button label="Try again" onPress={onRetry} />}
+  >
+    <EmptyState icon={NoticeIcon} title={title} detail={detail} />
+  </Page>
+);
+
+export const UnopenedDiary = ({ cause, onRetry }: { cause: string; onRetry(): void }) => (
+  <Fault
+    title="Your diary could not be opened"
+    detail={`${cause} Nothing has been deleted.`}
+    onRetry={onRetry}
+  />
+);

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Button } from "../../../components/Button";
+import { Note } from "../../../components/Note";
+import { SeverityDot } from "../../../components/SeverityDot";
+import { TileCard } from "../../../components/TileCard";
+import { Words } from "../../../components/Words";
+import { bandOf } from "../../../domain/attacks";
+import { dateOf, timestampFromWallClock, type Day } from "../../../domain/days";
+import type { Attack } from "../../../domain/records";
+import { describeDay, describeLength, describeMomentFrom } from "../../../domain/wording";
+import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
+import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
+import { useToday } from "../../../store/clock";
+
+type Props = { day: Day; attacks: Attack[] };
+
+export const DayList = ({ day, attacks }: Props) => {
+  const { navigate } = useNavigation();
+  const { uses24Hours } = useDeviceCalendar();
+  const { ongoing } = useOpenAttacks();
+  const today = useToday();
+
+  const add = () =>
+    navigate(
+      "Attack",
+      day === today ? {} : { startAt: timestampFromWallClock(`${dateOf(day)}T12:00`) },
+    );
+
+  return (
+    <>
+      <Words type="heading" role="heading">
+        {describeDay(day, "dddd D MMMM")}
+      </Words>
+      {attacks.length === 0 && <Note>No attacks on this day.</Note>}
+      {attacks.map((attack) => (
+        <TileCard
+          key={attack.id}
+          tile={<SeverityDot band={bandOf(attack.severity)} />}
+          title={`Severity ${attack.severity}`}
+          detail={`${describeMomentFrom(day, attack.startAt, uses24Hours)} · ${attack.id === ongoing?.id ? "ongoing" : describeLength(attack)}`}
+          testID="day-attack"
+          onPress={() => navigate("Attack", { id: attack.id })}
+        />
+      ))}
+      {day <= today && <Button label="Add attack" kind="soft" testID="add-attack" onPress={add} />}
+    </>
+  );
+};

@@ -1,0 +1,47 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { SeverityDot } from "../../../components/SeverityDot";
+import { Words } from "../../../components/Words";
+import { usePreferences } from "../../../store/preferences";
+import { themedSheet } from "../../../theme/look";
+
+const BANDS = [
+  ["light", "Light 0–3"],
+  ["medium", "Medium 4–6"],
+  ["strong", "Strong 7–10"],
+] as const;
+
+export const Legend = memo(function Legend() {
+  const styles = useStyles();
+  const tracksCycle = usePreferences(({ cycleTracking }) => cycleTracking);
+  const entries = [
+    ...BANDS.map(([band, label]) => ({ label, mark: <SeverityDot band={band} /> })),
+    ...(tracksCycle ? [{ label: "Period", mark: <View style={styles.period} /> }] : []),
+  ];
+  return (
+    <View style={styles.legend}>
+      {entries.map(({ label, mark }) => (
+        <View key={label} style={styles.entry}>
+          {mark}
+          <Words type="cellNote" tone="quietInk">
+            {label}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedSheet((colors) => ({
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: 14,
+    rowGap: 4,
+    padding: 12,
+  },
+  entry: { flexDirection: "row", alignItems: "center", gap: 5 },
+  period: { width: 16, height: 16, borderRadius: 8, backgroundColor: colors.periodWash },
+}));

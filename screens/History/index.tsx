@@ -1,0 +1,76 @@
+import { useCallback, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { MonthBar } from "../../components/MonthBar";
+import { Page } from "../../components/Page";
+import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "../../domain/days";
+import { attacksTouching } from "../../domain/statistics";
+import { useDiaryQuery } from "../../hooks/useDiaryQuery";
+import { readAttacksNear } from "../../services/database/queries";
+import type { Sql } from "../../services/database/sql";
+import { useNow } from "../../store/clock";
+import { Calendar } from "./components/Calendar";
+import { DayList } from "./components/DayList";
+import { Legend } from "./components/Legend";
+
+const SWIPE_DISTANCE = 48;
+
+export const History = () => {
+  const now = useNow();
+  const today = dayOf(now);
+  // Counted back from the present month, so that the calendar moves on when the month does.
+  const [offset, setOffset] = useState(0);
+  const [tappedDay, setTappedDay] = useState<Day | null>(null);
+  const month = monthOf(today) + offset;
+
+  // The month travels with its attacks, so a grid never shows another month's dots.
+  const shown = useDiaryQuery(
+    useCallback(
+      async (sql: Sql) => ({ month, attacks: await readAttacksNear(sql, rangeOfMonths(month)) }),
+      [month],
+    ),
+  );
+
+  const step = useCallback((months: number) => setOffset((last) => last + months), []);
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-20, 20])
+        .failOffsetY([-20, 20])
+        .onEnd(({ translationX }, isComplete) => {
+          if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
+            step(translationX < 0 ? 1 : -1);
+        }),
+    [step],
+  );
+
+  const shownMonth = shown?.month ?? month;
+  const range = rangeOfMonths(shownMonth);
+  const chosenDay =
+    [tappedDay, today].find((day) => day !== null && includesDay(range, day)) ?? range.from;
+
+  return (
+    <Page
+      header={<MonthBar month={shownMonth} onStep={step} />}
+      lead={
+        <GestureDetector gesture={swipe} touchAction="pan-y">
+          <View collapsable={false}>
+            {shown && (
+              <Calendar {...shown} now={now} chosenDay={chosenDay} onChoose={setTappedDay} />
+            )}
+            <Legend />
+          </View>
+        </GestureDetector>
+      }
+    >
+      {shown && (
+        <DayList
+          day={chosenDay}
+          attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
+        />
+      )}
+    </Page>
+  );
+};

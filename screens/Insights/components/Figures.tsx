@@ -1,0 +1,52 @@
+import { View } from "react-native";
+
+import { Note } from "../../../components/Note";
+import { Words } from "../../../components/Words";
+import type { Statistics } from "../../../domain/statistics";
+import { FIGURE_NAMES, describeFigures } from "../../../domain/wording";
+import { LARGE_TEXT_SCALE, themedSheet } from "../../../theme/look";
+
+type Props = { statistics: Statistics; isUnfinished: boolean };
+
+const FIGURES = [
+  ["attacks", "stat-attacks"],
+  ["attackDays", "stat-attack-days"],
+  ["mean", "stat-mean"],
+  ["max", "stat-max"],
+  ["hours", "stat-hours"],
+  ["medicationDays", "stat-medication-days"],
+] as const;
+
+export const Figures = ({ statistics, isUnfinished }: Props) => {
+  const styles = useStyles();
+  const values = describeFigures(statistics);
+  return (
+    <>
+      <Words type="small" tone="quietInk" centered>
+        {isUnfinished ? "This month so far" : "The whole month"}
+      </Words>
+      <View style={styles.grid}>
+        {FIGURES.map(([figure, testID]) => (
+          <View key={figure} accessible style={styles.figure}>
+            <Note>{FIGURE_NAMES[figure]}</Note>
+            <Words type="title" testID={testID}>
+              {values[figure]}
+            </Words>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+};
+
+const useStyles = themedSheet((colors, { textScale }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  figure: {
+    flexGrow: 1,
+    flexBasis: textScale < LARGE_TEXT_SCALE ? "40%" : "100%",
+    justifyContent: "space-between",
+    padding: 12,
+    borderRadius: 12,
+    backgroundColor: colors.panel,
+  },
+}));

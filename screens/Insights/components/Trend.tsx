@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { Words } from "../../../components/Words";
+import type { Month } from "../../../domain/days";
+import type { Statistics } from "../../../domain/statistics";
+import { counted, describeMonth } from "../../../domain/wording";
+import { useLook } from "../../../theme/look";
+import { Bars } from "./Bars";
+
+type Props = { months: { month: Month; statistics: Statistics; isKnown: boolean }[] };
+
+/** Keeps a single attack day from filling the chart. */
+const LEAST_SCALE = 4;
+
+export const Trend = ({ months }: Props) => {
+  const { colors } = useLook();
+  const values = months.map(({ statistics }) => statistics.attackDays);
+  return (
+    <Card title="Attack days by month">
+      <View style={styles.chart} aria-hidden>
+        <Bars
+          direction="vertical"
+          values={values}
+          max={Math.max(LEAST_SCALE, ...values)}
+          thickness={24}
+          color={colors.light}
+        />
+      </View>
+      <View style={styles.labels}>
+        {months.map(({ month, statistics: { attackDays }, isKnown }, place) => (
+          <View
+            key={place}
+            accessible
+            role="img"
+            aria-label={`${describeMonth(month)}: ${isKnown ? counted(attackDays, "attack day") : "before your diary began"}`}
+            style={styles.label}
+          >
+            <Words type="cell">{isKnown ? attackDays : "\u00a0"}</Words>
+            <Words type="cellNote" tone="quietInk">
+              {describeMonth(month, "MMM")}
+            </Words>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: { height: 110 },
+  labels: { flexDirection: "row", marginTop: -6 },
+  label: { flex: 1, alignItems: "center" },
+});

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { FlatList } from "react-native";
+
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Chip, ChipRow } from "../../components/Chip";
+import { EmptyState } from "../../components/EmptyState";
+import { CalmIcon } from "../../components/icons";
+import { NameDialog, askForNewTag } from "../../components/NameDialog";
+import { OptionLine } from "../../components/OptionLine";
+import { Page, panelLayout } from "../../components/Page";
+import { BackBar } from "../../components/TitleBar";
+import { TAG_KINDS, type TagKind } from "../../domain/records";
+import type { ListedTag } from "../../domain/tags";
+import { renameTag, setTagArchived } from "../../services/database/tagWrites";
+import { showDialog } from "../../store/dialog";
+import { diaryDatabase, useDiary } from "../../store/diary";
+
+const LIST_NAMES = { symptom: "Symptoms", trigger: "Triggers", medication: "Medications" };
+
+const edit = (tag: ListedTag) =>
+  showDialog(
+    <NameDialog
+      title={`Edit ${tag.kind}`}
+      initial={tag.name}
+      saveLabel="Rename"
+      onSave={(name) => renameTag(diaryDatabase(), tag, name)}
+      otherChoices={[
+        {
+          label: tag.archived ? "Restore" : "Archive",
+          run: () => setTagArchived(diaryDatabase(), tag, !tag.archived),
+        },
+      ]}
+    />,
+  );
+
+export const Lists = () => {
+  const [kind, setKind] = useState<TagKind>("symptom");
+  const tags = useDiary((diary) => diary.tags).all.filter((tag) => tag.kind === kind);
+  return (
+    <Page
+      header={<BackBar title="Lists" />}
+      footer={<Button label={`Add a ${kind}`} onPress={() => askForNewTag(kind)} />}
+      list={
+        <FlatList
+          data={[
+            ...tags.filter(({ archived }) => !archived),
+            ...tags.filter(({ archived }) => archived),
+          ]}
+          keyExtractor={({ id }) => id}
+          windowSize={3}
+          contentContainerStyle={[panelLayout.column, panelLayout.cards]}
+          ListHeaderComponent={
+            <ChipRow role="radiogroup" aria-label="List">
+              {TAG_KINDS.map((each) => (
+                <Chip
+                  key={each}
+                  role="radio"
+                  label={LIST_NAMES[each]}
+                  isChosen={each === kind}
+                  onPress={() => setKind(each)}
+                />
+              ))}
+            </ChipRow>
+          }
+          ListEmptyComponent={<EmptyState icon={CalmIcon} title="Nothing on this list yet" />}
+          renderItem={({ item }) => (
+            <Card>
+              <OptionLine
+                label={item.name}
+                detail={item.archived ? "Archived: stays on old attacks" : undefined}
+                onPress={() => edit(item)}
+              />
+            </Card>
+          )}
+        />
+      }
+    />
+  );
+};

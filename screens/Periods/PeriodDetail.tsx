@@ -1,0 +1,70 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useState } from "react";
+
+import { Button } from "../../components/Button";
+import { Dialog } from "../../components/Dialog";
+import { EmptyState } from "../../components/EmptyState";
+import { NoticeIcon } from "../../components/icons";
+import { Page } from "../../components/Page";
+import { Problem } from "../../components/Problem";
+import { BackBar } from "../../components/TitleBar";
+import type { PeriodSpan } from "../../domain/periods";
+import { deletePeriod } from "../../services/database/periodWrites";
+import { showDialog } from "../../store/dialog";
+import { diaryDatabase, useDiary } from "../../store/diary";
+import type { StackRoutes } from "../../types/routes";
+import { PeriodDates } from "./components/PeriodDates";
+import { usePeriodForm } from "./usePeriodForm";
+
+type Props = NativeStackScreenProps<StackRoutes, "Period">;
+
+const Editor = ({ span }: { span: PeriodSpan }) => {
+  const { form, problems, failure, save, leave } = usePeriodForm(span);
+
+  const askToDelete = () =>
+    showDialog(
+      <Dialog
+        title="Delete this period?"
+        message="Your phases will be worked out without it."
+        choices={[
+          {
+            label: "Delete",
+            kind: "caution",
+            run: () => deletePeriod(diaryDatabase(), span.ids).then(leave),
+          },
+        ]}
+      />,
+    );
+
+  return (
+    <Page
+      header={<BackBar title="Edit period" />}
+      footer={
+        <>
+          <Problem message={failure} />
+          <Button label="Save changes" testID="save-period-changes" onPress={save} />
+        </>
+      }
+    >
+      <PeriodDates form={form} problems={problems} />
+      <Button label="Delete period" kind="caution" onPress={askToDelete} />
+    </Page>
+  );
+};
+
+export const PeriodDetail = ({ route, navigation }: Props) => {
+  const stored = useDiary(({ periods }) =>
+    periods.find(({ ids }) => ids.includes(route.params?.id)),
+  );
+  // If another device deletes it, the form stays with what was typed.
+  const [first] = useState(stored);
+  const span = stored ?? first;
+  if (span) return <Editor span={span} />;
+  return (
+    <Page header={<BackBar title="Edit period" />}>
+      <EmptyState icon={NoticeIcon} title="This period has been deleted">
+        <Button label="Go back" kind="soft" onPress={navigation.goBack} />
+      </EmptyState>
+    </Page>
+  );
+};

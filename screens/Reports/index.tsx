@@ -1,0 +1,118 @@
+import { useState } from "react";
+
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Chip, ChipRow } from "../../components/Chip";
+import { MomentField } from "../../components/fields/MomentField";
+import { ToggleLine } from "../../components/OptionLine";
+import { Page } from "../../components/Page";
+import { Problem } from "../../components/Problem";
+import { BackBar } from "../../components/TitleBar";
+import { dateOf, dayOf, lastMonths, type PlainDate } from "../../domain/days";
+import { rangeProblems } from "../../domain/schemas";
+import { counted } from "../../domain/wording";
+import { useAction } from "../../hooks/useAction";
+import { useDeviceCalendar } from "../../hooks/useDeviceCalendar";
+import { sharePdf } from "../../services/files/deviceFiles";
+import { reportHtml } from "../../services/report/reportHtml";
+import { currentTime, useToday } from "../../store/clock";
+import { diaryDatabase } from "../../store/diary";
+import { useTypicalLengths } from "../../store/preferences";
+import { isEmpty } from "../../utils/fields";
+import { Contents } from "./components/Contents";
+
+const PRESET_MONTHS = [1, 3, 6];
+
+type Dates = { from: PlainDate; to: PlainDate };
+
+export const Reports = () => {
+  const today = useToday();
+  const typical = useTypicalLengths();
+  const { uses24Hours } = useDeviceCalendar();
+  // A preset's number of months, or dates of the user's own.
+  const [choice, setChoice] = useState<number | Dates>(1);
+  const [withNotes, setWithNotes] = useState(false);
+  const [isWorking, setIsWorking] = useState(false);
+  const { run, problem } = useAction(
+    "The PDF could not be made. Check that the device has free space, then try again.",
+  );
+
+  const dates: Dates =
+    typeof choice === "number"
+      ? { from: dateOf(lastMonths(choice, today).from), to: dateOf(today) }
+      : choice;
+  const problems = rangeProblems(dates, today);
+  const range = { from: dayOf(dates.from), to: dayOf(dates.to) };
+
+  const create = () =>
+    run(async () => {
+      setIsWorking(true);
+      try {
+        const html = await reportHtml(diaryDatabase(), {
+          range,
+          now: currentTime(),
+          withNotes,
+          uses24Hours,
+          typical,
+        });
+        await sharePdf(`migraine-report-${dates.from}-to-${dates.to}.pdf`, html);
+      } finally {
+        setIsWorking(false);
+      }
+    });
+
+  return (
+    <Page
+      header={<BackBar title="Reports" />}
+      footer={
+        <>
+          <Problem message={problem} />
+          <Button
+            label={isWorking ? "Creating…" : "Create PDF"}
+            testID="create-pdf"
+            disabled={!isEmpty(problems)}
+            onPress={create}
+          />
+        </>
+      }
+    >
+      <Card title="Dates">
+        <ChipRow role="radiogroup" aria-label="Range">
+          {PRESET_MONTHS.map((months) => (
+            <Chip
+              key={months}
+              role="radio"
+              label={counted(months, "month")}
+              isChosen={choice === months}
+              onPress={() => setChoice(months)}
+            />
+          ))}
+        </ChipRow>
+        <MomentField
+          dateOnly
+          label="From"
+          value={dates.from}
+          problem={problems.from}
+          onChange={(from) => setChoice({ ...dates, from: from ?? "" })}
+        />
+        <MomentField
+          dateOnly
+          label="To"
+          value={dates.to}
+          problem={problems.to}
+          onChange={(to) => setChoice({ ...dates, to: to ?? "" })}
+        />
+      </Card>
+      <Card>
+        <ToggleLine
+          label="Include notes"
+          detail="Your own words on each attack."
+          testID="include-notes"
+          value={withNotes}
+          onChange={setWithNotes}
+        />
+      </Card>
+      {isEmpty(problems) && <Contents {...range} />}
+    </Page>
+  );
+};

@@ -1,0 +1,105 @@
+import { useState } from "react";
+
+import { Card } from "../../../components/Card";
+import { Dialog } from "../../../components/Dialog";
+import { OptionLine } from "../../../components/OptionLine";
+import { Problem } from "../../../components/Problem";
+import { Words } from "../../../components/Words";
+import { counted } from "../../../domain/wording";
+import { useAction } from "../../../hooks/useAction";
+import { exportZip } from "../../../services/csv/exportZip";
+import { describeSummary, importFile } from "../../../services/csv/importFile";
+import { readBinding } from "../../../services/database/binding";
+import type { OlderRows } from "../../../services/database/importRecords";
+import { readDiary } from "../../../services/database/queries";
+import { pickFile, shareZip } from "../../../services/files/deviceFiles";
+import { currentTime } from "../../../store/clock";
+import { showDialog } from "../../../store/dialog";
+import { diaryDatabase } from "../../../store/diary";
+import { DeleteAllDialog } from "./DeleteAllDialog";
+import { ImportOutcome } from "./ImportOutcome";
+
+const askAboutOlderRows = (count: number) =>
+  new Promise<OlderRows | null>((answer) =>
+    showDialog(
+      <Dialog
+        title="The app has newer versions"
+        message={`Changed in the app since this file was made: ${counted(count, "row")}.`}
+        choices={[
+          { label: "Keep the newer", kind: "main", run: () => answer("keep") },
+          { label: "Replace them with the file’s", run: () => answer("replace") },
+        ]}
+        cancelLabel="Cancel import"
+        onCancel={() => answer(null)}
+      />,
+    ),
+  );
+
+export const DataCard = () => {
+  const housekeeping = useAction(
+    "That did not work. Check that the device has free space, then try again.",
+  );
+  const importing = useAction(
+    "The file could not be read. Copy it to this device, then try again.",
+  );
+  const [progress, setProgress] = useState<number | null>(null);
+  const [outcome, setOutcome] = useState<ReturnType<typeof describeSummary> | "deleted" | null>(
+    null,
+  );
+
+  const exportCsvFiles = async () => {
+    const zip = await exportZip(await diaryDatabase().read(readDiary));
+    await shareZip(`migraine-diary-${currentTime().slice(0, 10)}.zip`, zip);
+  };
+
+  const importCsvFiles = async () => {
+    const file = await pickFile();
+    if (!file) return;
+    setOutcome(null);
+    setProgress(0);
+    try {
+      const onProgress = (share: number) => setProgress(Math.round(share * 100));
+      const summary = await importFile(diaryDatabase(), file, { askAboutOlderRows, onProgress });
+      setOutcome(summary && describeSummary(summary));
+    } finally {
+      setProgress(null);
+    }
+  };
+
+  const askToDeleteAll = async () => {
+    const hasSynced = (await diaryDatabase().read(readBinding)) !== null;
+    showDialog(<DeleteAllDialog hasSynced={hasSynced} onDeleted={() => setOutcome("deleted")} />);
+  };
+
+  const summary = importing.problem
+    ? { headline: "Not imported", lines: [importing.problem] }
+    : outcome;
+  return (
+    <Card>
+      <OptionLine
+        label="Export CSV"
+        detail="Your whole diary, as a zip of four files"
+        testID="export-csv"
+        onPress={() => housekeeping.run(exportCsvFiles)}
+      />
+      <OptionLine
+        label="Import CSV"
+        detail={
+          progress === null ? "An exported zip, or a single CSV file" : `Importing… ${progress}%`
+        }
+        testID="import-csv"
+        onPress={() => importing.run(importCsvFiles)}
+      />
+      {summary && summary !== "deleted" && <ImportOutcome {...summary} />}
+      <OptionLine
+        label="Delete all data"
+        tone="caution"
+        testID="delete-all"
+        disabled={progress !== null}
+        onPress={() => housekeeping.run(askToDeleteAll)}
+      />
+      {outcome === "deleted" && <Words role="alert">Your diary has been deleted.</Words>}
+      <Problem message={housekeeping.problem} />
+    </Card>
+  );
+};

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Note } from "../../../components/Note";
+import { OptionLine, ToggleLine } from "../../../components/OptionLine";
+import { Words } from "../../../components/Words";
+import { counted, describeMoment, describeMomentFrom } from "../../../domain/wording";
+import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
+import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
+import { readBacklog } from "../../../services/database/outbox";
+import { REPLACED_EDIT_KINDS, readReplacedEdits } from "../../../services/database/replacedEdits";
+import { describeStatus } from "../../../services/sync/statusWording";
+import { useToday } from "../../../store/clock";
+import { usePreferences } from "../../../store/preferences";
+import { setSyncEnabled, syncNow, useSyncStatus } from "../../../store/sync";
+
+const BACKLOG_KINDS = ["attack", "dose", "period", "tag", "queue", "setAside"];
+
+export const SyncCard = () => {
+  const { navigate } = useNavigation();
+  const { uses24Hours } = useDeviceCalendar();
+  const today = useToday();
+  const status = useSyncStatus();
+  const isEnabled = usePreferences(({ syncEnabled }) => syncEnabled);
+  const lastSyncAt = usePreferences((preferences) => preferences.lastSyncAt);
+  const { waiting = 0, setAside = 0 } = useDiaryQuery(readBacklog, BACKLOG_KINDS) ?? {};
+  const replaced = useDiaryQuery(readReplacedEdits, REPLACED_EDIT_KINDS) ?? [];
+
+  const { title, detail } = describeStatus(status, waiting);
+  const facts = [
+    waiting > 0 && `${counted(waiting, "change")} waiting`,
+    setAside > 0 &&
+      `${counted(setAside, "record")} from iCloud could not be read. Update the app on this device.`,
+    lastSyncAt && `Last synced ${describeMomentFrom(today, lastSyncAt, uses24Hours)}`,
+  ];
+  const canSync = isEnabled && !(status.state === "paused" && status.cause === "noModule");
+
+  return (
+    <Card>
+      <ToggleLine
+        label="iCloud sync"
+        detail="Copies attacks, doses, periods and lists to your own private iCloud."
+        testID="sync-toggle"
+        value={isEnabled}
+        onChange={setSyncEnabled}
+      />
+      <View testID="sync-status" accessible aria-live="polite" style={styles.status}>
+        <Words>{title}</Words>
+        {[detail, ...(canSync ? facts : [])].map((line) => line && <Note key={line}>{line}</Note>)}
+      </View>
+      {replaced.map(({ serial, attackId, version }) => (
+        <OptionLine
+          key={serial}
+          label="An edit was replaced"
+          detail={`On the attack of ${describeMoment(version.startAt, uses24Hours)}`}
+          onPress={() => navigate("Attack", { id: attackId })}
+        />
+      ))}
+      {canSync && <Button label="Sync now" kind="soft" onPress={syncNow} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ status: { gap: 2 } });

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Card } from "../../components/Card";
+import { CycleQuestions } from "../../components/CycleQuestions";
+import { OptionLine, ToggleLine } from "../../components/OptionLine";
+import { Page } from "../../components/Page";
+import { SyncQuestionCard } from "../../components/SyncQuestionCard";
+import { BackBar } from "../../components/TitleBar";
+import { setPreferences, usePreferences } from "../../store/preferences";
+import { DataCard } from "./components/DataCard";
+import { SyncCard } from "./components/SyncCard";
+
+export const Settings = () => {
+  const { navigate } = useNavigation();
+  const isCalm = usePreferences(({ calmMode }) => calmMode);
+  return (
+    <Page header={<BackBar title="Settings" />}>
+      <Card>
+        <ToggleLine
+          label="Calm Mode"
+          detail="Dim colours and larger text, with no motion or vibration."
+          testID="calm-mode"
+          value={isCalm}
+          onChange={(calmMode) => setPreferences({ calmMode })}
+        />
+      </Card>
+      <Card>
+        <CycleQuestions />
+      </Card>
+      <SyncCard />
+      <SyncQuestionCard />
+      <Card>
+        <OptionLine
+          label="Manage lists"
+          detail="Symptoms, triggers and medications"
+          onPress={() => navigate("Settings", { screen: "Lists" })}
+        />
+        <OptionLine
+          label="About"
+          detail="Privacy and disclaimer"
+          onPress={() => navigate("Settings", { screen: "About" })}
+        />
+      </Card>
+      <DataCard />
+    </Page>
+  );
+};

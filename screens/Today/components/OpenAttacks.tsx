@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { OngoingIcon, UnendedIcon } from "../../../components/icons";
+import { Note } from "../../../components/Note";
+import { Problem } from "../../../components/Problem";
+import { TileCard } from "../../../components/TileCard";
+import { durationMs } from "../../../domain/attacks";
+import { dayOf } from "../../../domain/days";
+import {
+  counted,
+  describeDuration,
+  describeMoment,
+  describeMomentFrom,
+} from "../../../domain/wording";
+import { feelSaved } from "../../../hooks/haptics";
+import { useAction } from "../../../hooks/useAction";
+import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
+import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
+import { endAttack } from "../../../services/database/attackWrites";
+import { useNow } from "../../../store/clock";
+import { diaryDatabase } from "../../../store/diary";
+import { themedSheet } from "../../../theme/look";
+
+/** An import can bring hundreds. Each one that is answered makes room for the next. */
+const UNENDED_SHOWN = 3;
+
+export const OpenAttacks = () => {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const { uses24Hours } = useDeviceCalendar();
+  const { ongoing, unended } = useOpenAttacks();
+  const now = useNow();
+  const { run, problem } = useAction();
+
+  const end = (id: string) =>
+    run(async () => {
+      await endAttack(diaryDatabase(), { id });
+      feelSaved();
+      navigate("Attack", { id });
+    });
+
+  return (
+    <>
+      {ongoing && (
+        <View style={styles.ongoing} testID="ongoing-card">
+          <TileCard
+            icon={OngoingIcon}
+            wash="cautionWash"
+            title={`Ongoing for ${describeDuration(durationMs(ongoing, now))}`}
+            detail={`Severity ${ongoing.severity} · since ${describeMomentFrom(dayOf(now), ongoing.startAt, uses24Hours)}`}
+            onPress={() => navigate("Attack", { id: ongoing.id })}
+          />
+          <View style={styles.end}>
+            <Problem message={problem} />
+            <Button
+              label="End"
+              spokenLabel="End attack"
+              kind="soft"
+              testID="end-attack"
+              onPress={() => end(ongoing.id)}
+            />
+          </View>
+        </View>
+      )}
+      {unended.slice(0, UNENDED_SHOWN).map(({ id, startAt }) => (
+        <TileCard
+          key={id}
+          icon={UnendedIcon}
+          wash="cautionWash"
+          title="When did this attack end?"
+          detail={`It started on ${describeMoment(startAt, uses24Hours)}`}
+          testID="unended-card"
+          onPress={() => navigate("Attack", { id })}
+        />
+      ))}
+      {unended.length > UNENDED_SHOWN && (
+        <Note>And {counted(unended.length - UNENDED_SHOWN, "earlier attack")} with no end.</Note>
+      )}
+    </>
+  );
+};
+
+const useStyles = themedSheet((colors) => ({
+  ongoing: { borderRadius: 16, backgroundColor: colors.card },
+  end: { padding: 12, paddingTop: 0, gap: 8 },
+}));

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { IconButton } from "../../components/IconButton";
+import { InsightsIcon, PeriodIcon, ReportIcon, SettingsIcon } from "../../components/icons";
+import { Page } from "../../components/Page";
+import { SyncQuestionCard } from "../../components/SyncQuestionCard";
+import { TileCard } from "../../components/TileCard";
+import { TitleBar } from "../../components/TitleBar";
+import { describeDay } from "../../domain/wording";
+import { useToday } from "../../store/clock";
+import { useTypicalLengths } from "../../store/preferences";
+import { CycleStatus } from "./components/CycleStatus";
+import { LogButton } from "./components/LogButton";
+import { MonthCard } from "./components/MonthCard";
+import { OpenAttacks } from "./components/OpenAttacks";
+
+export const Today = () => {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const typical = useTypicalLengths();
+  return (
+    <Page
+      header={
+        <TitleBar
+          title={describeDay(today, "ddd D MMMM")}
+          right={
+            <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigate("Settings")} />
+          }
+        />
+      }
+      lead={typical && <CycleStatus today={today} typical={typical} />}
+      footer={<LogButton />}
+    >
+      <OpenAttacks />
+      <SyncQuestionCard />
+      <MonthCard today={today} />
+      {typical && (
+        <TileCard
+          icon={PeriodIcon}
+          wash="periodWash"
+          title="Log period"
+          onPress={() => navigate("Periods")}
+        />
+      )}
+      <TileCard
+        icon={InsightsIcon}
+        title="Insights"
+        onPress={() => navigate("Tabs", { screen: "Insights" })}
+      />
+      <TileCard
+        icon={ReportIcon}
+        title="Reports"
+        detail="A PDF for your doctor"
+        onPress={() => navigate("Reports")}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,46 @@
+import { create } from "zustand";
+
+import { joinPeriods, type PeriodSpan } from "../domain/periods";
+import type { Attack } from "../domain/records";
+import { listTags, type TagList } from "../domain/tags";
+import type { DiaryDatabase } from "../services/database/DiaryDatabase";
+import { readOpenAttacks, readPeriods, readTags } from "../services/database/queries";
+import type { Sql } from "../services/database/sql";
+import { reportFault } from "../utils/reportFault";
+import { tick } from "./clock";
+
+/** The little that most screens need. Attacks and doses stay in SQLite and are read by range. */
+type DiaryState = { openAttacks: Attack[]; periods: PeriodSpan[]; tags: TagList };
+
+export const useDiary = create<DiaryState>(() => ({
+  openAttacks: [],
+  periods: [],
+  tags: listTags([]),
+}));
+
+let opened: DiaryDatabase | undefined;
+
+export const diaryDatabase = () => {
+  if (!opened) throw new Error("The diary is not open yet.");
+  return opened;
+};
+
+const readState = async (sql: Sql, kinds: ReadonlySet<string>): Promise<Partial<DiaryState>> => ({
+  ...(kinds.has("attack") && { openAttacks: await readOpenAttacks(sql) }),
+  ...(kinds.has("period") && { periods: joinPeriods(await readPeriods(sql)) }),
+  ...(kinds.has("tag") && { tags: listTags(await readTags(sql)) }),
+});
+
+/** Memory follows the database: it changes only after a commit, by reading back. */
+export const followDiary = async (database: DiaryDatabase) => {
+  const refresh = async (kinds: ReadonlySet<string>) => {
+    const state = await database.read((sql) => readState(sql, kinds));
+    tick();
+    useDiary.setState(state);
+  };
+  await refresh(new Set(["attack", "period", "tag"]));
+  opened = database;
+  return database.onCommit(({ kinds }) => {
+    refresh(kinds).catch((error: unknown) => reportFault("refresh", error));
+  });
+};

@@ -1,0 +1,48 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
+import { AccessibilityInfo, useColorScheme } from "react-native";
+
+import { usePreferences } from "../store/preferences";
+import { LookContext, type Look } from "./look";
+import { CALM_PALETTE, DAY_PALETTE, NIGHT_PALETTE } from "./palettes";
+import { darkenSystemParts, useSystemTextScale } from "./system";
+import { CALM_TEXT_SCALE } from "./typeScale";
+
+type Props = { children: ReactNode };
+
+const useReduceMotion = () => {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+};
+
+export const LookProvider = ({ children }: Props) => {
+  const isCalm = usePreferences(({ calmMode }) => calmMode);
+  const isDark = useColorScheme() === "dark" || isCalm;
+  const systemScale = useSystemTextScale();
+  const isStill = useReduceMotion() || isCalm;
+
+  useLayoutEffect(() => darkenSystemParts(isCalm), [isCalm]);
+
+  const look = useMemo(
+    (): Look => ({
+      colors: isCalm ? CALM_PALETTE : isDark ? NIGHT_PALETTE : DAY_PALETTE,
+      scheme: isDark ? "dark" : "light",
+      textScale: systemScale * (isCalm ? CALM_TEXT_SCALE : 1),
+      isCalm,
+      isStill,
+    }),
+    [isCalm, isDark, isStill, systemScale],
+  );
+
+  return (
+    <LookContext value={look}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      {children}
+    </LookContext>
+  );
+};
