@@ -20,11 +20,10 @@ export const attachCloud = async (page: Page, connection: FakeConnection) => {
       addListener: (name, listener) => addEventListener(name, listener),
       ...Object.fromEntries(${JSON.stringify(PIPE_CALLS)}.map((call) => [call, (json) => callCloud(call, json)])),
     };
-    let expo;
-    globalThis.ExpoDomWebView = {};
-    Object.defineProperty(globalThis, "expo", {
-      get: () => expo,
-      set: (value) => Object.assign((expo = value).modules, { DiaryCloud }),
+    // After the bundle has loaded, or expo-sqlite would look for its own module there too.
+    addEventListener("DOMContentLoaded", () => {
+      globalThis.ExpoDomWebView = {};
+      if (globalThis.expo) expo.modules.DiaryCloud = DiaryCloud;
     });
   }`);
 };
