@@ -82,5 +82,6 @@ export const extensionFor = (
   // With no end known, the typical length may already cover the later start.
   const covered = first.end === null && second.start < first.start + typicalLength;
   const end = second.end ?? (covered ? null : second.start);
-  return { span: near, fields: fieldsOfSpan({ start: first.start, end }) };
+  const latestEnd = end === null ? null : Math.max(end, first.end ?? end);
+  return { span: near, fields: fieldsOfSpan({ start: first.start, end: latestEnd }) };
 };

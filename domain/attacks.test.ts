@@ -1,0 +1,59 @@
+import { expect, test } from "@jest/globals";
+
+import { bandOf, daysOf, durationMs, endingNow, sortOutOpen } from "./attacks";
+import { HOUR_MS } from "./days";
+import { at, attack, datesOf } from "./examples.test.support";
+import { describeLength } from "./wording";
+
+const NOW = at("04-21 12:00");
+
+test.each([
+  ["within a day", "03-01 08:00", "03-01 20:00", ["03-01", "03-01"]],
+  ["over two midnights", "02-28 23:00", "03-02 00:01", ["02-28", "03-02"]],
+  ["that ends at midnight", "03-01 20:00", "03-02 00:00", ["03-01", "03-01"]],
+  ["of no length at midnight", "03-02 00:00", "03-02 00:00", ["03-02", "03-02"]],
+  ["that is still open", "04-19 23:00", null, ["04-19", "04-21"]],
+])("the days of an attack %s", (_, start, end, days) => {
+  expect(datesOf(daysOf(attack(at(start), end && at(end)), NOW))).toEqual(days);
+});
+
+test("a flight east over the date line leaves an attack its first day", () => {
+  const flown = attack(at("03-02 08:00", "+13:00"), at("03-01 15:00", "-08:00"));
+  expect(datesOf(daysOf(flown, NOW))).toEqual(["03-02", "03-02"]);
+  expect(durationMs(flown, NOW) / HOUR_MS).toBe(4);
+});
+
+test("a forgotten attack counts for 168 hours, and is given no end", () => {
+  const forgotten = attack(at("04-01 12:00"), null);
+  expect(durationMs(forgotten, NOW) / HOUR_MS).toBe(168);
+  expect(datesOf(daysOf(forgotten, NOW))).toEqual(["04-01", "04-08"]);
+  expect(describeLength(forgotten)).toBe("no end recorded");
+});
+
+test("End takes the later of now and the start", () => {
+  expect(endingNow(at("04-21 09:00"), NOW)).toBe("2026-04-21T12:00:00+00:00");
+  expect(endingNow(at("04-21 12:04"), NOW)).toBe("2026-04-21T12:04:00+00:00");
+});
+
+test.each([
+  [0, "light"],
+  [3, "light"],
+  [4, "medium"],
+  [6, "medium"],
+  [7, "strong"],
+  [10, "strong"],
+])("severity %d is %s", (severity, band) => {
+  expect(bandOf(severity)).toBe(band);
+});
+
+test("of several open attacks, the one with the latest instant is ongoing", () => {
+  const east = attack(at("04-21 10:00", "+09:00"), null, { id: "east" });
+  const west = attack(at("04-20 22:00", "-07:00"), null, { id: "west" });
+  expect(sortOutOpen([west, east], NOW)).toEqual({ ongoing: west, unended: [east] });
+});
+
+test("an attack is ongoing for exactly 7 days", () => {
+  const open = attack(at("04-14 12:00"), null);
+  expect(sortOutOpen([open], NOW)).toEqual({ ongoing: open, unended: [] });
+  expect(sortOutOpen([open], at("04-21 12:01"))).toEqual({ ongoing: null, unended: [open] });
+});
