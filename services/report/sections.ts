@@ -60,7 +60,8 @@ const attackRows = (data: ReportData, attack: Attack, doses: readonly Dose[]) =>
   };
   const taken = doses.map(({ medicationId, dose, takenAt, relief }) => {
     const effect = relief !== null && `, relief: ${RELIEF_NAMES[relief]?.toLowerCase()}`;
-    return markup`<div>${medicationName(medicationId, tags)}${dose && ` ${dose}`}, ${at(takenAt)}${effect}</div>`;
+    // Unless it is isolated, a right-to-left name pulls the dose's number to its other side.
+    return markup`<div><bdi>${medicationName(medicationId, tags)}</bdi>${dose && ` ${dose}`}, ${at(takenAt)}${effect}</div>`;
   });
   const isEarlier = dayOf(startAt) < range.from;
   return [

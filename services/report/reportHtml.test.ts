@@ -1,0 +1,39 @@
+import { expect, test } from "@jest/globals";
+
+import { TYPICAL, at, attack, range } from "../../domain/examples.test.support";
+import { Device, makeWorld } from "../../testing/Device";
+import { addAttack } from "../database/attackWrites";
+import { reportHtml } from "./reportHtml";
+
+const report = async (options) => {
+  const { database } = await Device.install(makeWorld());
+  await addAttack(
+    database,
+    attack(at("03-31 20:00"), at("04-01 06:00"), { doses: [], notes: "<b>private" }),
+  );
+  return reportHtml(database, {
+    range: range("03-09", "04-30"),
+    now: at("06-01"),
+    typical: TYPICAL,
+    ...options,
+  });
+};
+
+test("each month has its figures, and a part month is marked", async () => {
+  const text = (await report()).replace(/(<[^>]+>)+/g, "|");
+  expect(text).toContain("|March 2026 (part: 9–31)|1|0|1|5.0|5|4|April 2026|1|0|0|–|–|6|");
+});
+
+test("an empty range says so", async () => {
+  expect(await report({ range: range("05-01", "05-31") })).toContain("No attacks recorded");
+});
+
+test("notes appear only on request, escaped", async () => {
+  expect(await report({ withNotes: false })).not.toContain("private");
+  expect(await report({ withNotes: true })).toContain("&lt;b&gt;private");
+});
+
+test("with tracking off, the page says nothing of cycles", async () => {
+  expect(await report()).toContain("Cycle phases");
+  expect((await report({ typical: null })).split("<body>")[1]).not.toMatch(/cycle|period|phase/i);
+});
