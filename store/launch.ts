@@ -12,7 +12,7 @@ import { startSync } from "./sync";
 export type Launch = { fault?: string; stop(): void };
 
 /** Long enough for the first screen to have its data. */
-const TIDY_DELAY_MS = 1000;
+const PURGE_DELAY_MS = 1000;
 
 /** Never rejects, and never wipes a database that will not open. */
 export const launch = async (): Promise<Launch> => {
@@ -21,13 +21,15 @@ export const launch = async (): Promise<Launch> => {
     const database = await openOnDevice();
     const stopFollowing = await followDiary(database);
     await preferences;
-    const tidy = async () => {
+    // At once, before a new report or export can exist. A leftover is no reason not to open.
+    try {
       removeTemporaryFiles();
-      await purgeIfNeverSynced(database);
-    };
+    } catch (error) {
+      reportFault("temporary files", error);
+    }
     const timer = setTimeout(
-      () => tidy().catch((error: unknown) => reportFault("tidy", error)),
-      TIDY_DELAY_MS,
+      () => purgeIfNeverSynced(database).catch((error: unknown) => reportFault("purge", error)),
+      PURGE_DELAY_MS,
     );
     const stops = [stopFollowing, startClock(), startSync(database), () => clearTimeout(timer)];
     return { stop: () => stops.forEach((stop) => stop()) };

@@ -13,6 +13,9 @@ import { Entry } from "./components/Entry";
 /** Short and with no bounce: movement hurts, and the next tap should not have to wait. */
 const SLIDE = { duration: 160 };
 
+const Background = () => <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+const Handle = () => <View style={useStyles().handle} />;
+
 const Sheet = () => {
   const styles = useStyles();
   const { isStill } = useLook();
@@ -38,8 +41,13 @@ const Sheet = () => {
         maxDynamicContentSize={height - top}
         // As one accessible element, the sheet would hide its controls from VoiceOver.
         accessible={false}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        // The library's own parts call themselves sliders, which they are not.
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={closeQuickLog}
       >
         <BottomSheetScrollView>
@@ -57,6 +65,13 @@ export const QuickLog = () => (useQuickLog(({ isOpen }) => isOpen) ? <Sheet /> :
 const useStyles = themedSheet((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   background: { backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  handle: { width: 40, backgroundColor: colors.line },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    backgroundColor: colors.line,
+  },
   content: { paddingHorizontal: 16, gap: 16 },
 }));
