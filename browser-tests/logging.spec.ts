@@ -1,0 +1,108 @@
+import { expect, test } from "./fixtures";
+
+test("two taps save severity 5, and a double tap saves once", async ({ app }) => {
+  await app.id("log-migraine").click();
+  await expect(app.id("save-attack")).toHaveText("Save severity 5");
+  await app.id("save-attack").evaluate((button) => [button.click(), button.click()]);
+  await expect(app.id("finish")).toBeVisible();
+  await app.page.reload();
+  await expect(app.id("month-line")).toHaveText("1 attack, avg 5.0");
+});
+
+test("the new entry survives the question about an open attack", async ({ app }) => {
+  await app.quickLog(3);
+  await app.returnAt("2026-04-08T20:00:00+02:00");
+  await app.id("log-migraine").click();
+  await app.id("severity-9").click();
+  await app.id("save-attack").click();
+  await app.button("Keep it and open it").click();
+  await expect(app.id("attack-summary")).toHaveText("Ongoing for 6 h");
+  await app.back();
+  await app.button("Save severity 9").click();
+  await app.button("Choose its end").click();
+  await app.field("End").fill("2026-04-08T15:00");
+  await app.button("End it and save the new one").click();
+  await app.id("finish").click();
+  await expect(app.id("ongoing-card")).toContainText("Severity 9");
+  await app.tab("History");
+  await expect(app.id("day-attack")).toHaveText([/Severity 3.*1 h/, /Severity 9.*ongoing/]);
+});
+
+test("a future start is refused, and one over 7 days ago goes to the full form", async ({
+  app,
+}) => {
+  await app.id("log-migraine").click();
+  await app.field("Start").fill("2026-04-08T15:00");
+  await expect(app.text("The start can’t be in the future.")).toBeVisible();
+  await app.field("Start").fill("2026-03-20T08:00");
+  await app.id("severity-8").click();
+  await app.id("save-attack").click();
+  await expect(app.text("Add attack")).toBeVisible();
+  await expect(app.field("Start")).toHaveValue("2026-03-20T08:00");
+  await expect(app.id("severity-8")).toBeChecked();
+});
+
+test("leaving a changed form asks first, and so does deleting", async ({ app }) => {
+  await app.quickLog(5);
+  await app.text("Ongoing for").click();
+  await app.field("Notes").fill("dark room");
+  await app.back();
+  await app.button("Keep editing").click();
+  await expect(app.field("Notes")).toHaveValue("dark room");
+  await app.button("Delete attack").click();
+  await app.button("Delete").click();
+  await expect(app.id("month-line")).toHaveText("No attacks this month");
+});
+
+test("a period can be extended, edited and deleted, and an overlap is refused", async ({ app }) => {
+  await app.open("/periods");
+  await app.logPeriod("2026-03-20");
+  await app.field("First day").fill("2026-03-27");
+  await app.id("save-period").click();
+  await app.button("Extend that period").click();
+  await expect(app.id("period")).toHaveText(/20 Mar 2026 – 27 Mar 2026/);
+  await app.id("period").click();
+  await app.field("Last day").fill("2026-03-24");
+  await app.id("save-period-changes").click();
+  await app.id("period").filter({ hasText: "5 days" }).click();
+  await app.button("Delete period").click();
+  await app.button("Delete").click();
+  await expect(app.text("No periods yet")).toBeVisible();
+  await app.logPeriod("2026-03-01");
+  await app.field("First day").fill("2026-03-01");
+  await expect(app.text("These days overlap")).toBeVisible();
+});
+
+test("a list entry can be renamed, archived and restored", async ({ app }) => {
+  await app.open("/settings/lists");
+  await app.button("aura").click();
+  await app.field("Name").fill("NAUSEA");
+  await app.id("save-name").click();
+  await expect(app.text("That name is on this list already.")).toBeVisible();
+  await app.field("Name").fill("zigzags");
+  await app.id("save-name").click();
+  await app.button("zigzags").click();
+  await app.button("Archive").click();
+  await app.text("Archived").click();
+  await app.button("Restore").click();
+  await expect(app.button("zigzags")).toBeVisible();
+});
+
+test("a swipe changes the month", async ({ app }) => {
+  await app.tab("History");
+  await app.id("day-2026-04-14").hover();
+  const { y } = await app.id("day-2026-04-14").boundingBox();
+  await app.page.mouse.down();
+  await app.page.mouse.move(330, y + 24, { steps: 8 });
+  await app.page.mouse.up();
+  await expect(app.text("March 2026")).toBeVisible();
+});
+
+test("a second tab says calmly why it cannot open the diary", async ({ app }) => {
+  const second = await app.page.context().newPage();
+  await second.goto(app.origin);
+  await expect(second.getByText("It is open in another tab")).toBeVisible();
+  await app.page.close();
+  await second.getByRole("button", { name: "Try again" }).click();
+  await expect(second.getByTestId("log-migraine")).toBeVisible();
+});
