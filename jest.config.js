@@ -22,8 +22,6 @@ module.exports = {
       setupFiles: ["react-native-gesture-handler/jestSetup", "./testing/jest/nativeModules.js"],
       moduleNameMapper: {
         "\\.svg$": "<rootDir>/testing/jest/svg.js",
-        // Jest would pick the Node build; Metro picks this one.
-        "^@exodus/bytes/utf16.js$": "<rootDir>/node_modules/@exodus/bytes/utf16.native.js",
       },
       transform: { ...transform, "\\.mjs$": "babel-jest" },
       transformIgnorePatterns: transformAllBut([

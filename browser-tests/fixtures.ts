@@ -11,6 +11,7 @@ export const NOW = "2026-04-08T14:00:00+02:00";
 /** Every test also fails on an uncaught error, or on a request that leaves the app's origin. */
 export const test = base.extend({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern, even empty
     async ({}, provide) => {
       const { origin, close } = await servePreview();
       await provide(origin);

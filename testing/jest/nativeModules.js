@@ -27,3 +27,5 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 jest.mock("victory-native", () => ({ CartesianChart: () => null }));
+// Seeing Node's Buffer, @exodus/bytes takes Expo's UTF-8-only decoder for Node's own.
+Object.defineProperty(globalThis, "TextDecoder", { value: require("node:util").TextDecoder });
