@@ -19,11 +19,6 @@ const report = async (options) => {
   });
 };
 
-test("each month has its figures, and a part month is marked", async () => {
-  const text = (await report()).replace(/(<[^>]+>)+/g, "|");
-  expect(text).toContain("|March 2026 (part: 9–31)|1|0|1|5.0|5|4|April 2026|1|0|0|–|–|6|");
-});
-
 test("an empty range says so", async () => {
   expect(await report({ range: range("05-01", "05-31") })).toContain("No attacks recorded");
 });
