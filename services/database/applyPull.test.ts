@@ -12,6 +12,7 @@ import {
   notesOn,
   phoneAndTablet,
   relaunch,
+  sharedAttack,
   sync,
   zoneOf,
 } from "../../testing/cloudKit/scenario";
@@ -68,9 +69,8 @@ test.each(["INTO records", "SET token"])(
 );
 
 test("an attack deleted on one device takes the dose that another added meanwhile", async () => {
-  const { world, random, phone, tablet } = await phoneAndTablet();
-  const [id, doseId] = [await logAttack(phone), random.uuid()];
-  await sync(tablet);
+  const { world, random, phone, tablet, id } = await sharedAttack();
+  const doseId = random.uuid();
   goOffline(tablet);
   await editAttack(tablet, id, { doses: [{ ...DOSE, id: doseId }] });
   const [dose] = (await tablet.diary()).doses;

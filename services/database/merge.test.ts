@@ -7,21 +7,19 @@ import {
   editAttack,
   goOffline,
   inCloud,
-  logAttack,
   notesOn,
-  phoneAndTablet,
+  sharedAttack,
   sync,
   zoneOf,
 } from "../../testing/cloudKit/scenario";
 import { deleteAttack, updateAttack } from "./attackWrites";
 
 const apart = async () => {
-  const scene = await phoneAndTablet();
-  const id = await logAttack(scene.phone);
-  await sync(scene.phone, scene.tablet);
+  const scene = await sharedAttack();
+  await sync(scene.phone);
   goOffline(scene.phone, scene.tablet);
   scene.clock.leap(1000);
-  return { ...scene, id };
+  return scene;
 };
 
 test.each(["earlier", "later"])(

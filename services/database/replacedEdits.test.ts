@@ -5,9 +5,8 @@ import {
   attackOn,
   editAttack,
   goOffline,
-  logAttack,
-  phoneAndTablet,
   relaunch,
+  sharedAttack,
   sync,
 } from "../../testing/cloudKit/scenario";
 import { deleteAttack } from "./attackWrites";
@@ -17,16 +16,14 @@ const replacedOn = (device) => device.database.read(readReplacedEdits);
 
 /** The offline tablet edits first, so its edit loses to the phone's when it reconnects. */
 const clash = async (onTablet, onPhone) => {
-  const scene = await phoneAndTablet();
-  const { clock, phone, tablet } = scene;
-  const id = await logAttack(phone);
-  await sync(tablet);
+  const scene = await sharedAttack();
+  const { clock, phone, tablet, id } = scene;
   goOffline(tablet);
   await editAttack(tablet, id, onTablet);
   clock.leap(1000);
   await editAttack(phone, id, onPhone);
   await sync(tablet, phone);
-  return { ...scene, id, edits: await replacedOn(tablet) };
+  return { ...scene, edits: await replacedOn(tablet) };
 };
 
 test("the device that meets both versions keeps the losing one, across a relaunch", async () => {

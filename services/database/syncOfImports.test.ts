@@ -6,9 +6,8 @@ import {
   editAttack,
   goOffline,
   inCloud,
-  logAttack,
   notesOn,
-  phoneAndTablet,
+  sharedAttack,
   sync,
 } from "../../testing/cloudKit/scenario";
 import { Device } from "../../testing/Device";
@@ -18,12 +17,10 @@ import { deleteAttack } from "./attackWrites";
 import { importRecords } from "./importRecords";
 
 const exported = async () => {
-  const scene = await phoneAndTablet();
-  const id = await logAttack(scene.phone, { notes: "in the file" });
-  await sync(scene.tablet);
+  const scene = await sharedAttack({ notes: "in the file" });
   const { attacks } = await scene.phone.diary();
   scene.clock.leap(1000);
-  return { ...scene, id, attacks };
+  return { ...scene, attacks };
 };
 
 /** A new device imports the file and only then turns sync on. */

@@ -19,6 +19,7 @@ import {
   pushesIn,
   recordsOn,
   relaunch,
+  sharedAttack,
   sync,
   syncingDevice,
   tagsOn,
@@ -58,9 +59,7 @@ test("three new devices share six tags, and a renamed starter outlives a reinsta
 test.each(["valid", "expired"])(
   "a device back after 100 days, its token %s, drops a purged attack and sends its own",
   async (token) => {
-    const { world, clock, phone, tablet } = await phoneAndTablet();
-    const id = await logAttack(phone, { notes: "deleted" });
-    await sync(tablet);
+    const { world, clock, phone, tablet, id } = await sharedAttack({ notes: "deleted" });
     goOffline(tablet);
     await logAttack(tablet, { notes: "logged while away" });
     await deleteAttack(phone.database, id);
@@ -229,9 +228,7 @@ test("a device and its clone from a backup converge after both are edited", asyn
 test.each(ZONE_LOSSES)(
   "iCloud data lost as %s: each device asks, uploads nothing unasked, and can resume",
   async (loss) => {
-    const { world, clock, cloud, phone, tablet } = await phoneAndTablet();
-    await logAttack(phone, { notes: "before" });
-    await sync(tablet);
+    const { world, clock, cloud, phone, tablet } = await sharedAttack({ notes: "before" });
     cloud.loseZone("own", loss);
     await logAttack(tablet, { notes: "after" });
     await clock.advance(HOUR_MS);
@@ -341,9 +338,7 @@ describe("missing answers", () => {
 });
 
 test("an end time on the phone and a note on a stale tablet can both be had", async () => {
-  const { clock, phone, tablet } = await phoneAndTablet();
-  const id = await logAttack(phone, { endAt: null });
-  await sync(tablet);
+  const { clock, phone, tablet, id } = await sharedAttack({ endAt: null });
   goOffline(tablet);
   await endAttack(phone.database, { id, endAt: ATTACK.endAt });
   await clock.advance(MINUTE_MS);

@@ -59,6 +59,14 @@ export const logAttack = async (device: Device, fields: Partial<AttackDraft> = {
   return id;
 };
 
+/** A phone and a tablet that both hold the attack `id`. */
+export const sharedAttack = async (fields: Partial<AttackDraft> = {}) => {
+  const scene = await phoneAndTablet();
+  const id = await logAttack(scene.phone, fields);
+  await sync(scene.tablet);
+  return { ...scene, id };
+};
+
 export const attackOn = (device: Device, id: string) =>
   device.database.read((sql) => readAttack(sql, id));
 
