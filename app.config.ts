@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   backgroundColor: SPLASH_COLOR,
   icon: "./assets/icon.png",
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,

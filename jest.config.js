@@ -1,5 +1,7 @@
 const { transform } = require("jest-expo/ios/jest-preset");
 
+const SOURCES = "\\.[jt]sx?$";
+const { caller } = transform[SOURCES][1];
 const BUILT = ["<rootDir>/.cache/", "<rootDir>/dist/"];
 const transformAllBut = (names) => [`/node_modules/(?!(${names.join("|")}))`];
 
@@ -23,7 +25,12 @@ module.exports = {
       moduleNameMapper: {
         "\\.svg$": "<rootDir>/testing/jest/svg.js",
       },
-      transform: { ...transform, "\\.mjs$": "babel-jest" },
+      transform: {
+        ...transform,
+        // The screens are tested as they ship: through the React Compiler.
+        [SOURCES]: ["babel-jest", { caller: { ...caller, supportsReactCompiler: true } }],
+        "\\.mjs$": "babel-jest",
+      },
       transformIgnorePatterns: transformAllBut([
         ...["react-native", "@react-native", "@react-navigation", "expo", "@expo", "@gorhom"],
         ...[

@@ -57,10 +57,22 @@ const [CLEAR, CONTINUES, STARTS] = [0, 1, 2];
 /** How many of some days are clear, continue an attack, or start one. */
 type Tally = [number, number, number];
 
-/** For each day of the window, 1 + its index in `PHASES`, or `UNTRACKED`. */
+/** For each cycle day up to the unknown phase, 1 + its index in `PHASES`. */
+const mapCycle = (periodLen: number, cycleLen: number) => {
+  const cycle: number[] = [];
+  for (;;) {
+    const phase = phaseOf(cycle.length + 1, periodLen, cycleLen);
+    if (phase === null) return cycle;
+    cycle.push(PHASES.indexOf(phase) + 1);
+  }
+};
+
+/** The same for each day of the window, or `UNTRACKED`. */
 const mapPhases = ({ periods, typical }: Input, window: DayRange) => {
   const phases = new Uint8Array(Math.max(0, window.to - window.from + 1));
   const cycleLen = cycleLength(periods, typical);
+  // Cycles differ only in the period's length, so each shape is worked out once.
+  const cycles = new Map<number, number[]>();
   let completeCycles = 0;
   let gapsLeftOut = 0;
   periods.forEach((period, index) => {
@@ -73,11 +85,9 @@ const mapPhases = ({ periods, typical }: Input, window: DayRange) => {
     }
     if (next !== undefined && from === period.start && to === next - 1) completeCycles++;
     const periodLen = periodLength(period, typical);
-    for (let day = from; day <= to; day++) {
-      const phase = phaseOf(day - period.start + 1, periodLen, cycleLen);
-      if (phase === null) break;
-      phases[day - window.from] = PHASES.indexOf(phase) + 1;
-    }
+    const cycle = cycles.get(periodLen) ?? mapCycle(periodLen, cycleLen);
+    cycles.set(periodLen, cycle);
+    phases.set(cycle.slice(from - period.start, to + 1 - period.start), from - window.from);
   });
   return { phases, completeCycles, gapsLeftOut };
 };

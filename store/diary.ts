@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { joinPeriods, type PeriodSpan } from "../domain/periods";
 import type { Attack } from "../domain/records";
 import { listTags, type TagList } from "../domain/tags";
-import type { DiaryDatabase } from "../services/database/DiaryDatabase";
+import type { DiaryDatabase, Mirror } from "../services/database/DiaryDatabase";
 import { readOpenAttacks, readPeriods, readTags } from "../services/database/queries";
 import type { Sql } from "../services/database/sql";
 import { reportFault } from "../utils/reportFault";
@@ -31,16 +31,17 @@ const readState = async (sql: Sql, kinds: ReadonlySet<string>): Promise<Partial<
   ...(kinds.has("tag") && { tags: listTags(await readTags(sql)) }),
 });
 
+const refresh: Mirror = async (sql, kinds) => {
+  const state = await readState(sql, kinds);
+  tick();
+  useDiary.setState(state);
+};
+
 /** Memory follows the database: it changes only after a commit, by reading back. */
 export const followDiary = async (database: DiaryDatabase) => {
-  const refresh = async (kinds: ReadonlySet<string>) => {
-    const state = await database.read((sql) => readState(sql, kinds));
-    tick();
-    useDiary.setState(state);
-  };
-  await refresh(new Set(["attack", "period", "tag"]));
+  await database.read((sql) => refresh(sql, new Set(["attack", "period", "tag"])));
   opened = database;
-  return database.onCommit(({ kinds }) => {
-    refresh(kinds).catch((error: unknown) => reportFault("refresh", error));
-  });
+  database.mirror = (sql, kinds) =>
+    refresh(sql, kinds).catch((error: unknown) => reportFault("refresh", error));
+  return () => void (database.mirror = null);
 };

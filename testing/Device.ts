@@ -73,6 +73,7 @@ export class Device {
       {
         after: (ms, action) => clock.after(ms, () => process.isAlive && action()),
         random: random.next,
+        breathe: async () => undefined,
       },
       (status) => process.isAlive && (this.status = status),
     );

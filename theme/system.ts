@@ -1,4 +1,7 @@
-import { Appearance, useWindowDimensions } from "react-native";
+import { Appearance, useWindowDimensions, type ViewStyle } from "react-native";
+
+/** Laid out, but neither seen nor touched. */
+export const UNSEEN: ViewStyle = { opacity: 0, pointerEvents: "none" };
 
 export const useSystemTextScale = () => useWindowDimensions().fontScale;
 

@@ -4,6 +4,9 @@ const BROWSER_DEFAULT_SIZE = 16;
 const textScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / BROWSER_DEFAULT_SIZE;
 
+/** A transparent element would still take the keyboard's focus. */
+export const UNSEEN = { visibility: "hidden" } as typeof Phone.UNSEEN;
+
 export const useSystemTextScale: typeof Phone.useSystemTextScale = () => textScale;
 
 export const darkenSystemParts: typeof Phone.darkenSystemParts = (isForced) => {

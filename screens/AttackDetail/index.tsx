@@ -21,8 +21,8 @@ const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
   const stored = useDiaryQuery(
     useCallback(
       async (sql: Sql) => {
-        const attack = await readAttack(sql, id);
-        return attack && draftOf(attack, await readDosesOf(sql, [id]));
+        const [attack, doses] = await Promise.all([readAttack(sql, id), readDosesOf(sql, [id])]);
+        return attack && draftOf(attack, doses);
       },
       [id],
     ),

@@ -9,13 +9,19 @@ import { useDiaryQuery } from "../../hooks/useDiaryQuery";
 import { readAttackTimes } from "../../services/database/queries";
 import { useTypicalLengths } from "../../store/preferences";
 import { openQuickLog } from "../../store/quickLog";
-import { Months } from "./components/Months";
+import { HalfYear } from "./components/HalfYear";
+import { MonthFigures } from "./components/MonthFigures";
 import { PhaseCard } from "./components/PhaseCard";
+import { useMonth } from "./useMonth";
+
+const ATTACKS = ["attack"];
+const readNothing = async () => null;
 
 export const Insights = () => {
   const { navigate } = useNavigation();
   const typical = useTypicalLengths();
-  const attacks = useDiaryQuery(readAttackTimes);
+  const attacks = useDiaryQuery(typical ? readAttackTimes : readNothing, ATTACKS);
+  const { shown, step } = useMonth();
 
   const logFirst = () => {
     navigate("Tabs", { screen: "Today" });
@@ -24,7 +30,7 @@ export const Insights = () => {
 
   return (
     <Page header={<TitleBar title="Insights" />}>
-      {attacks?.length === 0 && (
+      {shown?.firstDays.attack === null && (
         <EmptyState
           icon={InsightsIcon}
           title="No attacks yet"
@@ -33,8 +39,11 @@ export const Insights = () => {
           <Button label="Log migraine" kind="soft" onPress={logFirst} />
         </EmptyState>
       )}
-      {attacks && typical && <PhaseCard attacks={attacks} typical={typical} />}
-      <Months />
+      {shown && attacks && typical && <PhaseCard attacks={attacks} typical={typical} />}
+      {shown && <MonthFigures shown={shown} onStep={step} />}
+      {shown && shown.firstDays.any !== null && (
+        <HalfYear lastMonth={shown.month} firstDay={shown.firstDays.any} />
+      )}
     </Page>
   );
 };

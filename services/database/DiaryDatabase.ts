@@ -14,6 +14,9 @@ export type Transaction = Host & {
 
 export type Commit = { kinds: ReadonlySet<string>; origin: "user" | "sync" };
 
+/** Reads back what a commit changed. It must not fail, nor use the queue that it is holding. */
+export type Mirror = (sql: Sql, kinds: ReadonlySet<string>) => Promise<void>;
+
 /** After this many restarts, background work finishes even if the user has to wait. */
 const MAX_RESTARTS = 5;
 
@@ -26,6 +29,8 @@ class GaveWay extends Error {}
 export class DiaryDatabase {
   private tail: Promise<unknown> = Promise.resolve();
   private waiting = 0;
+  /** Runs in the commit's own turn, so memory is current by the time that a write resolves. */
+  mirror: Mirror | null = null;
   private readonly listeners = new Set<(commit: Commit) => void>();
 
   private constructor(
@@ -53,6 +58,11 @@ export class DiaryDatabase {
     });
     this.tail = result.catch(() => undefined);
     return result;
+  }
+
+  /** Resolves when the work that is now in the queue has ended. */
+  settled() {
+    return this.tail;
   }
 
   /** Resolves only after the commit. A failure leaves nothing written. */
@@ -96,7 +106,9 @@ export class DiaryDatabase {
         await sql.execAsync("ROLLBACK").catch(() => undefined);
         throw error;
       }
-      if (touched.size > 0) this.listeners.forEach((notify) => notify({ kinds: touched, origin }));
+      if (touched.size === 0) return result;
+      await this.mirror?.(sql, touched);
+      this.listeners.forEach((notify) => notify({ kinds: touched, origin }));
       return result;
     });
   }

@@ -21,7 +21,7 @@ export type Pull = {
   token: string;
 };
 
-const VERSIONS_PER_STEP = 200;
+const VERSIONS_PER_STEP = 100;
 
 /** The latest import whose rows still wait for a complete pull. Read before that pull begins. */
 export const readImportMark = (sql: Sql) =>

@@ -23,5 +23,9 @@ export const connect: typeof Phone.connect = async (name) => {
   if (!window.isSecureContext) throw new Refusal("A browser stores it only on localhost or HTTPS.");
   if (!isHeld) await holdLock(name);
   isHeld = true;
-  return openDatabaseAsync(name);
+  const database = await openDatabaseAsync(name);
+  // A browser opens and deletes files slowly, so the journal stays open and is emptied on commit.
+  await database.execAsync(`
+    PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY`);
+  return database;
 };

@@ -56,6 +56,9 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE imports (last_mark INTEGER NOT NULL);
   INSERT INTO imports VALUES (0);
   `,
+  // The phase comparison reads every attack's times; this spares it their notes and their doses.
+  `CREATE INDEX attack_times ON records (data ->> 'startAt', data ->> 'endAt')
+    WHERE kind = 'attack' AND data IS NOT NULL`,
 ];
 
 export const migrate = async (sql: Sql, migrations = MIGRATIONS) => {

@@ -2,9 +2,10 @@ import { randomUUID } from "expo-crypto";
 
 import { connect } from "./connection";
 import { DiaryDatabase } from "./DiaryDatabase";
+import { keepingStatements } from "./keepingStatements";
 
 export const openOnDevice = async () =>
-  DiaryDatabase.open(await connect("diary.db"), {
+  DiaryDatabase.open(keepingStatements(await connect("diary.db")), {
     now: () => Date.now(),
     newId: () => randomUUID(),
   });

@@ -1,8 +1,8 @@
 import { byStart, type AttackTimes } from "../../domain/attacks";
-import { dateOf, dayOf, instantOf, type DayRange } from "../../domain/days";
+import { dateOf, dayOf, instantOf, type DayRange, type PlainDate } from "../../domain/days";
 import type { Diary, Dose, RecordKind, Stored } from "../../domain/records";
 import { withStarters } from "../../domain/tags";
-import { selectJson, selectValue, type Sql, type SqlValue } from "./sql";
+import { IN_LIST, selectJson, type Sql, type SqlValue } from "./sql";
 
 /** An attack lasts 7 days at most, and a change of time zone can add two dates to that. */
 const LONGEST_REACH_DAYS = 9;
@@ -41,12 +41,13 @@ export const readEntries = async (sql: Sql, range: DayRange) => ({
 export const readAttackTimes = (sql: Sql) =>
   selectJson<AttackTimes>(
     sql,
-    "json_object('startAt', data ->> 'startAt', 'endAt', data ->> 'endAt')",
-    `records WHERE ${live("attack")}`,
+    `'{"startAt":"' || (data ->> 'startAt') || '","endAt":' ||
+      ifnull('"' || (data ->> 'endAt') || '"', 'null') || '}'`,
+    `records INDEXED BY attack_times WHERE ${live("attack")}`,
   );
 
 export const readDosesOf = async (sql: Sql, attackIds: readonly string[]) => {
-  const where = "attack_id IN (SELECT value FROM json_each(?))";
+  const where = `attack_id ${IN_LIST}`;
   return (await select<"dose">(sql, where, [JSON.stringify(attackIds)])).sort(byTimeTaken);
 };
 
@@ -55,13 +56,15 @@ export const readAttack = async (sql: Sql, id: string) => {
   return attack ?? null;
 };
 
-/** The day of the earliest attack, dose or period. */
-export const readFirstDay = async (sql: Sql) => {
+/** The day of the earliest attack, and that of the earliest attack, dose or period. */
+export const readFirstDays = async (sql: Sql) => {
   const firsts = (["attack", "dose", "period"] as const)
-    .map((kind) => `SELECT min(day) AS day FROM records WHERE ${live(kind)}`)
+    .map((kind) => `SELECT min(day) AS date FROM records WHERE ${live(kind)}`)
     .join(" UNION ALL ");
-  const date = await selectValue<string>(sql, `SELECT min(day) FROM (${firsts})`);
-  return date === null ? null : dayOf(date);
+  const dates = await selectJson<PlainDate | null>(sql, "json_quote(date)", `(${firsts})`);
+  const days = dates.map((date) => (date === null ? null : dayOf(date)));
+  const known = days.filter((day) => day !== null);
+  return { attack: days[0] ?? null, any: known.length > 0 ? Math.min(...known) : null };
 };
 
 export const readDiary = async (sql: Sql): Promise<Diary> => ({

@@ -1,18 +1,20 @@
 import type { Version } from "../../domain/records";
 import type { WireRecord } from "../../modules/diary-cloud/pipe";
+import { batches } from "../../utils/batches";
 import type { Pull, Unreadable } from "../database/applyPull";
 import type { Pulled } from "../database/merge";
 import type { CloudCall } from "./cloudCalls";
 import { SyncFault, isFault } from "./faults";
 import { MARKER_ID, decodeMarker, decodeVersion, encodeMarker, encodeVersion } from "./payload";
-import type { Account, Diary, SyncStore } from "./SyncStore";
+import type { Account, CloudDiary, SyncStore } from "./SyncStore";
 
 const PAGE_SIZE = 200;
+const RECORDS_PER_STEP = 40;
 
 const markerIn = (records: readonly WireRecord[]) => records.find(({ id }) => id === MARKER_ID);
 
 /** The marker's nonce and date, once it has proved to be this diary's. */
-const ownMarker = (record: WireRecord | undefined, { diaryId }: Diary) => {
+const ownMarker = (record: WireRecord | undefined, { diaryId }: CloudDiary) => {
   const marker = decodeMarker(record);
   if (marker?.diaryId !== diaryId) throw new SyncFault("diaryGone");
   return { nonce: marker.nonce, date: record?.modifiedAt ?? null };
@@ -22,6 +24,7 @@ export class CloudKitStore implements SyncStore {
   constructor(
     private readonly call: CloudCall,
     private readonly newId: () => string,
+    private readonly giveWay: () => Promise<unknown>,
   ) {}
 
   async accountStatus(): Promise<Account> {
@@ -45,7 +48,7 @@ export class CloudKitStore implements SyncStore {
     return marker.diaryId;
   }
 
-  async pull(sinceToken: string | null, from: Diary, confirm = false): Promise<Pull> {
+  async pull(sinceToken: string | null, from: CloudDiary, confirm = false): Promise<Pull> {
     try {
       return await this.readPages(sinceToken, from, confirm);
     } catch (error) {
@@ -56,7 +59,7 @@ export class CloudKitStore implements SyncStore {
 
   async push(
     records: readonly Version[],
-    onto: Diary & { nonce: string | null },
+    onto: CloudDiary & { nonce: string | null },
     purge: readonly string[] = [],
   ) {
     const ids = [MARKER_ID, ...records.map(({ id }) => id)];
@@ -75,7 +78,7 @@ export class CloudKitStore implements SyncStore {
     return { nonce, date: markerIn(saved)?.modifiedAt ?? null };
   }
 
-  private async readPages(since: string | null, from: Diary, confirm: boolean): Promise<Pull> {
+  private async readPages(since: string | null, from: CloudDiary, confirm: boolean): Promise<Pull> {
     // A later page may bring a later state of the same record. Null is a hard delete.
     const changes = new Map<string, Pulled | Unreadable | null>();
     let marker: Pull["marker"] = null;
@@ -94,9 +97,12 @@ export class CloudKitStore implements SyncStore {
       if (!page.token || page.moreComing === undefined) throw new SyncFault("unreachable");
       if (page.records.length + page.deletedIds.length > 0) await this.expectAccount(from.account);
       for (const id of page.deletedIds) changes.set(id, null);
-      for (const record of page.records) {
-        if (record.id === MARKER_ID) marker = ownMarker(record, from);
-        else changes.set(record.id, decodeVersion(record));
+      for (const records of batches(page.records, RECORDS_PER_STEP)) {
+        for (const record of records) {
+          if (record.id === MARKER_ID) marker = ownMarker(record, from);
+          else changes.set(record.id, decodeVersion(record));
+        }
+        await this.giveWay();
       }
       [token, more] = [page.token, page.moreComing];
       pages++;

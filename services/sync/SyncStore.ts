@@ -3,7 +3,7 @@ import type { AccountStatus } from "../../modules/diary-cloud/pipe";
 import type { Pull } from "../database/applyPull";
 import type { Binding, MarkerState } from "../database/binding";
 
-export type Diary = Pick<Binding, "account" | "diaryId">;
+export type CloudDiary = Pick<Binding, "account" | "diaryId">;
 
 export type Account =
   { status: "available"; id: string } | { status: Exclude<AccountStatus, "available"> };
@@ -19,12 +19,12 @@ export type SyncStore = {
    * Every change since the token, from this diary and no other. With `confirm`, even an empty
    * answer is proved to come from it.
    */
-  pull(sinceToken: string | null, from: Diary, confirm?: boolean): Promise<Pull>;
+  pull(sinceToken: string | null, from: CloudDiary, confirm?: boolean): Promise<Pull>;
 
   /** Saves and purges all or nothing, and only if nobody has pushed since `onto.nonce`. */
   push(
     records: readonly Version[],
-    onto: Diary & Pick<Binding, "nonce">,
+    onto: CloudDiary & Pick<Binding, "nonce">,
     purge?: readonly string[],
   ): Promise<MarkerState>;
 };

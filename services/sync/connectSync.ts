@@ -14,7 +14,9 @@ export const connectSync = (
   timers: Timers,
   onStatus: (status: SyncStatus) => void,
 ) => {
-  const store = new CloudKitStore(cloudCalls(pipe, timers), database.host.newId);
+  // A save is many short trips to SQLite, and each would otherwise wait behind some of sync's work.
+  const giveWay = () => timers.breathe().then(() => database.settled());
+  const store = new CloudKitStore(cloudCalls(pipe, timers), database.host.newId, giveWay);
   const schedule = new SyncSchedule(new SyncEngine(database, store), timers, onStatus);
   database.onCommit(({ origin }) => {
     if (origin === "user") schedule.request();

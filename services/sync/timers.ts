@@ -1,9 +1,13 @@
+import { breathe } from "../../utils/breathe";
+
 export type Cancel = () => void;
 
 /** Time and chance, handed in so that tests and the simulation can run them. */
 export type Timers = {
   after(ms: number, action: () => void): Cancel;
   random(): number;
+  /** Lets the screen draw and answer taps. */
+  breathe(): Promise<void>;
 };
 
 export const deviceTimers: Timers = {
@@ -12,4 +16,5 @@ export const deviceTimers: Timers = {
     return () => clearTimeout(timer);
   },
   random: Math.random,
+  breathe,
 };

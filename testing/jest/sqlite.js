@@ -13,13 +13,13 @@ class NativeDatabase {
     disk.sqlite.run(source);
   }
   async prepareAsync(statement, source) {
-    disk.onStatement?.(source);
-    statement.prepared = disk.sqlite.prepare(source);
+    Object.assign(statement, { source, prepared: disk.sqlite.prepare(source) });
   }
 }
 
 class NativeStatement {
   async runAsync(_database, params) {
+    disk.onStatement?.(this.source);
     this.prepared.bind(Object.values(params));
     this.hasRows = this.prepared.step();
     return {

@@ -7,11 +7,15 @@ export const onboard = async (page: Page, origin = "") => {
   await page.getByTestId("month-line").waitFor();
 };
 
-/** From Settings. Resolves once the file has been handed over. */
-export const chooseImport = async (page: Page, name: string, content: string | Uint8Array) => {
+/** From Settings. */
+export const openImport = async (page: Page) => {
   const choosing = page.waitForEvent("filechooser");
   await page.getByTestId("import-csv").click();
-  await (
-    await choosing
-  ).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  return choosing;
+};
+
+/** Resolves once the file has been handed over. */
+export const chooseImport = async (page: Page, name: string, content: string | Uint8Array) => {
+  const chooser = await openImport(page);
+  await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
 };

@@ -5,6 +5,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { TextField } from "../../../components/fields/TextField";
+import { Later } from "../../../components/Later";
 import { Page } from "../../../components/Page";
 import { Problem } from "../../../components/Problem";
 import { SeveritySlider } from "../../../components/SeveritySlider";
@@ -89,37 +90,39 @@ export const AttackForm = (source: AttackSource) => {
           {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
         </form.Field>
       </Card>
-      <Doses form={form} problems={wasSubmitted ? problems : {}} isOngoing={isOngoing} />
-      {TAG_FIELDS.map(({ name, kind, title }) => (
-        <Card key={name} title={title}>
-          <form.Field name={name}>
+      <Later>
+        <Doses form={form} problems={wasSubmitted ? problems : {}} isOngoing={isOngoing} />
+        {TAG_FIELDS.map(({ name, kind, title }) => (
+          <Card key={name} title={title}>
+            <form.Field name={name}>
+              {(field) => (
+                <TagChips
+                  kind={kind}
+                  chosenIds={field.state.value}
+                  keptIds={initial[name]}
+                  onChange={field.handleChange}
+                />
+              )}
+            </form.Field>
+          </Card>
+        ))}
+        <Card>
+          <form.Field name="notes">
             {(field) => (
-              <TagChips
-                kind={kind}
-                chosenIds={field.state.value}
-                keptIds={initial[name]}
-                onChange={field.handleChange}
+              <TextField
+                label="Notes"
+                multiline
+                value={field.state.value}
+                problem={problems.notes}
+                onChangeText={field.handleChange}
               />
             )}
           </form.Field>
         </Card>
-      ))}
-      <Card>
-        <form.Field name="notes">
-          {(field) => (
-            <TextField
-              label="Notes"
-              multiline
-              value={field.state.value}
-              problem={problems.notes}
-              onChangeText={field.handleChange}
-            />
-          )}
-        </form.Field>
-      </Card>
-      {id && stored && (
-        <Button label="Delete attack" kind="caution" onPress={() => askToDelete(id)} />
-      )}
+        {id && stored && (
+          <Button label="Delete attack" kind="caution" onPress={() => askToDelete(id)} />
+        )}
+      </Later>
     </Page>
   );
 };

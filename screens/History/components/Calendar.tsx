@@ -20,8 +20,7 @@ import { describeDay } from "../../../domain/wording";
 import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
 import { useDiary } from "../../../store/diary";
 import { useTypicalLengths } from "../../../store/preferences";
-import { batches } from "../../../utils/batches";
-import { DayCell } from "./DayCell";
+import { COLUMN_PERCENT, DayCell } from "./DayCell";
 
 type Props = {
   month: Month;
@@ -30,6 +29,21 @@ type Props = {
   chosenDay: Day;
   onChoose(day: Day): void;
 };
+
+/** 4 January 1970. */
+const A_SUNDAY: Day = 3;
+
+const Weekdays = memo(function Weekdays({ firstWeekday }: { firstWeekday: number }) {
+  return (
+    <View style={styles.weekdays} aria-hidden>
+      {Array.from({ length: 7 }, (_, column) => (
+        <Words key={column} type="cellNote" tone="quietInk" centered style={styles.weekday}>
+          {describeDay(A_SUNDAY + firstWeekday + column, "dd")}
+        </Words>
+      ))}
+    </View>
+  );
+});
 
 export const Calendar = memo(function Calendar({
   month,
@@ -49,46 +63,34 @@ export const Calendar = memo(function Calendar({
     ? bleedingDays(periods, typical.typicalPeriodLen, today).filter((days) => overlaps(days, range))
     : [];
 
-  const first = range.from - ((calendarOf(range.from).day() - firstWeekday + 7) % 7);
-  const days = Array.from(
-    { length: 7 * Math.ceil((range.to + 1 - first) / 7) },
-    (_, index) => first + index,
-  );
+  const leadingDays = (calendarOf(range.from).day() - firstWeekday + 7) % 7;
 
   return (
     <View style={styles.grid}>
-      <View style={styles.week} aria-hidden>
-        {days.slice(0, 7).map((day, column) => (
-          <Words key={column} type="cellNote" tone="quietInk" centered style={styles.place}>
-            {describeDay(day, "dd")}
-          </Words>
-        ))}
-      </View>
-      {batches(days, 7).map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) => {
-            if (!includesDay(range, day)) return <View key={column} style={styles.place} />;
-            const severity = severities.get(day);
-            return (
-              <DayCell
-                key={column}
-                day={day}
-                band={severity === undefined ? null : bandOf(severity)}
-                isPeriod={shaded.some((stretch) => includesDay(stretch, day))}
-                isToday={day === today}
-                isChosen={day === chosenDay}
-                onChoose={onChoose}
-              />
-            );
-          })}
-        </View>
-      ))}
+      <Weekdays firstWeekday={firstWeekday} />
+      <View style={{ width: `${COLUMN_PERCENT * leadingDays}%` }} />
+      {Array.from({ length: range.to + 1 - range.from }, (_, index) => {
+        const day = range.from + index;
+        const severity = severities.get(day);
+        return (
+          <DayCell
+            // Keyed by its number, so that a change of month only moves the cell.
+            key={index}
+            day={day}
+            band={severity === undefined ? null : bandOf(severity)}
+            isPeriod={shaded.some((stretch) => includesDay(stretch, day))}
+            isToday={day === today}
+            isChosen={day === chosenDay}
+            onChoose={onChoose}
+          />
+        );
+      })}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 8, gap: 2 },
-  week: { flexDirection: "row" },
-  place: { flex: 1 },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: 8, rowGap: 2 },
+  weekdays: { flexDirection: "row", width: "100%" },
+  weekday: { flex: 1 },
 });

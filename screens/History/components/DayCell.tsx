@@ -18,14 +18,31 @@ type Props = {
   onChoose(day: Day): void;
 };
 
-export const DayCell = memo(function DayCell({
-  day,
-  band,
-  isPeriod,
-  isToday,
-  isChosen,
-  onChoose,
-}: Props) {
+/** Just under a seventh, so that rounding never wraps a week. */
+export const COLUMN_PERCENT = 14.28;
+
+type FaceProps = Omit<Props, "day" | "onChoose"> & { number: number };
+
+/** Most faces look the same from one month to the next. */
+const Face = memo(function Face({ number, band, isPeriod, isToday, isChosen }: FaceProps) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.circle,
+        isChosen && styles.chosen,
+        isPeriod && styles.period,
+        isToday && styles.today,
+      ]}
+    >
+      <Words type="cell">{number}</Words>
+      <View style={styles.dotPlace}>{band && <SeverityDot band={band} />}</View>
+    </View>
+  );
+});
+
+export const DayCell = memo(function DayCell({ day, onChoose, ...face }: Props) {
+  const { band, isPeriod, isToday, isChosen } = face;
   const styles = useStyles();
   const date = dateOf(day);
   const label = [
@@ -42,23 +59,13 @@ export const DayCell = memo(function DayCell({
       style={styles.place}
       onPress={() => onChoose(day)}
     >
-      <View
-        style={[
-          styles.circle,
-          isChosen && styles.chosen,
-          isPeriod && styles.period,
-          isToday && styles.today,
-        ]}
-      >
-        <Words type="cell">{Number(date.slice(8))}</Words>
-        <View style={styles.dotPlace}>{band && <SeverityDot band={band} />}</View>
-      </View>
+      <Face number={Number(date.slice(8))} {...face} />
     </Tappable>
   );
 });
 
 const useStyles = themedSheet((colors) => ({
-  place: { flex: 1, alignItems: "center", justifyContent: "center" },
+  place: { width: `${COLUMN_PERCENT}%`, alignItems: "center", justifyContent: "center" },
   circle: {
     width: 46,
     maxWidth: "100%",

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { Later } from "../../../components/Later";
 import { Note } from "../../../components/Note";
 import { Words } from "../../../components/Words";
 import type { ComparisonRow } from "../../../domain/phaseComparison";
@@ -26,13 +27,15 @@ export const PhaseRow = ({ row, allAttackDays, scale }: Props) => {
         </Note>
       </View>
       <View style={styles.track} aria-hidden>
-        <Bars
-          direction="horizontal"
-          values={[row.ratio ?? 0]}
-          max={scale}
-          thickness={BAR_HEIGHT}
-          color={color}
-        />
+        <Later>
+          <Bars
+            direction="horizontal"
+            values={[row.ratio ?? 0]}
+            max={scale}
+            thickness={BAR_HEIGHT}
+            color={color}
+          />
+        </Later>
         <View style={[styles.average, { left: `${100 / scale}%` }]} />
       </View>
       <Words type={row.verdict === "consistent" ? "strong" : "body"}>{describeRatio(row)}</Words>

@@ -3,19 +3,18 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Words } from "../../../components/Words";
 import type { Month } from "../../../domain/days";
-import type { Statistics } from "../../../domain/statistics";
 import { counted, describeMonth } from "../../../domain/wording";
 import { useLook } from "../../../theme/look";
 import { Bars } from "./Bars";
 
-type Props = { months: { month: Month; statistics: Statistics; isKnown: boolean }[] };
+type Props = { months: { month: Month; attackDays: number; isKnown: boolean }[] };
 
 /** Keeps a single attack day from filling the chart. */
 const LEAST_SCALE = 4;
 
 export const Trend = ({ months }: Props) => {
   const { colors } = useLook();
-  const values = months.map(({ statistics }) => statistics.attackDays);
+  const values = months.map(({ attackDays }) => attackDays);
   return (
     <Card title="Attack days by month">
       <View style={styles.chart} aria-hidden>
@@ -28,7 +27,7 @@ export const Trend = ({ months }: Props) => {
         />
       </View>
       <View style={styles.labels}>
-        {months.map(({ month, statistics: { attackDays }, isKnown }, place) => (
+        {months.map(({ month, attackDays, isKnown }, place) => (
           <View
             key={place}
             accessible

@@ -1,0 +1,27 @@
+import { View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { MonthBar } from "../../../components/MonthBar";
+import { dayOf, monthOf, rangeOfMonths } from "../../../domain/days";
+import { statisticsFor } from "../../../domain/statistics";
+import { useNow } from "../../../store/clock";
+import type { ShownMonth } from "../useMonth";
+import { Figures } from "./Figures";
+
+type Props = { shown: ShownMonth; onStep(months: number): void };
+
+export const MonthFigures = ({ shown: { month, entries }, onStep }: Props) => {
+  const now = useNow();
+  const isPresent = month >= monthOf(dayOf(now));
+  return (
+    <Card testID="month-card">
+      <View style={{ margin: -16, marginTop: -12 }}>
+        <MonthBar month={month} isLast={isPresent} onStep={onStep} />
+      </View>
+      <Figures
+        statistics={statisticsFor(entries, rangeOfMonths(month), now)}
+        isUnfinished={isPresent}
+      />
+    </Card>
+  );
+};
