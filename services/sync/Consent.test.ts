@@ -96,3 +96,30 @@ test("two devices that turn sync on at once end in one diary", async () => {
   await world.clock.advance(MINUTE_MS);
   for (const device of devices) expect(await notesOn(device)).toEqual(["0", "1"]);
 });
+
+test("a yes to a question about a diary that is still there keeps the token and sends nothing", async () => {
+  const { phone } = await phoneAndTablet();
+  await logAttack(phone);
+  phone.connection.once("fetchChanges", { code: "zoneNotFound" });
+  await sync(phone);
+  expect(phone.status).toEqual({ state: "question", question: "diaryGone" });
+  const calls = await callsDuring(phone, () => phone.sync.agree());
+  expect(pushesIn(calls)).toEqual([]);
+  expect(calls.find(({ call }) => call === "fetchChanges").request.token).toBeDefined();
+  expect(phone.status.state).toBe("upToDate");
+});
+
+test("a page from an account that signs in and out again in mid-pull is not applied", async () => {
+  const { world, cloud, phone } = await phoneAndTablet();
+  const stranger = await syncingDevice(world, "other");
+  // The second save moves the marker, so the first page holds only an attack.
+  for (const notes of ["theirs", "also theirs"]) await logAttack(stranger, { notes });
+  Object.assign(cloud, { believesOldTokens: true, pageStyle: "single" });
+  let pages = 0;
+  phone.connection.mishap = (call) => {
+    if (call === "fetchChanges") phone.connection.account = ++pages === 1 ? "other" : "own";
+  };
+  await sync(phone);
+  expect(await notesOn(phone)).toEqual([]);
+  expect(phone.status).toEqual({ state: "question", question: "otherAccount" });
+});
