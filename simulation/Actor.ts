@@ -1,6 +1,7 @@
+import { purgeIfNeverSynced } from "../services/database/outbox";
 import type { Device, World } from "../testing/Device";
 import { DeviceWatch, type Memory } from "./oracle/DeviceWatch";
-import { factsOnServer } from "./oracle/facts";
+import { factsOnServer, type Fact } from "./oracle/facts";
 import type { Ledger } from "./oracle/Ledger";
 
 export type Backup = { bytes: Uint8Array; memory: Memory };
@@ -11,6 +12,8 @@ export class Actor {
   isSyncOn = false;
   /** The stamps in the file that is being imported. */
   file?: Map<string, number | null>;
+  /** Saves the form that the user has left open. */
+  saveOpenForm?: () => Promise<unknown>;
 
   constructor(
     readonly device: Device,
@@ -46,7 +49,10 @@ export class Actor {
   async relaunch() {
     this.device.kill();
     this.device.onStatement = undefined;
+    this.saveOpenForm = undefined;
     await this.device.launch();
+    await purgeIfNeverSynced(this.device.database);
+    this.guard(() => this.watch.afterLaunch(this.device.now()));
     this.observe();
     if (this.isSyncOn) this.device.sync.resume();
   }
@@ -61,6 +67,13 @@ export class Actor {
     for (const notes of from.watch.notesShown) this.watch.notesShown.add(notes);
     for (const id of from.watch.everDeleted) this.watch.everDeleted.add(id);
     await this.relaunch();
+  }
+
+  /** Runs a delete that is meant to take every live row that `isMeant` picks. */
+  async delete(isMeant: (fact: Fact) => boolean, action: () => Promise<unknown>) {
+    const doomed = [...this.watch.facts.values()].filter((fact) => fact.fields && isMeant(fact));
+    await action();
+    this.watch.afterDeleting(doomed);
   }
 
   /** An import is a request to have these rows, whatever iCloud has deleted so far. */

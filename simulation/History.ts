@@ -1,5 +1,6 @@
 import { DAY_MS } from "../domain/days";
 import type { Diary } from "../domain/records";
+import type { PipeCall, WireRequest } from "../modules/diary-cloud/pipe";
 import { addTag } from "../services/database/tagWrites";
 import { Device, makeWorld, type World } from "../testing/Device";
 import { drain } from "../testing/VirtualClock";
@@ -54,6 +55,10 @@ export class History {
     }
   };
 
+  private allowRefusal = (error: unknown) => {
+    if (!(error instanceof Refusal)) this.firstError ??= error;
+  };
+
   private async pass(ms: number) {
     await this.world.clock.advance(ms);
     if (this.firstError) throw this.firstError;
@@ -72,17 +77,23 @@ export class History {
         this.ledger,
         this.guard,
       );
-      const { watch } = actor;
-      actor.device.connection.mishap = (call, request) => {
-        if (call === "modifyRecords") {
-          const claims = new Set(watch.memory.claims);
-          this.origins.set(request, { watch, bound: watch.bound, claims });
-        }
-        return random.chance(this.mishapRate) ? randomMishap(random) : undefined;
-      };
+      actor.device.connection.mishap = (call, request) => this.meet(actor, call, request);
       if (random.chance(0.8)) actor.turnOn();
       this.actors.push(actor);
     }
+  }
+
+  /** What happens as a device makes a call. */
+  private meet(actor: Actor, call: PipeCall, request: WireRequest) {
+    const { random } = this.world;
+    const { watch, saveOpenForm } = actor;
+    if (call === "modifyRecords") {
+      const claims = new Set(watch.memory.claims);
+      this.origins.set(request, { watch, bound: watch.bound, claims });
+      actor.saveOpenForm = undefined;
+      saveOpenForm?.().catch(this.allowRefusal);
+    }
+    return random.chance(this.mishapRate) ? randomMishap(random) : undefined;
   }
 
   private choose<Step>(steps: [number, Step][]) {
@@ -95,13 +106,14 @@ export class History {
     const actor = random.pick(this.actors);
     if (random.chance(0.5)) {
       await drain();
-      await this.choose(WORLD_STEPS)({ ...this.world, actor, backups: this.backups });
+      const { ledger, backups } = this;
+      await this.choose(WORLD_STEPS)({ ...this.world, actor, ledger, backups });
     } else if (actor.device.isRunning) {
       // Not awaited: the app may be killed in the middle, and then the step never ends.
       actor.device
         .diary()
         .then((diary) => this.choose(USER_STEPS)({ actor, diary, random, exports: this.exports }))
-        .catch((error: unknown) => error instanceof Refusal || (this.firstError ??= error));
+        .catch(this.allowRefusal);
     } else {
       await actor.relaunch();
     }
@@ -110,7 +122,7 @@ export class History {
       each.file = undefined;
       const { status, isRunning } = each.device;
       const isDone = isRunning && status.state === "upToDate" && status.refused === 0;
-      if (isDone && this.mishapRate === 0) each.watch.memory.claims.clear();
+      if (isDone && this.mishapRate === 0) each.watch.afterSendingAll();
     }
   }
 

@@ -1,6 +1,7 @@
 import { draftOf } from "../domain/attackDraft";
 import { blankAttack } from "../domain/attacks";
 import { DAY_MS, HOUR_MS, dateOf, timestampAfter, timestampAt } from "../domain/days";
+import { joinPeriods } from "../domain/periods";
 import type { Diary, RecordKind } from "../domain/records";
 import { listTags } from "../domain/tags";
 import {
@@ -66,17 +67,48 @@ const editAttack: Step = async (scene) => {
   return updateAttack(actor.device.database, attack.id, base, { ...base, ...change });
 };
 
-const removeAttack: Step = async ({ actor, diary, random }) =>
-  diary.attacks.length > 0 && deleteAttack(actor.device.database, random.pick(diary.attacks).id);
+/** The form is saved while some later push is in flight, by when the attack may have changed. */
+const leaveFormOpen: Step = async ({ actor, diary, random }) => {
+  const attack = random.pick(diary.attacks.slice(0, 3));
+  if (!attack) return;
+  const { database } = actor.device;
+  const [base, notes] = [draftOf(attack), random.uuid()];
+  actor.saveOpenForm = () => {
+    actor.watch.loneEdits.add(notes);
+    return updateAttack(database, attack.id, base, { ...base, notes });
+  };
+  // An edit just before it makes that push likely to carry this very attack.
+  const severity = random.between(0, 10);
+  if (random.chance(0.5)) await updateAttack(database, attack.id, base, { ...base, severity });
+};
 
-const changePeriod: Step = ({ actor: { device }, diary, random }) => {
+const removeAttack: Step = async ({ actor, diary, random }) => {
+  const attack = random.pick(diary.attacks);
+  if (!attack) return;
+  await actor.delete(
+    ({ id, fields }) => id === attack.id || fields?.attackId === attack.id,
+    () => deleteAttack(actor.device.database, attack.id),
+  );
+};
+
+const removeAll: Step = ({ actor }) =>
+  actor.delete(
+    () => true,
+    () => deleteAll(actor.device.database),
+  );
+
+const changePeriod: Step = ({ actor, diary, random }) => {
+  const { device } = actor;
   const day = Math.floor(device.now() / DAY_MS) - random.between(0, 90);
   const fields = { startDate: dateOf(day), endDate: null };
-  const period = random.pick(diary.periods);
+  const period = random.pick(joinPeriods(diary.periods));
   if (!period || random.chance(0.4)) return addPeriod(device.database, fields);
   return random.chance(0.5)
-    ? updatePeriod(device.database, [period.id], fields)
-    : deletePeriod(device.database, [period.id]);
+    ? updatePeriod(device.database, period.ids, fields)
+    : actor.delete(
+        ({ id }) => period.ids.includes(id),
+        () => deletePeriod(device.database, period.ids),
+      );
 };
 
 const changeTag: Step = ({ actor: { device }, diary, random }) => {
@@ -100,7 +132,8 @@ const importFile: Step = async ({ actor, random, exports }) => {
   const files: [RecordKind, { id: string; updatedAt: number }[]][] = [
     ["tag", diary.tags],
     ["attack", diary.attacks],
-    ["dose", diary.doses],
+    // As in a real import, a dose whose attack is not in the file is skipped.
+    ["dose", diary.doses.filter(({ attackId }) => diary.attacks.some(({ id }) => id === attackId))],
     ["period", diary.periods],
   ];
   for (const [kind, rows] of files) {
@@ -118,11 +151,12 @@ const importFile: Step = async ({ actor, random, exports }) => {
 export const USER_STEPS: [number, Step][] = [
   [10, logAttack],
   [20, editAttack],
+  [5, leaveFormOpen],
   [5, removeAttack],
   [4, changePeriod],
   [4, changeTag],
   [2, settleReplacedEdit],
   [3, async ({ diary, exports }) => exports.push(diary)],
   [3, importFile],
-  [1, ({ actor }) => deleteAll(actor.device.database)],
+  [1, removeAll],
 ];

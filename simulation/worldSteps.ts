@@ -5,10 +5,12 @@ import type { Mishap } from "../testing/cloudKit/FakeConnection";
 import type { World } from "../testing/Device";
 import type { Random } from "../testing/random";
 import type { Actor, Backup } from "./Actor";
+import { writeAsNewerRelease } from "./newerRelease";
+import type { Ledger } from "./oracle/Ledger";
 
 export const ACCOUNTS = ["own", "other"];
 
-export type WorldScene = World & { actor: Actor; backups: [Backup, Actor][] };
+export type WorldScene = World & { actor: Actor; ledger: Ledger; backups: [Backup, Actor][] };
 type Step = (scene: WorldScene) => unknown;
 
 const PASSING_CODES = [
@@ -85,4 +87,5 @@ export const WORLD_STEPS: [number, Step][] = [
   [0.4, ({ cloud, random }) => cloud.loseZone(random.pick(ACCOUNTS), random.pick(ZONE_LOSSES))],
   [1.5, ({ actor, backups }) => backups.push([actor.backUp(), actor])],
   [1, restoreBackup],
+  [2, writeAsNewerRelease],
 ];

@@ -1,6 +1,15 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Database } from "sql.js";
 
-import { demand, factsOnDevice, rawRows, type Fact, type Facts } from "./facts";
+import {
+  NINETY_DAYS_MS,
+  demand,
+  factsOnDevice,
+  rawRows,
+  type Fact,
+  type Facts,
+  type Fields,
+} from "./facts";
 import type { Ledger } from "./Ledger";
 
 /** What the oracle knows of a device and must roll back together with its backup. */
@@ -23,6 +32,8 @@ export class DeviceWatch {
   /** Notes that the user could read here, on an attack or on a replaced edit. */
   readonly notesShown = new Set<unknown>();
   readonly everDeleted = new Set<string>();
+  /** Notes that are being saved from a form on which nothing else was changed. */
+  readonly loneEdits = new Set<unknown>();
 
   constructor(
     private readonly sqlite: () => Database,
@@ -43,6 +54,8 @@ export class DeviceWatch {
       demand(!before || after.stamp > before.stamp, "an edit does not outrank", before, after);
       const own = file?.get(after.id);
       demand(before || !own || after.stamp === own, "an import was given a new stamp", after);
+      if (before?.fields && after.fields) this.judgeEdit(before.fields, after.fields);
+      this.loneEdits.delete(after.fields?.notes);
       this.memory.claims.add(after.id);
       if (!after.fields) {
         this.ledger.deletedByUser.add(after.id);
@@ -55,22 +68,62 @@ export class DeviceWatch {
     }
   }
 
+  /** `doomed` is what the user asked to delete, as it was then. */
+  afterDeleting(doomed: readonly Fact[]) {
+    const left = doomed.filter(({ id, key }) => this.facts.get(id)?.key === key);
+    demand(left.length === 0, "a delete left rows behind", left);
+  }
+
+  /** `now` is the device's own clock. */
+  afterLaunch(now: number) {
+    for (const [before, after] of this.changes()) {
+      const isOldTombstone = before && !before.fields && now - before.stamp >= NINETY_DAYS_MS;
+      demand(!this.bound && !after && isOldTombstone, "a launch changed a row", before, after);
+    }
+  }
+
+  /** Only an edit to an attack in a later format may still be waiting. */
+  afterSendingAll() {
+    const { claims } = this.memory;
+    for (const id of claims) if (!this.ledger.everUnreadable.has(id)) claims.delete(id);
+  }
+
   afterSyncCommit() {
     const bound = this.readBinding();
-    if (bound !== this.bound) {
+    const isRebound = bound !== this.bound;
+    if (isRebound) {
       const [account = ""] = bound.split(" ");
       demand(this.agreedAccounts.delete(account), "bound without consent", bound);
       this.bound = bound;
       this.memory.claims = new Set(this.facts.keys());
       this.memory.overruled.clear();
     }
-    for (const [before, after] of this.changes()) this.judgeSyncChange(before, after);
+    for (const [before, after] of this.changes()) {
+      // A new diary cannot be sent an attack that this release never read, so nor can its doses.
+      const attackId = String(before?.fields?.attackId);
+      const isUnread =
+        this.ledger.everUnreadable.has(attackId) && !this.facts.get(attackId)?.fields;
+      if (!(isRebound && !after && isUnread)) this.judgeSyncChange(before, after);
+    }
+  }
+
+  private judgeEdit(before: Fields, after: Fields) {
+    const lost = Object.keys(before).filter((field) => !(field in after));
+    demand(lost.length === 0, "an edit dropped a field", lost);
+    if (!this.loneEdits.has(after.notes)) return;
+    const isSame = isDeepStrictEqual({ ...before, notes: after.notes }, after);
+    demand(isSame, "a form wrote a field that it had not changed", before, after);
   }
 
   private judgeSyncChange(before: Fact | undefined, after: Fact | undefined) {
     const { held, purged } = this.ledger.diary(this.bound);
     const wasUnsent = before && !held.has(before.key);
     if (!after) {
+      // A tombstone gives way to a later version, also to one that this release cannot read.
+      if (before && !before.fields && this.ledger.everUnreadable.has(before.id)) {
+        const isLater = ({ id, stamp }: Fact) => id === before.id && stamp >= before.stamp;
+        if (!wasUnsent || [...held.values()].some(isLater)) return;
+      }
       demand(before && !wasUnsent && purged.has(before.id), "a row vanished", before);
       this.memory.typed.delete(before.id);
       return;

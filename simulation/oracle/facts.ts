@@ -6,6 +6,8 @@ export type Fields = Record<string, unknown>;
 export type Fact = { id: string; kind: string; stamp: number; fields: Fields | null; key: string };
 export type Facts = Map<string, Fact>;
 
+export const NINETY_DAYS_MS = 90 * 86_400_000;
+
 export class Violation extends Error {}
 
 export function demand(holds: unknown, problem: string, ...evidence: unknown[]): asserts holds {
@@ -29,9 +31,10 @@ export const factsOnDevice = (sqlite: Database): Facts =>
     ),
   );
 
-/** The diary's id if the records hold a marker, and the other records. */
+/** The diary's id if the records hold a marker, the other records, and those in a later format. */
 export const factsOnServer = (records: Iterable<[string, { payload?: string }]>) => {
   const facts: Facts = new Map();
+  const unreadable = new Set<string>();
   let diaryId: string | undefined;
   for (const [id, { payload = "" }] of records) {
     const parsed = JSON.parse(payload);
@@ -41,7 +44,8 @@ export const factsOnServer = (records: Iterable<[string, { payload?: string }]>)
     }
     const isBare = Object.keys(parsed).sort().join() === "deleted,format,kind,updatedAt";
     demand(parsed.deleted === isBare, "a tombstone holds data", parsed);
+    if (parsed.format > 1) unreadable.add(id);
     facts.set(id, factOf(id, parsed.kind, parsed.updatedAt, parsed.data ?? null));
   }
-  return { diaryId, facts };
+  return { diaryId, facts, unreadable };
 };

@@ -1,5 +1,5 @@
 import type { DeviceWatch } from "./DeviceWatch";
-import { demand, factsOnServer, type Facts } from "./facts";
+import { NINETY_DAYS_MS, demand, factsOnServer, type Facts } from "./facts";
 import type { Ledger } from "./Ledger";
 
 type Records = Map<string, { payload?: string; modifiedAt: number }>;
@@ -7,8 +7,6 @@ type Save = { save?: { id: string; payload?: string }[]; delete?: string[] };
 
 /** The device as it was when it made the request, which may reach the server much later. */
 export type Origin = { watch: DeviceWatch; bound: string; claims: Set<string> };
-
-const NINETY_DAYS_MS = 90 * 86_400_000;
 
 export const judgeSave = (
   ledger: Ledger,
@@ -29,8 +27,14 @@ export const judgeSave = (
     const old = before.facts.get(fact.id);
     demand(claims.has(fact.id), "sent or revived without an edit", fact);
     demand(!old || fact.stamp > old.stamp || fact.key === old.key, "iCloud went back", old, fact);
+    demand(!before.unreadable.has(fact.id) || !fact.fields, "overwrote a later format", old, fact);
     if (old?.fields?.notes && fact.fields && !watch.everDeleted.has(fact.id)) {
       demand(watch.notesShown.has(old.fields.notes), "overwrote notes unseen", old, fact);
+    }
+    if (fact.kind === "dose" && fact.fields) {
+      const attackId = String(fact.fields.attackId);
+      const attack = saved.get(attackId) ?? before.facts.get(attackId);
+      demand(attack?.fields, "a dose was sent ahead of its attack", fact);
     }
     diary.held.set(fact.key, fact);
   }
@@ -41,10 +45,11 @@ export const judgeSave = (
   }
 };
 
-/** Once all is calm, a device holds exactly what its iCloud does. */
+/** Once all is calm, a device holds exactly what its iCloud does, as far as it can read that. */
 export const judgeSettled = (watch: DeviceWatch, records: Records) => {
-  const { facts } = factsOnServer(records);
-  const keys = (all: Facts) => [...all.values()].map(({ key }) => key);
+  const { facts, unreadable } = factsOnServer(records);
+  const keys = (all: Facts) =>
+    [...all.values()].filter(({ id }) => !unreadable.has(id)).map(({ key }) => key);
   const [here, there] = [keys(watch.facts), keys(facts)];
   const apart = [
     here.filter((key) => !there.includes(key)),
