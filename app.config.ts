@@ -19,7 +19,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDisplayName: "Migraine" },
+    infoPlist: {
+      CFBundleDisplayName: "Migraine",
+      // A restored iPhone has the diary, so it should have Calm Mode and the cycle's lengths too.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APP_ID,
@@ -33,13 +37,16 @@ const config: ExpoConfig = {
       "android.permission.ACCESS_NETWORK_STATE",
       "android.permission.ACCESS_WIFI_STATE",
       // A debug build loads its code from the development server.
-      ...(process.env.NODE_ENV === "development" ? [] : ["android.permission.INTERNET"]),
+      ...(process.env.DEV_SERVER === "on" ? [] : ["android.permission.INTERNET"]),
     ],
   },
   web: { favicon: "./assets/icon.png", output: "single" },
   plugins: [
     // Listed first so that it runs last: expo-document-picker edits the same entitlements.
     ["./modules/diary-cloud/plugin.js", { enabled: process.env.ICLOUD !== "off" }],
+    "./modules/no-android-transfer/plugin.js",
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 160, backgroundColor: SPLASH_COLOR },

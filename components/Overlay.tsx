@@ -11,7 +11,7 @@ export const Overlay = ({ onDismiss, children }: OverlayProps) => (
   <KeyboardAvoidingView
     behavior="padding"
     style={StyleSheet.absoluteFill}
-    aria-modal
+    accessibilityViewIsModal
     onAccessibilityEscape={onDismiss}
   >
     {children}

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useInputKeptInView } from "../hooks/useInputKeptInView";
 import { CONTENT_WIDTH, themedSheet } from "../theme/look";
 
 type Props = {
@@ -20,6 +21,7 @@ type Props = {
 export const Page = ({ header, lead, footer, list, children }: Props) => {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const inputKeptInView = useInputKeptInView();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <KeyboardAvoidingView
@@ -35,7 +37,7 @@ export const Page = ({ header, lead, footer, list, children }: Props) => {
           contentContainerStyle={styles.grow}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          automaticallyAdjustKeyboardInsets
+          {...inputKeptInView}
           bounces={false}
           tabIndex={0}
         >

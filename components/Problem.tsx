@@ -1,15 +1,11 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
-
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { Words } from "./Words";
 
 type Props = { message: string | undefined };
 
-/** An error, beside what it is about. VoiceOver has no live regions, so it is also announced. */
+/** An error, beside what it is about. */
 export const Problem = ({ message }: Props) => {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return message ? (
     <Words type="small" tone="caution" role="alert">
       {message}

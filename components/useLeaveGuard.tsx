@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { Keyboard } from "react-native";
 
 import { showDialog } from "../store/dialog";
 import { Dialog } from "./Dialog";
@@ -13,7 +12,6 @@ export const useLeaveGuard = (hasChanges: boolean) => {
   usePreventRemove(hasChanges, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (mayLeave.current) return leave();
-    Keyboard.dismiss();
     showDialog(
       <Dialog
         title="Leave without saving?"

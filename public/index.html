@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* The browser's own ring is white in the dark. This one suits all three palettes. */
+      :focus-visible {
+        outline: 2px solid #64845c;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

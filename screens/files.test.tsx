@@ -12,6 +12,12 @@ const logAttack = async () => {
   for (const testID of ["log-migraine", "save-attack", "finish"]) await tapId(testID);
 };
 
+const deleteAll = async () => {
+  await tapId("delete-all");
+  fireEvent.changeText(screen.getByTestId("delete-all-input"), "DELETE");
+  await tapId("delete-all-confirm");
+};
+
 test("Create PDF prints the report on the device and opens the share sheet with it", async () => {
   printToFileAsync.mockImplementation(async ({ html }) => {
     files.set("file:///cache/Print/1.pdf", html);
@@ -38,15 +44,16 @@ test("the shared zip brings the diary back after Delete all, which leaves no fil
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 20_000 });
   const zip = files.get(shareAsync.mock.calls[0][0]);
 
-  await tapId("delete-all");
-  fireEvent.changeText(screen.getByTestId("delete-all-input"), "DELETE");
-  await tapId("delete-all-confirm");
+  await deleteAll();
   expect([storedRecords("attack"), [...files.keys()]]).toEqual([[], []]);
 
-  const uri = "file:///cache/DocumentPicker/1.zip";
+  const uri = "file:///tmp/Inbox/diary.zip";
   files.set(uri, zip);
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: "diary.zip" }] });
   await tapId("import-csv");
   await see("7 imported, 0 skipped");
   expect(storedRecords("attack")).toEqual(before);
+
+  await deleteAll();
+  expect([...files.keys()]).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 
-import { MINUTE_MS, dayOf, timestampAt } from "../domain/days";
+import { DAY_MS, MINUTE_MS, dayOf, timestampAt } from "../domain/days";
 
 export const currentTime = () => timestampAt(Date.now());
 
@@ -13,11 +13,21 @@ export const useToday = () => useClock(({ now }) => dayOf(now));
 
 export const tick = () => useClock.setState({ now: currentTime() });
 
+/**
+ * Hermes notices a new time zone only when its cache of 32 offsets misses, so after a flight it
+ * would keep the old one for weeks. Asking about more far-off dates than that refills the cache.
+ */
+const rereadZone = () => {
+  for (let step = 1; step <= 40; step++)
+    new Date(Date.now() + step * 40 * DAY_MS).getTimezoneOffset();
+};
+
 /** Ticks on each minute, and on return to the front, since timers rest in the background. */
 export const startClock = () => {
   let timer: ReturnType<typeof setTimeout>;
   const restart = () => {
     clearTimeout(timer);
+    rereadZone();
     tick();
     timer = setTimeout(restart, MINUTE_MS - (Date.now() % MINUTE_MS));
   };

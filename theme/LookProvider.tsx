@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { AccessibilityInfo, useColorScheme } from "react-native";
@@ -39,9 +40,11 @@ export const LookProvider = ({ children }: Props) => {
     [isCalm, isDark, isStill, systemScale],
   );
 
+  const barContent = isDark ? "light" : "dark";
   return (
     <LookContext value={look}>
-      <StatusBar style={isDark ? "light" : "dark"} />
+      <StatusBar style={barContent} />
+      <NavigationBar style={barContent} />
       {children}
     </LookContext>
   );

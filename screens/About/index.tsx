@@ -13,8 +13,9 @@ export const About = () => (
     </Card>
     <Card title="Privacy">
       <Words>
-        Your diary is kept on this device and, if you turn sync on, in your own iCloud. There are no
-        accounts, no analytics and no ads. The developer collects nothing.
+        Your diary is kept on this device and, if you turn sync on, in your own iCloud. An iPhone’s
+        own backup includes it too. There are no accounts, no analytics and no ads. The developer
+        collects nothing.
       </Words>
     </Card>
     <Note>

@@ -27,7 +27,7 @@ export const Onboarding = () => {
         <EmptyState
           icon={CalmIcon}
           title="A quiet migraine diary"
-          detail="Log an attack in two taps. What you write stays on this device, and in your own iCloud if you turn that on."
+          detail="Log an attack in two taps. What you write stays on this device, and in your own iCloud if you sync or back up."
         />
         <Card title="Not medical advice">
           <Words>{DISCLAIMER}</Words>

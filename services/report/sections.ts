@@ -42,10 +42,9 @@ export const monthlyTable = (data: ReportData) => {
     const whole = rangeOfMonths(month);
     const part = intersect(whole, data.range);
     const isPart = part.from > whole.from || part.to < whole.to;
-    const mark = isPart
-      ? ` (part: ${describeDay(part.from, "D")}–${describeDay(part.to, "D")})`
-      : "";
-    return row([describeMonth(month) + mark, ...figuresFor(data, part)]);
+    const days = [...new Set([part.from, part.to])].map((day) => describeDay(day, "D")).join("–");
+    const mark = isPart && markup` <span class="part">(part: ${days})</span>`;
+    return row([[describeMonth(month), mark], ...figuresFor(data, part)]);
   });
   return markup`<h2>By month</h2>${table("months", ["Month", ...FIGURE_HEADINGS], rows)}`;
 };

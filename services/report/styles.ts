@@ -9,6 +9,7 @@ export const STYLES = new Markup(`
   h3 { font-size: 10pt; margin: 10pt 0 0; break-after: avoid; }
   p { margin: 4pt 0; }
   .small { font-size: 8.5pt; }
+  .part { font-size: 8.5pt; white-space: nowrap; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   thead { display: table-header-group; break-after: avoid; }
   tbody, tr { break-inside: avoid; }

@@ -17,6 +17,7 @@ import type { Timestamp } from "../../../domain/days";
 import { entryProblems } from "../../../domain/schemas";
 import { feelSaved } from "../../../hooks/haptics";
 import { useAction } from "../../../hooks/useAction";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { currentTime, useNow } from "../../../store/clock";
 import { closeQuickLog } from "../../../store/quickLog";
 import type { StackRoutes } from "../../../types/routes";
@@ -30,6 +31,8 @@ export const Entry = () => {
   const [savedId, setSavedId] = useState<string>();
   const { run, problem } = useAction();
 
+  const savedTitle = `Saved, severity ${severity}`;
+  useAnnouncement(savedId && savedTitle);
   const startProblem =
     editedStart === null
       ? undefined
@@ -61,7 +64,7 @@ export const Entry = () => {
         <View role="alert">
           <EmptyState
             icon={SavedIcon}
-            title={`Saved, severity ${severity}`}
+            title={savedTitle}
             detail="The details can wait until you feel better."
           />
         </View>

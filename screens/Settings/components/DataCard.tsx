@@ -7,6 +7,7 @@ import { Problem } from "../../../components/Problem";
 import { Words } from "../../../components/Words";
 import { counted } from "../../../domain/wording";
 import { useAction } from "../../../hooks/useAction";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { exportZip } from "../../../services/csv/exportZip";
 import { describeSummary, importFile } from "../../../services/csv/importFile";
 import { readBinding } from "../../../services/database/binding";
@@ -18,6 +19,8 @@ import { showDialog } from "../../../store/dialog";
 import { diaryDatabase } from "../../../store/diary";
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ImportOutcome } from "./ImportOutcome";
+
+const DELETED = "Your diary has been deleted.";
 
 const askAboutOlderRows = (count: number) =>
   new Promise<OlderRows | null>((answer) =>
@@ -46,6 +49,8 @@ export const DataCard = () => {
   const [outcome, setOutcome] = useState<ReturnType<typeof describeSummary> | "deleted" | null>(
     null,
   );
+
+  useAnnouncement(outcome === "deleted" ? DELETED : undefined);
 
   const exportCsvFiles = async () => {
     const zip = await exportZip(await diaryDatabase().read(readDiary));
@@ -98,7 +103,7 @@ export const DataCard = () => {
         disabled={progress !== null}
         onPress={() => housekeeping.run(askToDeleteAll)}
       />
-      {outcome === "deleted" && <Words role="alert">Your diary has been deleted.</Words>}
+      {outcome === "deleted" && <Words role="alert">{DELETED}</Words>}
       <Problem message={housekeeping.problem} />
     </Card>
   );

@@ -28,9 +28,7 @@ export const DeleteAllDialog = ({ hasSynced, onDeleted }: Props) => {
   return (
     <Dialog
       title="Delete all data?"
-      message={
-        hasSynced ? `${HERE} ${IN_ICLOUD}` : `${HERE} This device has sent nothing to iCloud.`
-      }
+      message={hasSynced ? `${HERE} ${IN_ICLOUD}` : `${HERE} This device has never synced.`}
       choices={[
         {
           label: "Delete all data",

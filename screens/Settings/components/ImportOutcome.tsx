@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { Button } from "../../../components/Button";
 import { Words } from "../../../components/Words";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { themedSheet } from "../../../theme/look";
 
 type Props = { headline: string; lines: string[] };
@@ -13,6 +14,7 @@ const LINES_PER_STEP = 100;
 export const ImportOutcome = ({ headline, lines }: Props) => {
   const styles = useStyles();
   const [shown, setShown] = useState(LINES_PER_STEP);
+  useAnnouncement(headline);
   return (
     <View testID="import-summary" style={styles.frame}>
       <Words type="strong" role="alert">

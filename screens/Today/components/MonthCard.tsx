@@ -4,11 +4,12 @@ import { useCallback } from "react";
 import { HistoryIcon } from "../../../components/icons";
 import { TileCard } from "../../../components/TileCard";
 import { monthOf, rangeOfMonths, type Day } from "../../../domain/days";
-import { attacksStarting, meanOf } from "../../../domain/statistics";
+import { statisticsFor } from "../../../domain/statistics";
 import { counted, describeMean, describeMonth } from "../../../domain/wording";
 import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
 import { readAttacksNear } from "../../../services/database/queries";
 import type { Sql } from "../../../services/database/sql";
+import { currentTime } from "../../../store/clock";
 
 type Props = { today: Day };
 
@@ -19,11 +20,11 @@ export const MonthCard = ({ today }: Props) => {
     useCallback(
       async (sql: Sql) => {
         const range = rangeOfMonths(month);
-        const attacks = attacksStarting(await readAttacksNear(sql, range), range);
-        const mean = describeMean(meanOf(attacks.map(({ severity }) => severity)));
-        return attacks.length === 0
+        const entries = { attacks: await readAttacksNear(sql, range), doses: [] };
+        const { attacks, meanSeverity } = statisticsFor(entries, range, currentTime());
+        return attacks === 0
           ? "No attacks this month"
-          : `${counted(attacks.length, "attack")}, avg ${mean}`;
+          : `${counted(attacks, "attack")}, avg ${describeMean(meanSeverity)}`;
       },
       [month],
     ),

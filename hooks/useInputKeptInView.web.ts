@@ -1,0 +1,4 @@
+import type * as Phone from "./useInputKeptInView";
+
+/** A browser does this itself. */
+export const useInputKeptInView: typeof Phone.useInputKeptInView = () => ({});
