@@ -14,6 +14,8 @@ export class Actor {
   file?: Map<string, number | null>;
   /** Saves the form that the user has left open. */
   saveOpenForm?: () => Promise<unknown>;
+  /** The account to return to, while another is signed in for a moment. */
+  homeAccount?: string;
 
   constructor(
     readonly device: Device,
@@ -44,6 +46,17 @@ export class Actor {
     if (this.device.status.state !== "question") return;
     this.watch.agreedAccounts.add(this.device.connection.account);
     this.device.sync.agree();
+  }
+
+  /** Another account signs in, and no event says so. */
+  strayTo(account: string) {
+    this.homeAccount = this.device.connection.account;
+    this.device.connection.account = account;
+  }
+
+  comeHome() {
+    this.device.connection.account = this.homeAccount ?? this.device.connection.account;
+    this.homeAccount = undefined;
   }
 
   async relaunch() {

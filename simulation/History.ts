@@ -61,6 +61,7 @@ export class History {
 
   private async pass(ms: number) {
     await this.world.clock.advance(ms);
+    for (const actor of this.actors) actor.comeHome();
     if (this.firstError) throw this.firstError;
   }
 
@@ -87,11 +88,17 @@ export class History {
   private meet(actor: Actor, call: PipeCall, request: WireRequest) {
     const { random } = this.world;
     const { watch, saveOpenForm } = actor;
+    // The other account stays for one page, and for the question of whose page that was.
+    if (actor.homeAccount && call === "userId") return;
+    actor.comeHome();
     if (call === "modifyRecords") {
       const claims = new Set(watch.memory.claims);
       this.origins.set(request, { watch, bound: watch.bound, claims });
       actor.saveOpenForm = undefined;
       saveOpenForm?.().catch(this.allowRefusal);
+    }
+    if (call === "fetchChanges" && random.chance(this.mishapRate)) {
+      return void actor.strayTo(random.pick(ACCOUNTS));
     }
     return random.chance(this.mishapRate) ? randomMishap(random) : undefined;
   }

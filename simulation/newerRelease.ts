@@ -25,7 +25,7 @@ export const writeAsNewerRelease = ({ actor, ledger, cloud, clock, random }: Wor
   if (random.chance(0.6)) {
     put(attack, 1, { ...attack.fields, weather: "stormy" });
   } else {
-    const target = { id: random.uuid(), kind: "attack", stamp: 0 };
+    const target = random.pick([attack, { id: random.uuid(), kind: "attack", stamp: 0 }]);
     put(target, 2, { shape: "new" });
     const takenAt = timestampAt(clock.now);
     const dose = { attackId: target.id, medicationId: "pill", dose: "", takenAt, relief: null };

@@ -13,7 +13,8 @@ export const deleteAll = async (database: DiaryDatabase) => {
       updatedAt: number;
     }>(
       `SELECT id, kind, max(updated_at) AS updatedAt FROM (
-         SELECT id, kind, updated_at FROM records WHERE data IS NOT NULL
+         SELECT id, kind, updated_at FROM records
+         WHERE data IS NOT NULL OR id IN (SELECT id FROM set_aside)
          UNION ALL SELECT id, kind, updated_at FROM set_aside
        ) GROUP BY id`,
       [],

@@ -61,8 +61,14 @@ export const deleteRecords = async (transaction: Transaction, ids: readonly stri
   const where = `(id ${IN_LIST} OR attack_id ${IN_LIST}) AND +data IS NOT NULL`;
   const rows = await selectRows(transaction.sql, where, [list, list]);
   const now = transaction.now();
+  // A delete must also outrank a later version that this release could not read.
+  const unread = await transaction.sql.getAllAsync<{ id: string; stamp: number }>(
+    `SELECT id, updated_at AS stamp FROM set_aside WHERE id ${IN_LIST}`,
+    [JSON.stringify(rows.map(({ id }) => id))],
+  );
+  const above = new Map(unread.map(({ id, stamp }) => [id, stamp + 1]));
   await putRows(
     transaction,
-    rows.map((row) => tombstoneOf(row, now)),
+    rows.map((row) => tombstoneOf(row, Math.max(now, above.get(row.id) ?? 0))),
   );
 };

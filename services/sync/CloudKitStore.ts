@@ -95,7 +95,10 @@ export class CloudKitStore implements SyncStore {
         continue;
       }
       if (!page.token || page.moreComing === undefined) throw new SyncFault("unreachable");
-      if (page.records.length + page.deletedIds.length > 0) await this.expectAccount(from.account);
+      // Even an empty page counts if it ends a pull or its token is kept. Only an idle poll is spared.
+      const isEmpty = page.records.length + page.deletedIds.length === 0;
+      const isIdle = isEmpty && pages === 0 && !page.moreComing && since !== null && !confirm;
+      if (!isIdle) await this.expectAccount(from.account);
       for (const id of page.deletedIds) changes.set(id, null);
       for (const records of batches(page.records, RECORDS_PER_STEP)) {
         for (const record of records) {

@@ -123,3 +123,20 @@ test("a page from an account that signs in and out again in mid-pull is not appl
   expect(await notesOn(phone)).toEqual([]);
   expect(phone.status).toEqual({ state: "question", question: "otherAccount" });
 });
+
+test("an empty page from another account does not cut a whole re-fetch short", async () => {
+  const { world, cloud, phone } = await phoneAndTablet();
+  await syncingDevice(world, "other");
+  for (const notes of ["a", "b", "c"]) await logAttack(phone, { notes });
+  Object.assign(cloud, { believesOldTokens: true, pageStyle: "single" });
+  cloud.account("own").zone.expireTokens();
+  const { connection } = phone;
+  let pages = 0;
+  // The first request meets the expired token, and the second brings one attack.
+  connection.mishap = (call) => {
+    if (call === "userId") return;
+    connection.account = call === "fetchChanges" && ++pages === 3 ? "other" : "own";
+  };
+  await sync(phone);
+  expect(await notesOn(phone)).toEqual(["a", "b", "c"]);
+});

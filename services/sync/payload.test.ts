@@ -99,3 +99,28 @@ test("delete all reaches the records that were set aside", async () => {
   await drain();
   expect(inCloud(world)[id]).toMatchObject({ kind: "sleep", deleted: true });
 });
+
+test("deleting an attack that a newer release has rewritten outranks that version", async () => {
+  const { world, clock, phone } = await phoneAndTablet();
+  const id = await logAttack(phone);
+  const updatedAt = clock.now + 60_000;
+  putNewer(world, id, { format: 2, updatedAt, data: { shape: "new" } });
+  await sync(phone);
+  await deleteAttack(phone.database, id);
+  await drain();
+  expect(inCloud(world)[id]).toMatchObject({ deleted: true, updatedAt: updatedAt + 1 });
+});
+
+test("delete all never lowers the stamp of a waiting delete of such an attack", async () => {
+  const { world, clock, phone } = await phoneAndTablet();
+  const id = await logAttack(phone);
+  putNewer(world, id, { format: 2, data: { shape: "new" } });
+  await sync(phone);
+  phone.connection.isOnline = false;
+  phone.clockSkewMs = 60_000;
+  await deleteAttack(phone.database, id);
+  phone.clockSkewMs = 0;
+  await deleteAll(phone.database);
+  await sync(phone);
+  expect(inCloud(world)[id].updatedAt).toBeGreaterThanOrEqual(clock.now + 60_000);
+});

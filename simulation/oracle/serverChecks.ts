@@ -27,7 +27,9 @@ export const judgeSave = (
     const old = before.facts.get(fact.id);
     demand(claims.has(fact.id), "sent or revived without an edit", fact);
     demand(!old || fact.stamp > old.stamp || fact.key === old.key, "iCloud went back", old, fact);
-    demand(!before.unreadable.has(fact.id) || !fact.fields, "overwrote a later format", old, fact);
+    // Only a delete may replace it, though an import may follow that delete before it is sent.
+    const isDeleted = !fact.fields || watch.everDeleted.has(fact.id);
+    demand(!before.unreadable.has(fact.id) || isDeleted, "overwrote a later format", old, fact);
     if (old?.fields?.notes && fact.fields && !watch.everDeleted.has(fact.id)) {
       demand(watch.notesShown.has(old.fields.notes), "overwrote notes unseen", old, fact);
     }
