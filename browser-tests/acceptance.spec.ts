@@ -76,7 +76,7 @@ test("check 5, phase thresholds: the bars appear with the third cycle", async ({
 });
 
 test("check 6, cycle tracking off: no shading, phases or phase section", async ({ app }) => {
-  await app.import("periods.csv", "startDate\n2026-04-01");
+  await app.import("periods.csv", "startDate\n2026-01-07\n2026-02-04\n2026-03-04\n2026-04-01");
   await app.open("/history");
   await expect(app.id("day-2026-04-02")).toHaveAccessibleName(/period/);
   await app.open("/reports");
@@ -99,6 +99,10 @@ test("check 6, cycle tracking off: no shading, phases or phase section", async (
   await app.id("cycle-tracking").click();
   await app.open("/");
   await expect(app.id("cycle-status")).toHaveText("Day 8 · Follicular");
+  await app.tab("Insights");
+  await expect(app.id("phase-card")).toContainText("3 of 3 complete cycles");
+  await app.open("/periods");
+  await expect(app.id("period")).toHaveCount(4);
 });
 
 test("check 7, Calm Mode: new palette, nothing moves, and it survives a restart", async ({
@@ -118,7 +122,10 @@ test("check 7, Calm Mode: new palette, nothing moves, and it survives a restart"
     button.click();
     for (let frame = 0; frame < 60; frame++) {
       await new Promise(requestAnimationFrame);
-      const top = document.querySelector('[aria-label="Close"]')?.getBoundingClientRect().top;
+      const close = document.querySelector('[aria-label="Close"]');
+      const top = close?.checkVisibility({ visibilityProperty: true })
+        ? close.getBoundingClientRect().top
+        : Infinity;
       if (top < innerHeight) seen.add(top);
       if (document.getAnimations().length > 0) seen.add("animation");
     }

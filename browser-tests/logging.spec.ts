@@ -9,6 +9,41 @@ test("two taps save severity 5, and a double tap saves once", async ({ app }) =>
   await expect(app.id("month-line")).toHaveText("1 attack, avg 5.0");
 });
 
+test("a sheet that is dragged shut is out of reach, and opens with a new entry", async ({
+  app,
+}) => {
+  const { page } = app;
+  await app.id("log-migraine").click();
+  await app.id("severity-9").click();
+  const { x, y } = await app.button("Close").boundingBox();
+  await page.mouse.move(x / 2, y - 12);
+  await page.mouse.down();
+  await page.mouse.move(x / 2, y + 330, { steps: 12 });
+  await page.mouse.up();
+  await expect(app.id("save-attack")).toHaveCount(0);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  for (let stop = 0; stop < 16; stop++) {
+    await page.keyboard.press("Tab");
+    await expect(page.locator("[role=dialog] :focus")).toHaveCount(0);
+  }
+
+  await app.returnAt("2026-04-08T18:30:00+02:00");
+  await app.id("log-migraine").click();
+  await expect(app.id("save-attack")).toHaveText("Save severity 5");
+  await expect(app.id("save-attack")).toBeInViewport({ ratio: 1 });
+  await expect(app.field("Start")).toHaveValue("2026-04-08T18:30");
+});
+
+test("the empty Insights screen leads straight into the sheet", async ({ app }) => {
+  await app.open("/insights");
+  await app.button("Log migraine").click();
+  await app.id("save-attack").click();
+  await app.id("finish").click();
+  await app.tab("Insights");
+  await app.expectFigures({ attacks: "1" });
+  await expect(app.text("No attacks yet")).toHaveCount(0);
+});
+
 test("the new entry survives the question about an open attack", async ({ app }) => {
   await app.quickLog(3);
   await app.returnAt("2026-04-08T20:00:00+02:00");
@@ -86,6 +121,21 @@ test("a list entry can be renamed, archived and restored", async ({ app }) => {
   await app.text("Archived").click();
   await app.button("Restore").click();
   await expect(app.button("zigzags")).toBeVisible();
+});
+
+test("History keeps its month between tabs, and Today's month card opens this month", async ({
+  app,
+}) => {
+  await app.text("April so far").click();
+  for (let round = 0; round < 2; round++) {
+    await app.id("previous-month").click();
+    await app.tab("Today");
+    await app.tab("History");
+    await expect(app.id("day-2026-03-01")).toBeVisible();
+    await app.tab("Today");
+    await app.text("April so far").click();
+    await expect(app.id("day-2026-04-01")).toBeVisible();
+  }
 });
 
 test("a swipe changes the month", async ({ app }) => {

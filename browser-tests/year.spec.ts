@@ -4,7 +4,10 @@ import { expect, test } from "./fixtures";
 
 test("a year with the diary: every screen, the PDF and the CSV agree", async ({ newApp }) => {
   test.slow();
-  const app = await newApp();
+  const app = await newApp({ timezoneId: undefined });
+  const session = await app.page.context().newCDPSession(app.page);
+  const flyTo = (timezoneId) => session.send("Emulation.setTimezoneOverride", { timezoneId });
+  await flyTo("Europe/Berlin");
   const logPeriodOn = async (date) => {
     await app.returnAt(`${date}T12:00:00Z`);
     await app.button("Log period").click();
@@ -100,15 +103,29 @@ test("a year with the diary: every screen, the PDF and the CSV agree", async ({ 
     expect(text).toContain("5 of 6 attacks on tracked days");
   });
 
-  await test.step("a flight west, and a move to a new phone there", async () => {
+  await test.step("a flight west, with an attack that begins before it and ends after", async () => {
+    await app.back();
+    await app.returnAt("2026-09-01T01:00:00+02:00");
+    await app.quickLog(5);
+    await flyTo("America/Los_Angeles");
+    await endAt("2026-09-01T06:00:00-07:00", "Ended 06:00 · lasted 14 h");
+    await app.back();
+    await expect(app.id("month-line")).toHaveText("1 attack, avg 5.0");
+    await app.tab("History");
+    await app.id("day-2026-09-01").click();
+    await expect(app.id("day-attack")).toContainText("01:00 · 14 h");
+  });
+
+  await test.step("a move to a new phone there", async () => {
     const zip = await app.export();
     const attacks = await (await JSZip.loadAsync(zip)).file("attacks.csv").async("string");
     expect(attacks.match(/:00\+0\d:00,\d,/g)).toHaveLength(6);
+    expect(attacks).toContain("2026-09-01T01:00:00+02:00,2026-09-01T06:00:00-07:00,5,");
 
     const west = await newApp({ timezoneId: "America/Los_Angeles" });
     await west.start("2026-12-30T12:00:00-08:00");
     await west.import("diary.zip", zip);
-    await expect(west.id("import-summary")).toHaveText("19 imported, 0 skipped");
+    await expect(west.id("import-summary")).toHaveText("20 imported, 0 skipped");
     await west.open("/history");
     for (let month = 12; month > 5; month--) await west.id("previous-month").click();
     await expect(west.id("day-2026-05-26")).toHaveAccessibleName(/strong/);

@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      ::-webkit-calendar-picker-indicator {
+        opacity: 0.55;
+      }
       /* The browser's own ring is white in the dark. This one suits all three palettes. */
       :focus-visible {
         outline: 2px solid #64845c;

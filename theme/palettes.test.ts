@@ -24,10 +24,10 @@ const TEXT = [
   ["ink", "periodWash"],
   ["onAction", "action"],
 ];
-const MARKS = pairs(
-  ["light", "medium", "strong", "period"],
-  ["page", "card", "accentWash", "periodWash"],
-);
+const MARKS = [
+  ...pairs(["light", "medium", "strong", "period"], ["page", "card", "accentWash", "periodWash"]),
+  ...pairs(["light", "periodMark"], ["page", "panel", "card"]),
+];
 
 describe.each([
   ["light", DAY_PALETTE, 21],

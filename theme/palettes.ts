@@ -15,6 +15,8 @@ export type Palette = {
   caution: string;
   cautionWash: string;
   period: string;
+  /** Bars, which would glare in the colour of text. */
+  periodMark: string;
   periodWash: string;
   /** Severity bands. */
   light: string;
@@ -37,6 +39,7 @@ export const DAY_PALETTE: Palette = {
   caution: "#8C4630",
   cautionWash: "#F2E5D9",
   period: "#8E4F5E",
+  periodMark: "#A56C7A",
   periodWash: "#EFDCDF",
   light: "#64845C",
   medium: "#9A7229",
@@ -58,6 +61,7 @@ export const NIGHT_PALETTE: Palette = {
   caution: "#DBA48C",
   cautionWash: "#352B24",
   period: "#CC9BA6",
+  periodMark: "#A57F88",
   periodWash: "#3A2A2F",
   light: "#84A27C",
   medium: "#C0A062",
@@ -80,6 +84,7 @@ export const CALM_PALETTE: Palette = {
   caution: "#AB8C7C",
   cautionWash: "#211C18",
   period: "#A3868D",
+  periodMark: "#836A70",
   periodWash: "#291F22",
   light: "#637A60",
   medium: "#8A7C58",

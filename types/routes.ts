@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
-export type TabRoutes = { Today: undefined; History: undefined; Insights: undefined };
+export type TabRoutes = {
+  Today: undefined; /** New params, even empty ones, turn the calendar to the present month. */
+  History: object | undefined;
+  Insights: undefined;
+};
 
 export type SettingsRoutes = { Overview: undefined; Lists: undefined; About: undefined };
 

@@ -1,29 +1,31 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { MonthBar } from "../../components/MonthBar";
 import { Page } from "../../components/Page";
-import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "../../domain/days";
+import { dayOf, includesDay, rangeOfMonths, type Day } from "../../domain/days";
 import { attacksTouching } from "../../domain/statistics";
+import { useChosenMonth } from "../../hooks/useChosenMonth";
 import { useDiaryQuery } from "../../hooks/useDiaryQuery";
 import { readAttacksNear } from "../../services/database/queries";
 import type { Sql } from "../../services/database/sql";
 import { useNow } from "../../store/clock";
+import type { TabRoutes } from "../../types/routes";
 import { Calendar } from "./components/Calendar";
 import { DayList } from "./components/DayList";
 import { Legend } from "./components/Legend";
 
 const SWIPE_DISTANCE = 48;
 
-export const History = () => {
+type Props = BottomTabScreenProps<TabRoutes, "History">;
+
+export const History = ({ route }: Props) => {
   const now = useNow();
   const today = dayOf(now);
-  // Counted back from the present month, so that the calendar moves on when the month does.
-  const [offset, setOffset] = useState(0);
+  const { month, step } = useChosenMonth(route.params);
   const [tappedDay, setTappedDay] = useState<Day | null>(null);
-  const month = monthOf(today) + offset;
-
   // The month travels with its attacks, so a grid never shows another month's dots.
   const shown = useDiaryQuery(
     useCallback(
@@ -32,7 +34,6 @@ export const History = () => {
     ),
   );
 
-  const step = useCallback((months: number) => setOffset((last) => last + months), []);
   const swipe = useMemo(
     () =>
       Gesture.Pan()

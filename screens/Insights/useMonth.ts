@@ -1,17 +1,16 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
-import { monthOf, rangeOfMonths } from "../../domain/days";
+import { rangeOfMonths } from "../../domain/days";
+import { useChosenMonth } from "../../hooks/useChosenMonth";
 import { useDiaryQuery } from "../../hooks/useDiaryQuery";
 import { readEntries, readFirstDays } from "../../services/database/queries";
 import type { Sql } from "../../services/database/sql";
-import { useToday } from "../../store/clock";
 
 export type ShownMonth = NonNullable<ReturnType<typeof useMonth>["shown"]>;
 
 /** A chosen month, which is shown once its entries have been read. */
 export const useMonth = () => {
-  const [offset, setOffset] = useState(0);
-  const month = monthOf(useToday()) + offset;
+  const { month, present, step } = useChosenMonth();
   const shown = useDiaryQuery(
     useCallback(
       async (sql: Sql) => ({
@@ -22,6 +21,5 @@ export const useMonth = () => {
       [month],
     ),
   );
-  const step = useCallback((by: number) => setOffset((last) => Math.min(0, last + by)), []);
-  return { shown, step };
+  return { shown, step: (months: number) => step(months, present) };
 };

@@ -9,6 +9,7 @@ import { TitleBar } from "../../components/TitleBar";
 import { describeDay } from "../../domain/wording";
 import { useToday } from "../../store/clock";
 import { useTypicalLengths } from "../../store/preferences";
+import { LARGE_TEXT_SCALE, useLook } from "../../theme/look";
 import { CycleStatus } from "./components/CycleStatus";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";
@@ -17,12 +18,13 @@ import { OpenAttacks } from "./components/OpenAttacks";
 export const Today = () => {
   const { navigate } = useNavigation();
   const today = useToday();
+  const hasLargeText = useLook().textScale >= LARGE_TEXT_SCALE;
   const typical = useTypicalLengths();
   return (
     <Page
       header={
         <TitleBar
-          title={describeDay(today, "ddd D MMMM")}
+          title={describeDay(today, hasLargeText ? "ddd D MMM" : "ddd D MMMM")}
           right={
             <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigate("Settings")} />
           }

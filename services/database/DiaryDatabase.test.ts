@@ -2,9 +2,11 @@ import { expect, test } from "@jest/globals";
 
 import { at, attack } from "../../domain/examples.test.support";
 import { Device, makeWorld } from "../../testing/Device";
+import { openSqlite, sqlOver } from "../../testing/sqlJs";
 import { addAttack, updateAttack } from "./attackWrites";
 import { deleteAll } from "./deleteAll";
 import { MIGRATIONS, migrate } from "./migrations";
+import { readAttackTimes, readOpenAttacks } from "./queries";
 import { selectCount } from "./sql";
 
 const OPEN = attack(at("06-01 08:00"), null, { doses: [], notes: "private words" });
@@ -17,6 +19,30 @@ test("a newer database is refused, and a failed migration rolls back", async () 
     database.read((sql) => migrate(sql, [...MIGRATIONS, "DROP TABLE imports; wrong"])),
   ).rejects.toThrow("syntax");
   expect(await database.read((sql) => selectCount(sql, "SELECT count(*) FROM imports"))).toBe(1);
+});
+
+test("a diary of the first schema opens whole", async () => {
+  const world = makeWorld();
+  const sqlite = await openSqlite();
+  await migrate(sqlOver(sqlite), MIGRATIONS.slice(0, 1));
+  const { doses, id, updatedAt, ...fields } = OPEN;
+  sqlite.run(
+    "INSERT INTO records (id, kind, updated_at, data, day, is_open) VALUES ('a', 'attack', 1, ?, '2026-06-01', 1)",
+    [JSON.stringify(fields)],
+  );
+  const device = await Device.install(world, "own", sqlite.export());
+  expect((await device.diary()).attacks).toEqual([{ ...fields, id: "a", updatedAt: 1 }]);
+  expect(await device.database.read(readAttackTimes)).toEqual([
+    { startAt: OPEN.startAt, endAt: null },
+  ]);
+});
+
+test("the mirror has read a commit back by the time that its write resolves", async () => {
+  const { database } = await install();
+  let mirrored = [];
+  database.mirror = async (sql) => void (mirrored = await readOpenAttacks(sql));
+  const id = await addAttack(database, OPEN);
+  expect(mirrored).toMatchObject([{ id }]);
 });
 
 test("overlapping writes run in turn, and those that fail leave nothing", async () => {

@@ -5,7 +5,15 @@ import { statisticsFor } from "../../domain/statistics";
 import { DOSE, logAttack } from "../../testing/cloudKit/scenario";
 import { Device, makeWorld } from "../../testing/Device";
 import { deleteAttack, endAttack } from "./attackWrites";
-import { readAttacksNear, readDosesOf, readEntries, readOpenAttacks } from "./queries";
+import { addPeriod } from "./periodWrites";
+import {
+  readAttackTimes,
+  readAttacksNear,
+  readDosesOf,
+  readEntries,
+  readFirstDays,
+  readOpenAttacks,
+} from "./queries";
 
 const APRIL = range("04-01", "04-30");
 
@@ -24,6 +32,32 @@ test.each([
   const device = await install();
   await logAttack(device, attack(startAt, endAt));
   expect(await aprilOn(device)).toMatchObject({ attacks: 0, attackDays, hours });
+});
+
+test("the diary begins with its earliest record, and its times leave out deleted attacks", async () => {
+  const device = await install();
+  const { database } = device;
+  expect(await database.read(readFirstDays)).toEqual({ attack: null, any: null });
+  await addPeriod(database, { startDate: "2026-03-01", endDate: null });
+  expect(await database.read(readFirstDays)).toEqual({
+    attack: null,
+    any: range("03-01", "03-01").from,
+  });
+
+  await deleteAttack(
+    database,
+    await logAttack(device, attack(at("02-01 08:00"), at("02-01 09:00"))),
+  );
+  const times = [
+    { startAt: at("04-01 08:00"), endAt: at("04-01 09:00") },
+    { startAt: at("05-31 08:00"), endAt: null },
+  ];
+  for (const each of times) await logAttack(device, each);
+  expect(await database.read(readFirstDays)).toEqual({
+    attack: APRIL.from,
+    any: range("03-01", "03-01").from,
+  });
+  expect(await database.read(readAttackTimes)).toEqual(times);
 });
 
 test("a month takes its first and last day as written, wherever that was", async () => {

@@ -101,11 +101,11 @@ export class CloudKitStore implements SyncStore {
       if (!isIdle) await this.expectAccount(from.account);
       for (const id of page.deletedIds) changes.set(id, null);
       for (const records of batches(page.records, RECORDS_PER_STEP)) {
+        await this.giveWay();
         for (const record of records) {
           if (record.id === MARKER_ID) marker = ownMarker(record, from);
           else changes.set(record.id, decodeVersion(record));
         }
-        await this.giveWay();
       }
       [token, more] = [page.token, page.moreComing];
       pages++;

@@ -17,5 +17,9 @@ export const openImport = async (page: Page) => {
 /** Resolves once the file has been handed over. */
 export const chooseImport = async (page: Page, name: string, content: string | Uint8Array) => {
   const chooser = await openImport(page);
-  await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  await chooser.setFiles({
+    name,
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(content),
+  });
 };

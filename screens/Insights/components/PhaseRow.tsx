@@ -17,7 +17,7 @@ export const PhaseRow = ({ row, allAttackDays, scale }: Props) => {
   const styles = useStyles();
   const { colors } = useLook();
   const isAround = row.key === "around";
-  const color = isAround || row.key === "menstrual" ? colors.period : colors.light;
+  const color = isAround || row.key === "menstrual" ? colors.periodMark : colors.light;
   return (
     <View testID={`phase-${row.key}`} accessible style={[styles.row, isAround && styles.apart]}>
       <View style={styles.heading}>

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { addAttackOrAsk } from "../../../components/addAttackOrAsk";
 import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
 import { MomentField } from "../../../components/fields/MomentField";
 import { IconButton } from "../../../components/IconButton";
-import { ClearIcon, SavedIcon } from "../../../components/icons";
+import { ClearIcon } from "../../../components/icons";
 import { Problem } from "../../../components/Problem";
 import { SeveritySlider } from "../../../components/SeveritySlider";
 import { TitleBar } from "../../../components/TitleBar";
@@ -17,10 +16,10 @@ import type { Timestamp } from "../../../domain/days";
 import { entryProblems } from "../../../domain/schemas";
 import { feelSaved } from "../../../hooks/haptics";
 import { useAction } from "../../../hooks/useAction";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { currentTime, useNow } from "../../../store/clock";
 import { closeQuickLog } from "../../../store/quickLog";
 import type { StackRoutes } from "../../../types/routes";
+import { MAIN_BUTTON, Saved } from "./Saved";
 
 export const Entry = () => {
   const { navigate } = useNavigation();
@@ -31,12 +30,7 @@ export const Entry = () => {
   const [savedId, setSavedId] = useState<string>();
   const { run, problem } = useAction();
 
-  const savedTitle = `Saved, severity ${severity}`;
-  useAnnouncement(savedId && savedTitle);
-  const startProblem =
-    editedStart === null
-      ? undefined
-      : entryProblems("attack", blankAttack(editedStart, now), now).startAt;
+  const startProblem = entryProblems("attack", blankAttack(editedStart ?? now, now), now).startAt;
 
   const leaveFor = (attack: StackRoutes["Attack"]) => {
     closeQuickLog();
@@ -58,30 +52,10 @@ export const Entry = () => {
       });
     });
 
-  if (savedId) {
-    return (
-      <>
-        <View role="alert">
-          <EmptyState
-            icon={SavedIcon}
-            title={savedTitle}
-            detail="The details can wait until you feel better."
-          />
-        </View>
-        <Button
-          label="Add details"
-          kind="soft"
-          testID="add-details"
-          onPress={() => leaveFor({ id: savedId })}
-        />
-        <Button label="Finish" testID="finish" style={MAIN_BUTTON} onPress={closeQuickLog} />
-      </>
-    );
-  }
-
+  if (savedId) return <Saved severity={severity} onAddDetails={() => leaveFor({ id: savedId })} />;
   return (
     <>
-      <View style={{ margin: -16, marginTop: -8 }}>
+      <View style={styles.title}>
         <TitleBar
           title="How bad is it?"
           right={<IconButton icon={ClearIcon} label="Close" onPress={closeQuickLog} />}
@@ -105,4 +79,6 @@ export const Entry = () => {
   );
 };
 
-const MAIN_BUTTON = { minHeight: 72, borderRadius: 20 };
+const styles = StyleSheet.create({
+  title: { margin: -16, marginTop: -8 },
+});

@@ -28,7 +28,7 @@ const RING_SIZE = 16;
 const useStyles = themedSheet((colors) => ({
   track: { flexDirection: "row", alignItems: "center", height: RING_SIZE, marginTop: 12 },
   stretch: { height: 6, marginHorizontal: 1.5, borderRadius: 3 },
-  menstrual: { backgroundColor: colors.period, opacity: 0.7 },
+  menstrual: { backgroundColor: colors.periodMark },
   follicular: { backgroundColor: colors.line },
   ovulatory: { backgroundColor: colors.light },
   luteal: { backgroundColor: colors.line },

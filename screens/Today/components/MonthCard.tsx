@@ -36,7 +36,7 @@ export const MonthCard = ({ today }: Props) => {
       // A blank line holds the card's height until the count is read.
       detail={line ?? "\u00a0"}
       detailID={line && "month-line"}
-      onPress={() => navigate("Tabs", { screen: "History" })}
+      onPress={() => navigate("Tabs", { screen: "History", params: {} })}
     />
   );
 };
