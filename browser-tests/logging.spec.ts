@@ -77,6 +77,27 @@ test("a future start is refused, and one over 7 days ago goes to the full form",
   await expect(app.id("severity-8")).toBeChecked();
 });
 
+test("an attack opened from memory gains its stored doses, and counts as unchanged", async ({
+  app,
+}) => {
+  await app.quickLog(6);
+  await app.text("Ongoing for").click();
+  await app.addFirstDose("Naproxen");
+  await app.id("save-details").click();
+  await app.text("Ongoing for").click();
+  await expect(app.id("dose")).toContainText("Naproxen");
+  await app.id("end-attack").click();
+  await expect(app.id("attack-summary")).toContainText("Ended");
+  await app.back();
+
+  await app.tab("History");
+  await app.id("day-attack").click();
+  await expect(app.id("dose")).toHaveCount(1);
+  await app.back();
+  await expect(app.id("day-attack")).toBeVisible();
+  await expect(app.text("Leave without saving?")).toHaveCount(0);
+});
+
 test("leaving a changed form asks first, and so does deleting", async ({ app }) => {
   await app.quickLog(5);
   await app.text("Ongoing for").click();

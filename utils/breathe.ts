@@ -1,2 +1,2 @@
 /** Lets the screen draw and answer taps in the middle of long work. */
-export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+export const breathe = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));

@@ -6,12 +6,13 @@ import { Button } from "../../components/Button";
 import { NoticeIcon } from "../../components/icons";
 import { Page } from "../../components/Page";
 import { BackBar } from "../../components/TitleBar";
-import { draftOf, type AttackDraft } from "../../domain/attackDraft";
+import { draftOf } from "../../domain/attackDraft";
 import { FIRST_SEVERITY, blankAttack } from "../../domain/attacks";
 import { useDiaryQuery } from "../../hooks/useDiaryQuery";
 import { readAttack, readDosesOf } from "../../services/database/queries";
 import type { Sql } from "../../services/database/sql";
 import { currentTime } from "../../store/clock";
+import { attackInMemory } from "../../store/tappedAttack";
 import type { StackRoutes } from "../../types/routes";
 import { AttackForm } from "./components/AttackForm";
 
@@ -28,10 +29,15 @@ const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
     ),
   );
   // Once shown, the form stays even if another device deletes the attack, with all that was typed.
-  const [first, setFirst] = useState<AttackDraft>();
+  const [first, setFirst] = useState(() => {
+    // The form takes in the stored version, doses and all, as it does another device's change.
+    const known = attackInMemory(id);
+    return known && draftOf(known);
+  });
   if (stored && !first) setFirst(stored);
 
-  if (first) return <AttackForm id={id} initial={first} stored={stored ?? null} />;
+  if (first)
+    return <AttackForm id={id} initial={first} stored={stored === undefined ? first : stored} />;
   return (
     <Page header={<BackBar title="Attack" />}>
       {stored === null && (

@@ -15,7 +15,7 @@ export type CloudCall = (name: PipeCall, request?: WireRequest) => Promise<WireA
 
 /** Calls the pipe. The answer is validated, and any failure inside it is thrown as a `SyncFault`. */
 export const cloudCalls =
-  (pipe: CloudPipe, timers: Timers): CloudCall =>
+  (pipe: CloudPipe, timers: Timers, giveWay: () => Promise<void>): CloudCall =>
   async (name, request = {}) => {
     let answer: WireAnswer;
     try {
@@ -23,6 +23,7 @@ export const cloudCalls =
         const cancel = timers.after(WATCHDOG_MS, reject);
         pipe[name](JSON.stringify(request)).then(resolve, reject).finally(cancel);
       });
+      if (name === "fetchChanges") await giveWay();
       answer = wireAnswer.parse(JSON.parse(json));
     } catch {
       throw new SyncFault("unreachable");

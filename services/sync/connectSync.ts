@@ -7,6 +7,8 @@ import { SyncEngine } from "./SyncEngine";
 import { SyncSchedule } from "./SyncSchedule";
 import type { Timers } from "./timers";
 
+const SHOWING_A_SAVE_MS = 150;
+
 /** Joins the parts of sync. Nothing reaches iCloud until the schedule is turned on or resumed. */
 export const connectSync = (
   database: DiaryDatabase,
@@ -14,12 +16,19 @@ export const connectSync = (
   timers: Timers,
   onStatus: (status: SyncStatus) => void,
 ) => {
+  let saveShown = Promise.resolve();
   // A save is many short trips to SQLite, and each would otherwise wait behind some of sync's work.
-  const giveWay = () => timers.breathe().then(() => database.settled());
-  const store = new CloudKitStore(cloudCalls(pipe, timers), database.host.newId, giveWay);
+  const giveWay = async () => {
+    await timers.breathe();
+    await database.settled();
+    await saveShown;
+  };
+  const store = new CloudKitStore(cloudCalls(pipe, timers, giveWay), database.host.newId, giveWay);
   const schedule = new SyncSchedule(new SyncEngine(database, store), timers, onStatus);
   database.onCommit(({ origin }) => {
-    if (origin === "user") schedule.request();
+    if (origin !== "user") return;
+    saveShown = timers.breathe(SHOWING_A_SAVE_MS);
+    schedule.request();
   });
   pipe.addListener("onAccountChanged", () => schedule.accountChanged());
   return schedule;

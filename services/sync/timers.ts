@@ -7,7 +7,7 @@ export type Timers = {
   after(ms: number, action: () => void): Cancel;
   random(): number;
   /** Lets the screen draw and answer taps. */
-  breathe(): Promise<void>;
+  breathe(ms?: number): Promise<void>;
 };
 
 export const deviceTimers: Timers = {

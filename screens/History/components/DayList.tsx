@@ -12,6 +12,7 @@ import { describeDay, describeLength, describeMomentFrom } from "../../../domain
 import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
 import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
 import { useToday } from "../../../store/clock";
+import { noteTapped } from "../../../store/tappedAttack";
 
 type Props = { day: Day; attacks: Attack[] };
 
@@ -21,6 +22,10 @@ export const DayList = ({ day, attacks }: Props) => {
   const { ongoing } = useOpenAttacks();
   const today = useToday();
 
+  const open = (attack: Attack) => {
+    noteTapped(attack);
+    navigate("Attack", { id: attack.id });
+  };
   const add = () =>
     navigate(
       "Attack",
@@ -40,7 +45,7 @@ export const DayList = ({ day, attacks }: Props) => {
           title={`Severity ${attack.severity}`}
           detail={`${describeMomentFrom(day, attack.startAt, uses24Hours)} · ${attack.id === ongoing?.id ? "ongoing" : describeLength(attack)}`}
           testID="day-attack"
-          onPress={() => navigate("Attack", { id: attack.id })}
+          onPress={() => open(attack)}
         />
       ))}
       {day <= today && <Button label="Add attack" kind="soft" testID="add-attack" onPress={add} />}
