@@ -41,7 +41,7 @@ export const isPastLimit = (startAt: Timestamp, now: Timestamp) =>
 export const endingNow = (startAt: Timestamp, now: Timestamp) => laterOf(now, startAt);
 
 /** Where counting stops. An open attack counts up to now, and for 7 days at most. */
-export const countedEnd = ({ startAt, endAt }: AttackTimes, now: Timestamp): Timestamp =>
+const countedEnd = ({ startAt, endAt }: AttackTimes, now: Timestamp): Timestamp =>
   endAt ??
   (isPastLimit(startAt, now) ? timestampAfter(startAt, MAX_ATTACK_MS) : endingNow(startAt, now));
 

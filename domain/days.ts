@@ -26,7 +26,7 @@ export const dateOf = (day: Day): PlainDate => new Date(day * DAY_MS).toISOStrin
 export const instantOf = (value: Timestamp): number => Date.parse(value);
 
 /** `2026-05-11T23:30:00`: what the clock on the wall showed. */
-export const wallClockOf = (value: Timestamp) => value.slice(0, 19);
+const wallClockOf = (value: Timestamp) => value.slice(0, 19);
 export const offsetMsOf = (value: Timestamp) =>
   Date.parse(`${wallClockOf(value)}Z`) - instantOf(value);
 

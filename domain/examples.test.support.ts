@@ -29,7 +29,7 @@ export const spans = (...entries) =>
   joinPeriods(entries.map((entry, index) => ({ id: `p${index}`, ...period(...[entry].flat()) })));
 
 /** Jest hands tests a copy of `process`, and only the real one moves Node's time zone. */
-export const setTimeZone = (zone) => {
+const setTimeZone = (zone) => {
   const { env } = runInThisContext("process");
   if (zone === undefined) delete env.TZ;
   else env.TZ = zone;

@@ -13,9 +13,9 @@ import { TAG_KINDS, type FieldsOf, type PeriodFields, type RecordKind } from "./
 
 export const MAX_SEVERITY = 10;
 export const MAX_ATTACK_MS = 7 * DAY_MS;
-export const MAX_NOTES_LENGTH = 2000;
-export const MAX_NAME_LENGTH = 40;
-export const MAX_DOSE_LENGTH = 200;
+const MAX_NOTES_LENGTH = 2000;
+const MAX_NAME_LENGTH = 40;
+const MAX_DOSE_LENGTH = 200;
 /** Two clocks rarely agree to the minute. */
 const FUTURE_SLACK_MS = 5 * MINUTE_MS;
 
@@ -35,7 +35,7 @@ const plainDate = z.iso
 const wholeNumber = (max: number, error: string) => z.int({ error }).min(0, error).max(max, error);
 
 /** Line ends and outer spaces are made uniform, so that text survives a spreadsheet unchanged. */
-export const tidyText = (text: string) => text.replace(/\r\n?/g, "\n").trim();
+const tidyText = (text: string) => text.replace(/\r\n?/g, "\n").trim();
 const text = (max: number, error: string) => z.string().overwrite(tidyText).max(max, error);
 
 export const recordId = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);

@@ -31,7 +31,7 @@ export const attacksTouching = (attacks: readonly Attack[], range: DayRange, now
 export const attacksStarting = (attacks: readonly Attack[], range: DayRange) =>
   attacks.filter(({ startAt }) => includesDay(range, dayOf(startAt)));
 
-export const dosesTaken = (doses: readonly Dose[], range: DayRange) =>
+const dosesTaken = (doses: readonly Dose[], range: DayRange) =>
   doses.filter(({ takenAt }) => includesDay(range, dayOf(takenAt)));
 
 export const countDoseDays = (doses: readonly Dose[]) =>

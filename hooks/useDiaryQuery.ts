@@ -5,7 +5,7 @@ import { useCallback, useState } from "react";
 import type { Sql } from "../services/database/sql";
 import { diaryDatabase } from "../store/diary";
 
-export const ENTRY_KINDS = ["attack", "dose", "period"];
+const ENTRY_KINDS = ["attack", "dose", "period"];
 
 /**
  * The result of a query, read again after each commit to one of `kinds` while the screen is on

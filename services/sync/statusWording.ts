@@ -42,7 +42,10 @@ export const describeStatus = (
     case "paused":
       return { title: "Sync paused: not signed in to iCloud", detail: PAUSE_DETAILS[status.cause] };
     case "question":
-      return QUESTIONS[status.question];
+      return {
+        title: QUESTIONS[status.question].title,
+        detail: "Sync waits for your answer below.",
+      };
     case "fault":
       return {
         title: "Sync stopped",

@@ -8,7 +8,7 @@ export type Facts = Map<string, Fact>;
 
 export const NINETY_DAYS_MS = 90 * 86_400_000;
 
-export class Violation extends Error {}
+class Violation extends Error {}
 
 export function demand(holds: unknown, problem: string, ...evidence: unknown[]): asserts holds {
   if (!holds) throw new Violation(`${problem}: ${JSON.stringify(evidence)}`);
