@@ -12,5 +12,5 @@ export const QuickLog = () => {
   const prepared = useDeferredValue(isFocused ? serial : null, null);
   useHardwareBack(isOpen && isFocused ? closeQuickLog : undefined);
   const entry = isOpen ? serial : prepared;
-  return entry === null ? null : <Sheet key={entry} isOpen={isOpen} />;
+  return entry === null || !(isOpen || isFocused) ? null : <Sheet key={entry} isOpen={isOpen} />;
 };

@@ -25,7 +25,13 @@ export const judgeSave = (
   const diary = ledger.diary(bound);
   for (const fact of saved.values()) {
     const old = before.facts.get(fact.id);
-    demand(claims.has(fact.id), "sent or revived without an edit", fact);
+    // Tidying an orphan can remake a tombstone that the device held before, so no row shows a change.
+    const parentId = String(old?.fields?.attackId);
+    const isTidied =
+      !fact.fields &&
+      fact.stamp - 1 === old?.stamp &&
+      (saved.get(parentId) ?? before.facts.get(parentId))?.fields === null;
+    demand(claims.has(fact.id) || isTidied, "sent or revived without an edit", fact);
     demand(!old || fact.stamp > old.stamp || fact.key === old.key, "iCloud went back", old, fact);
     // Only a delete may replace it, though an import may follow that delete before it is sent.
     const isDeleted = !fact.fields || watch.everDeleted.has(fact.id);
