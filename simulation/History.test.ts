@@ -2,6 +2,9 @@ import { expect, test } from "@jest/globals";
 
 import { History } from "./History";
 
-test.each([1, 2, 3, 4, 5, 6, 7, 8])("random history %i breaks no invariant", async (seed) => {
-  await expect(new History(seed).run()).resolves.toBeUndefined();
-});
+test.each([1, 2, 3, 4, 5, 6, 7, 8, 917855])(
+  "random history %i breaks no invariant",
+  async (seed) => {
+    await expect(new History(seed).run()).resolves.toBeUndefined();
+  },
+);

@@ -42,7 +42,8 @@ export const monthlyTable = (data: ReportData) => {
     const whole = rangeOfMonths(month);
     const part = intersect(whole, data.range);
     const isPart = part.from > whole.from || part.to < whole.to;
-    const days = [...new Set([part.from, part.to])].map((day) => describeDay(day, "D")).join("–");
+    const [first, last] = [describeDay(part.from, "D"), describeDay(part.to, "D")];
+    const days = first === last ? `day ${first}` : `${first}–${last}`;
     const mark = isPart && markup` <span class="part">(part: ${days})</span>`;
     return row([[describeMonth(month), mark], ...figuresFor(data, part)]);
   });
