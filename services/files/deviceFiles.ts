@@ -1,10 +1,11 @@
+import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 import type { PickedFile } from "../csv/unpack";
-import { pickCopy } from "./pickCopy";
+import { PICKER_OPTIONS } from "./pickerOptions";
 
 const OWN_FOLDER = "Outgoing";
 /** Ours, and those in which expo-print and expo-document-picker leave their copies. */
@@ -40,10 +41,10 @@ export const shareZip = async (name: string, bytes: Uint8Array) => {
 
 /** Any type may be picked: apps disagree on a CSV file's type, and the import goes by content. */
 export const pickFile = async (): Promise<PickedFile | null> => {
-  const picked = await pickCopy();
+  const picked = (await getDocumentAsync(PICKER_OPTIONS)).assets?.[0];
   if (!picked) return null;
   const file = temporaryFile("import");
-  await picked.copy.move(file, { overwrite: true });
+  await new File(picked.uri).move(file, { overwrite: true });
   return { name: picked.name, size: file.size, bytes: () => file.bytes() };
 };
 
