@@ -49,6 +49,9 @@ export const severityByDay = (attacks: readonly Attack[], range: DayRange, now: 
   return severities;
 };
 
+export const countAttackDays = (attacks: readonly Attack[], range: DayRange, now: Timestamp) =>
+  severityByDay(attacks, range, now).size;
+
 /** An hour in which attacks overlap counts once. */
 const countHours = (attacks: readonly Attack[], range: DayRange, now: Timestamp) => {
   const stretches = attacks
@@ -73,7 +76,7 @@ export const statisticsFor = (
   const severities = attacksStarting(touching, range).map(({ severity }) => severity);
   return {
     attacks: severities.length,
-    attackDays: severityByDay(touching, range, now).size,
+    attackDays: countAttackDays(touching, range, now),
     meanSeverity: meanOf(severities),
     maxSeverity: severities.length === 0 ? null : severities.reduce((a, b) => Math.max(a, b)),
     hours: countHours(touching, range, now),

@@ -11,6 +11,6 @@ export const QuickLog = () => {
   const isFocused = useIsFocused();
   const prepared = useDeferredValue(isFocused ? serial : null, null);
   useHardwareBack(isOpen && isFocused ? closeQuickLog : undefined);
-  const entry = isOpen ? serial : prepared;
-  return entry === null || !(isOpen || isFocused) ? null : <Sheet key={entry} isOpen={isOpen} />;
+  if (isOpen) return <Sheet key={serial} isOpen />;
+  return isFocused && prepared !== null ? <Sheet key={prepared} isOpen={false} /> : null;
 };

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
 import { monthOf, monthsOf, rangeOfMonths, type Day, type Month } from "../../../domain/days";
-import { attacksStarting, mostLogged, severityByDay } from "../../../domain/statistics";
+import { attacksStarting, countAttackDays, mostLogged } from "../../../domain/statistics";
 import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
 import { readAttacksNear } from "../../../services/database/queries";
 import type { Sql } from "../../../services/database/sql";
@@ -31,7 +31,7 @@ export const HalfYear = ({ lastMonth, firstDay }: Props) => {
   const { range } = shown;
   const months = monthsOf(range).map((month) => ({
     month,
-    attackDays: severityByDay(shown.attacks, rangeOfMonths(month), now).size,
+    attackDays: countAttackDays(shown.attacks, rangeOfMonths(month), now),
     // Before the diary began, nothing is known, which is not the same as no attacks.
     isKnown: monthOf(firstDay) <= month,
   }));
