@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
 export type TabRoutes = {
-  Today: undefined; /** New params, even empty ones, turn the calendar to the present month. */
+  Today: undefined;
+  /** New params, even empty ones, turn the calendar to the present month. */
   History: object | undefined;
   Insights: undefined;
 };

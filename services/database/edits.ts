@@ -62,13 +62,13 @@ export const deleteRecords = async (transaction: Transaction, ids: readonly stri
   const rows = await selectRows(transaction.sql, where, [list, list]);
   const now = transaction.now();
   // A delete must also outrank a later version that this release could not read.
-  const unread = await transaction.sql.getAllAsync<{ id: string; stamp: number }>(
-    `SELECT id, updated_at AS stamp FROM set_aside WHERE id ${IN_LIST}`,
+  const unread = await transaction.sql.getAllAsync<{ id: string; updatedAt: number }>(
+    `SELECT id, updated_at AS updatedAt FROM set_aside WHERE id ${IN_LIST}`,
     [JSON.stringify(rows.map(({ id }) => id))],
   );
-  const above = new Map(unread.map(({ id, stamp }) => [id, stamp + 1]));
+  const unreadById = new Map(unread.map((version) => [version.id, version]));
   await putRows(
     transaction,
-    rows.map((row) => tombstoneOf(row, Math.max(now, above.get(row.id) ?? 0))),
+    rows.map((row) => tombstoneOf(row, nextStamp(unreadById.get(row.id), now))),
   );
 };
