@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { DialogHost } from "./components/DialogHost";
+import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
-import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { UnopenedDiary } from "./screens/Fault";
+import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { launch, type Launch } from "./store/launch";
 import { LookProvider } from "./theme/LookProvider";
 import { FONT_FILES } from "./theme/typeScale";

@@ -30,11 +30,19 @@ const MISSING_IN_HERMES = [
   { object: "Map", property: "groupBy" },
 ].map((entry) => ({ ...entry, message: "Hermes, the phone's engine, lacks it." }));
 
+const IMPORT_ORDER = {
+  groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+  "newlines-between": "always",
+  alphabetize: { order: "asc", caseInsensitive: true },
+};
+
 module.exports = defineConfig([
   { ignores: ["dist", ".cache", ".expo", "ios", "android", "test-results"] },
   expo,
   {
+    settings: { "import/internal-regex": "^@/" },
     rules: {
+      "import/order": ["error", IMPORT_ORDER],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "import/no-cycle": ["error", { ignoreExternal: true }],
     },

@@ -2,6 +2,7 @@ const { transform } = require("jest-expo/ios/jest-preset");
 
 const SOURCES = "\\.[jt]sx?$";
 const { caller } = transform[SOURCES][1];
+const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 const BUILT = ["<rootDir>/.cache/", "<rootDir>/dist/"];
 const transformAllBut = (names) => [`/node_modules/(?!(${names.join("|")}))`];
 
@@ -12,6 +13,7 @@ module.exports = {
       displayName: "logic",
       testMatch: ["**/*.test.ts"],
       modulePathIgnorePatterns: BUILT,
+      moduleNameMapper: ALIAS,
       transform: { "\\.m?[jt]s$": "babel-jest" },
       transformIgnorePatterns: transformAllBut(["@exodus/bytes", "expo/"]),
     },
@@ -24,6 +26,7 @@ module.exports = {
       setupFiles: ["react-native-gesture-handler/jestSetup", "./testing/jest/nativeModules.js"],
       moduleNameMapper: {
         "\\.svg$": "<rootDir>/testing/jest/svg.js",
+        ...ALIAS,
       },
       transform: {
         ...transform,
@@ -32,16 +35,19 @@ module.exports = {
         "\\.mjs$": "babel-jest",
       },
       transformIgnorePatterns: transformAllBut([
-        ...["react-native", "@react-native", "@react-navigation", "expo", "@expo", "@gorhom"],
-        ...[
-          "@shopify",
-          "victory-native",
-          "d3-",
-          "internmap",
-          "@exodus/bytes",
-          "uuid",
-          "standard-navigation",
-        ],
+        "react-native",
+        "@react-native",
+        "@react-navigation",
+        "expo",
+        "@expo",
+        "@gorhom",
+        "@shopify",
+        "victory-native",
+        "d3-",
+        "internmap",
+        "@exodus/bytes",
+        "uuid",
+        "standard-navigation",
       ]),
     },
   ],

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect } from "@playwright/test";
 
-import { chooseImport, onboard } from "../testing/preview/steps";
+import { chooseImport, onboard } from "@/testing/preview/steps";
 
 /** The built preview, used as a person would. */
 export class App {

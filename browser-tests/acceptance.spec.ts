@@ -1,7 +1,8 @@
 import JSZip from "jszip";
 
-import { exportZip } from "../services/csv/exportZip";
-import { generateDiary } from "../testing/generateDiary";
+import { exportZip } from "@/services/csv/exportZip";
+import { generateDiary } from "@/testing/generateDiary";
+
 import { NOW, attacksCsv, expect, test } from "./fixtures";
 
 const background = (app) =>

@@ -1,7 +1,8 @@
 import { test as base, expect } from "@playwright/test";
 
-import { PHONE } from "../testing/preview/chromium";
-import { servePreview } from "../testing/preview/serve";
+import { PHONE } from "@/testing/preview/chromium";
+import { servePreview } from "@/testing/preview/serve";
+
 import { App } from "./App";
 
 export { expect };

@@ -1,7 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
-import { exportZip } from "../services/csv/exportZip";
-import { generateDiary } from "../testing/generateDiary";
+import { exportZip } from "@/services/csv/exportZip";
+import { generateDiary } from "@/testing/generateDiary";
+
 import { NOW, expect, test } from "./fixtures";
 
 /** Targets under 48 points, and text that runs off the screen. */

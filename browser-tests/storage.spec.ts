@@ -1,5 +1,6 @@
-import { chooseImport } from "../testing/preview/steps";
-import { openSqlite, selectFrom } from "../testing/sqlJs";
+import { chooseImport } from "@/testing/preview/steps";
+import { openSqlite, selectFrom } from "@/testing/sqlJs";
+
 import { attacksCsv, expect, test } from "./fixtures";
 
 const SIGNATURE = "SQLite format 3";

@@ -1,7 +1,8 @@
-import { FakeCloudKit } from "../testing/cloudKit/FakeCloudKit";
-import { FakeConnection } from "../testing/cloudKit/FakeConnection";
-import { attachCloud } from "../testing/preview/attachCloud";
-import { seededRandom } from "../testing/random";
+import { FakeCloudKit } from "@/testing/cloudKit/FakeCloudKit";
+import { FakeConnection } from "@/testing/cloudKit/FakeConnection";
+import { attachCloud } from "@/testing/preview/attachCloud";
+import { seededRandom } from "@/testing/random";
+
 import { NOW, expect, test } from "./fixtures";
 
 const newCloud = () => new FakeCloudKit(Date.now, seededRandom(1));

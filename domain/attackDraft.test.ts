@@ -5,7 +5,11 @@ import { at, attack } from "./examples.test.support";
 
 const NOW = at("04-21 12:00");
 const dose = (id, fields = {}) => ({
-  ...{ id, medicationId: "m", dose: "", takenAt: at("04-21 09:00"), relief: null },
+  id,
+  medicationId: "m",
+  dose: "",
+  takenAt: at("04-21 09:00"),
+  relief: null,
   ...fields,
 });
 const base = draftOf(attack(at("04-21 08:00"), null), [dose("a"), dose("b")]);

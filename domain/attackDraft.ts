@@ -1,4 +1,5 @@
-import { changedFields, isEmpty } from "../utils/fields";
+import { changedFields, isEmpty } from "@/utils/fields";
+
 import type { Timestamp } from "./days";
 import type { AttackFields, DoseFields } from "./records";
 import { entryProblems, type Problems } from "./schemas";
@@ -12,9 +13,19 @@ export const draftOf = (
   { startAt, endAt, severity, symptomIds, triggerIds, notes, createdAt }: AttackFields,
   doses: readonly DoseDraft[] = [],
 ): AttackDraft => ({
-  ...{ startAt, endAt, severity, symptomIds, triggerIds, notes, createdAt },
+  startAt,
+  endAt,
+  severity,
+  symptomIds,
+  triggerIds,
+  notes,
+  createdAt,
   doses: doses.map(({ id, medicationId, dose, takenAt, relief }) => ({
-    ...{ id, medicationId, dose, takenAt, relief },
+    id,
+    medicationId,
+    dose,
+    takenAt,
+    relief,
   })),
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { bandOf, daysOf, durationMs, endingNow, sortOutOpen } from "./attacks";
+import { bandOf, daysOf, durationMs, endingNow, splitOpenAttacks } from "./attacks";
 import { HOUR_MS } from "./days";
 import { at, attack, datesOf } from "./examples.test.support";
 import { describeLength } from "./wording";
@@ -49,11 +49,11 @@ test.each([
 test("of several open attacks, the one with the latest instant is ongoing", () => {
   const east = attack(at("04-21 10:00", "+09:00"), null, { id: "east" });
   const west = attack(at("04-20 22:00", "-07:00"), null, { id: "west" });
-  expect(sortOutOpen([west, east], NOW)).toEqual({ ongoing: west, unended: [east] });
+  expect(splitOpenAttacks([west, east], NOW)).toEqual({ ongoing: west, unended: [east] });
 });
 
 test("an attack is ongoing for exactly 7 days", () => {
   const open = attack(at("04-14 12:00"), null);
-  expect(sortOutOpen([open], NOW)).toEqual({ ongoing: open, unended: [] });
-  expect(sortOutOpen([open], at("04-21 12:01"))).toEqual({ ongoing: null, unended: [open] });
+  expect(splitOpenAttacks([open], NOW)).toEqual({ ongoing: open, unended: [] });
+  expect(splitOpenAttacks([open], at("04-21 12:01"))).toEqual({ ongoing: null, unended: [open] });
 });

@@ -78,7 +78,7 @@ export const byStart = (a: Attack, b: Attack) =>
  * Sync and import can bring several open attacks together. Only the latest is ongoing, and only
  * for 7 days; the others wait to be told their end.
  */
-export const sortOutOpen = (open: readonly Attack[], now: Timestamp) => {
+export const splitOpenAttacks = (open: readonly Attack[], now: Timestamp) => {
   const latestFirst = [...open].sort(byStart).reverse();
   const [latest] = latestFirst;
   const ongoing = latest && !isPastLimit(latest.startAt, now) ? latest : null;

@@ -1,4 +1,5 @@
 import { runInThisContext } from "node:vm";
+
 import { afterAll, beforeAll, expect } from "@jest/globals";
 
 import { dateOf, dayOf } from "./days";
@@ -14,7 +15,12 @@ export const range = (from, to) => ({ from: day(from), to: day(to) });
 export const datesOf = ({ from, to }) => [from, to].map((each) => dateOf(each).slice(5));
 
 export const attack = (startAt, endAt, fields = {}) => ({
-  ...{ startAt, endAt, severity: 5, symptomIds: [], triggerIds: [], notes: "" },
+  startAt,
+  endAt,
+  severity: 5,
+  symptomIds: [],
+  triggerIds: [],
+  notes: "",
   createdAt: "2026-01-01T00:00:00.000Z",
   ...fields,
 });

@@ -1,6 +1,7 @@
 import { expect, test } from "@jest/globals";
 
-import { seededRandom } from "../testing/random";
+import { seededRandom } from "@/testing/random";
+
 import { cycleDayOn } from "./cycle";
 import { HOUR_MS, dateOf, timestampAfter } from "./days";
 import { TYPICAL, at, attack, day, range, spans } from "./examples.test.support";
@@ -25,8 +26,12 @@ const compare = (changes = {}) => comparePhases({ ...DIARY, ...changes });
 test("a whole comparison, with its counts, wording and p values", () => {
   const { rows, ...totals } = compare();
   expect(totals).toEqual({
-    ...{ enough: true, completeCycles: 3, gapsLeftOut: 0 },
-    ...{ attacks: 7, trackedDays: 94, attackDays: 9 },
+    enough: true,
+    completeCycles: 3,
+    gapsLeftOut: 0,
+    attacks: 7,
+    trackedDays: 94,
+    attackDays: 9,
   });
   expect(rows.map((row) => [row.key, row.days, row.attackDays, describeRatio(row)])).toEqual([
     ["menstrual", 20, 5, "×2.6 more likely. Could be chance"],
@@ -85,7 +90,10 @@ test("an attack on every day is about the same in every phase", () => {
 
 test("a range counts only its own days, and the cycles wholly inside it", () => {
   expect(compare({ range: range("01-07", "03-29") })).toMatchObject({
-    ...{ enough: false, completeCycles: 2, trackedDays: 82, attackDays: 7 },
+    enough: false,
+    completeCycles: 2,
+    trackedDays: 82,
+    attackDays: 7,
   });
 });
 

@@ -14,12 +14,20 @@ const figures = (month, attacks, doses = []) =>
 test("count and severity go to the month of the start, days and hours where they fall", () => {
   const attacks = [between("03-31 20:00", "04-02 06:00", 8)];
   expect(figures(MARCH, attacks)).toEqual({
-    ...{ attacks: "1", mean: "8.0", max: "8" },
-    ...{ attackDays: "1", hours: "4", medicationDays: "0" },
+    attacks: "1",
+    mean: "8.0",
+    max: "8",
+    attackDays: "1",
+    hours: "4",
+    medicationDays: "0",
   });
   expect(figures(APRIL, attacks)).toEqual({
-    ...{ attacks: "0", mean: "–", max: "–" },
-    ...{ attackDays: "2", hours: "30", medicationDays: "0" },
+    attacks: "0",
+    mean: "–",
+    max: "–",
+    attackDays: "2",
+    hours: "30",
+    medicationDays: "0",
   });
 });
 
@@ -35,7 +43,11 @@ test("overlapping attacks count each day and hour once, and the day takes the wo
     between("03-10 15:00", "03-11 01:30", 4),
   ];
   expect(figures(MARCH, attacks)).toMatchObject({
-    ...{ attacks: "3", attackDays: "2", hours: "17.5", mean: "5.3", max: "9" },
+    attacks: "3",
+    attackDays: "2",
+    hours: "17.5",
+    mean: "5.3",
+    max: "9",
   });
   expect([...severityByDay(attacks, MARCH, NOW)]).toEqual([
     [day("03-10"), 9],
@@ -45,7 +57,11 @@ test("overlapping attacks count each day and hour once, and the day takes the wo
 
 test("an attack of severity 0 and no length counts", () => {
   expect(figures(MARCH, [between("03-10", "03-10", 0)])).toMatchObject({
-    ...{ attacks: "1", attackDays: "1", hours: "0", mean: "0.0", max: "0" },
+    attacks: "1",
+    attackDays: "1",
+    hours: "0",
+    mean: "0.0",
+    max: "0",
   });
 });
 

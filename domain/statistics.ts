@@ -1,4 +1,5 @@
-import { groupBy } from "../utils/groupBy";
+import { groupBy } from "@/utils/groupBy";
+
 import { daysOf, instantsWithin } from "./attacks";
 import {
   HOUR_MS,

@@ -1,4 +1,5 @@
-import { groupBy } from "../utils/groupBy";
+import { groupBy } from "@/utils/groupBy";
+
 import type { Tag, TagKind } from "./records";
 
 const starter = (serial: number, kind: TagKind, name: string): Tag => ({

@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync, selectionAsync } from "expo-haptics";
 
-import { usePreferences } from "../store/preferences";
+import { usePreferences } from "@/store/preferences";
 
 const unlessCalm = (vibrate: () => Promise<void>) => () => {
   if (!usePreferences.getState().calmMode) vibrate().catch(() => undefined);

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 
-import { Refusal } from "../utils/Refusal";
-import { reportFault } from "../utils/reportFault";
+import { Refusal } from "@/utils/Refusal";
+import { reportFault } from "@/utils/reportFault";
 
 const NOT_SAVED =
   "That could not be saved, and nothing you entered is lost. Check that the device has free space, then try again.";

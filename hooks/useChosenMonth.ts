@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { monthOf } from "../domain/days";
-import { useToday } from "../store/clock";
+import { monthOf } from "@/domain/days";
+import { useToday } from "@/store/clock";
 
 /** A month to step through. It goes back to the present one when that, or `visit`, changes. */
 export const useChosenMonth = (visit?: unknown) => {

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, type RefAttributes } from "react";
 import { TextInput, type ScrollView, type ScrollViewProps, type View } from "react-native";
 
 const MARGIN = 16;
@@ -7,7 +7,7 @@ const MARGIN = 16;
  * Props for a scroll view that the keyboard shrinks. React Native's own adjustment lifts the input
  * only to the keyboard's edge, which is where the page's footer then lies.
  */
-export const useInputKeptInView = (): ScrollViewProps => {
+export const useInputKeptInView = (): ScrollViewProps & RefAttributes<ScrollView> => {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
   const frame = useRef({ top: 0, height: 0 });
@@ -26,7 +26,8 @@ export const useInputKeptInView = (): ScrollViewProps => {
     );
 
   return {
-    ...{ ref: scroller, innerViewRef: content },
+    ref: scroller,
+    innerViewRef: content,
     // Otherwise iOS cuts the offset to the frame as it was before the keyboard came.
     scrollToOverflowEnabled: true,
     onScroll: ({ nativeEvent }) => (frame.current.top = nativeEvent.contentOffset.y),

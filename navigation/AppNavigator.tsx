@@ -2,16 +2,17 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 
-import { AttackDetail } from "../screens/AttackDetail";
-import { Onboarding } from "../screens/Onboarding";
-import { Periods } from "../screens/Periods";
-import { PeriodDetail } from "../screens/Periods/PeriodDetail";
-import { Reports } from "../screens/Reports";
-import { usePreferences } from "../store/preferences";
-import { useLook } from "../theme/look";
-import type { StackRoutes } from "../types/routes";
+import { AttackDetail } from "@/screens/AttackDetail";
+import { Onboarding } from "@/screens/Onboarding";
+import { Periods } from "@/screens/Periods";
+import { PeriodDetail } from "@/screens/Periods/PeriodDetail";
+import { Reports } from "@/screens/Reports";
+import { usePreferences } from "@/store/preferences";
+import { useLook } from "@/theme/look";
+import type { StackRoutes } from "@/types/routes";
+
 import { linking } from "./linking";
-import { SettingsNavigator } from "./SettingsNavigator";
+import { SettingsStack } from "./SettingsStack";
 import { TabNavigator } from "./TabNavigator";
 import { useStackOptions } from "./useStackOptions";
 
@@ -44,7 +45,7 @@ export const AppNavigator = () => {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Attack" component={AttackDetail} />
         <Stack.Screen name="Reports" component={Reports} />
-        <Stack.Screen name="Settings" component={SettingsNavigator} />
+        <Stack.Screen name="Settings" component={SettingsStack} />
         {tracksCycle && (
           <>
             <Stack.Screen name="Periods" component={Periods} />

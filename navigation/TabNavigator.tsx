@@ -3,15 +3,15 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Glyph } from "../components/Glyph";
-import { HistoryIcon, InsightsIcon, TodayIcon } from "../components/icons";
-import { History } from "../screens/History";
-import { Insights } from "../screens/Insights";
-import { QuickLog } from "../screens/QuickLog";
-import { Today } from "../screens/Today";
-import { useQuickLog } from "../store/quickLog";
-import { themedSheet } from "../theme/look";
-import type { TabRoutes } from "../types/routes";
+import { Glyph } from "@/components/ui/Glyph";
+import { HistoryIcon, InsightsIcon, TodayIcon } from "@/components/ui/icons";
+import { History } from "@/screens/History";
+import { Insights } from "@/screens/Insights";
+import { QuickLog } from "@/screens/QuickLog";
+import { Today } from "@/screens/Today";
+import { useQuickLog } from "@/store/quickLog";
+import { themedStyles } from "@/theme/look";
+import type { TabRoutes } from "@/types/routes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -59,7 +59,7 @@ export const TabNavigator = () => {
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.page, borderTopWidth: 0, elevation: 0 },
   pill: { width: 64, height: 40, borderRadius: 20, alignItems: "center", justifyContent: "center" },
   focused: { backgroundColor: colors.accentWash },

@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 
-import { useLook } from "../theme/look";
+import { useLook } from "@/theme/look";
 
 export const useStackOptions = (): NativeStackNavigationOptions => ({
   headerShown: false,

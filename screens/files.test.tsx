@@ -4,8 +4,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { files } from "../testing/jest/fileSystem";
-import { onboard, see, storedRecords, tap, tapId } from "../testing/jest/phone";
+import { files } from "@/testing/jest/fileSystem";
+import { onboard, see, storedRecords, tap, tapId } from "@/testing/jest/phone";
 
 const logAttack = async () => {
   await onboard();

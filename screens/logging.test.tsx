@@ -2,9 +2,9 @@ import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, selectionAsync } from "expo-haptics";
 
-import { launchApp, onboard, see, storedRecords, tap, tapId } from "../testing/jest/phone";
-import { disk } from "../testing/jest/sqlite";
-import { openSqlite, selectFrom } from "../testing/sqlJs";
+import { launchApp, onboard, see, storedRecords, tap, tapId } from "@/testing/jest/phone";
+import { disk } from "@/testing/jest/sqlite";
+import { openSqlite, selectFrom } from "@/testing/sqlJs";
 
 const logSeverity7 = async () => {
   await tapId("log-migraine");

@@ -1,5 +1,6 @@
 // Bundles a TypeScript entry point and runs it: node scripts/run-ts.js ENTRY [ARGUMENT...]
 const { spawnSync } = require("node:child_process");
+
 const { buildSync } = require("esbuild");
 
 const [entry, ...rest] = process.argv.slice(2);

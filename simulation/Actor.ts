@@ -1,5 +1,6 @@
-import { purgeIfNeverSynced } from "../services/database/outbox";
-import type { Device, World } from "../testing/Device";
+import { purgeIfNeverSynced } from "@/services/database/replication/outbox";
+import type { Device, World } from "@/testing/Device";
+
 import { DeviceWatch, type Memory } from "./oracle/DeviceWatch";
 import { factsOnServer, type Fact } from "./oracle/facts";
 import type { Ledger } from "./oracle/Ledger";

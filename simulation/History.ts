@@ -1,10 +1,11 @@
-import { DAY_MS } from "../domain/days";
-import type { Diary } from "../domain/records";
-import type { PipeCall, WireRequest } from "../modules/diary-cloud/pipe";
-import { addTag } from "../services/database/tagWrites";
-import { Device, makeWorld, type World } from "../testing/Device";
-import { drain } from "../testing/VirtualClock";
-import { Refusal } from "../utils/Refusal";
+import { DAY_MS } from "@/domain/days";
+import type { Diary } from "@/domain/records";
+import type { PipeCall, WireRequest } from "@/modules/diary-cloud/pipe";
+import { addTag } from "@/services/database/diary/tagWrites";
+import { Device, makeWorld, type World } from "@/testing/Device";
+import { drain } from "@/testing/VirtualClock";
+import { Refusal } from "@/utils/Refusal";
+
 import { Actor, type Backup } from "./Actor";
 import { demand } from "./oracle/facts";
 import { Ledger } from "./oracle/Ledger";

@@ -1,7 +1,8 @@
-import { timestampAt } from "../domain/days";
-import { MARKER_ID, encodeMarker } from "../services/sync/payload";
+import { timestampAt } from "@/domain/days";
+import { MARKER_ID, encodeMarker } from "@/services/sync/payload";
+
 import { factsOnServer, type Fact, type Fields } from "./oracle/facts";
-import type { WorldScene } from "./worldSteps";
+import type { WorldScene } from "./scene";
 
 /** One push by a device that runs a later release: an unknown field, or a whole new format. */
 export const writeAsNewerRelease = ({ actor, ledger, cloud, clock, random }: WorldScene) => {

@@ -1,25 +1,26 @@
-import { draftOf } from "../domain/attackDraft";
-import { blankAttack } from "../domain/attacks";
-import { DAY_MS, HOUR_MS, dateOf, timestampAfter, timestampAt } from "../domain/days";
-import { joinPeriods } from "../domain/periods";
-import type { Diary, RecordKind } from "../domain/records";
-import { listTags } from "../domain/tags";
+import { draftOf } from "@/domain/attackDraft";
+import { blankAttack } from "@/domain/attacks";
+import { DAY_MS, HOUR_MS, dateOf, timestampAfter, timestampAt } from "@/domain/days";
+import { joinPeriods } from "@/domain/periods";
+import type { Diary, RecordKind } from "@/domain/records";
+import { listTags } from "@/domain/tags";
 import {
   addAttack,
   deleteAttack,
   endAttack,
   updateAttack,
-} from "../services/database/attackWrites";
-import { deleteAll } from "../services/database/deleteAll";
-import { importRecords, type Imported } from "../services/database/importRecords";
-import { addPeriod, deletePeriod, updatePeriod } from "../services/database/periodWrites";
+} from "@/services/database/diary/attackWrites";
+import { deleteAll } from "@/services/database/diary/deleteAll";
+import { importRecords, type Imported } from "@/services/database/diary/importRecords";
+import { addPeriod, deletePeriod, updatePeriod } from "@/services/database/diary/periodWrites";
+import { addTag, renameTag, setTagArchived } from "@/services/database/diary/tagWrites";
 import {
   dismissReplacedEdit,
   readReplacedEdits,
   restoreReplacedEdit,
-} from "../services/database/replacedEdits";
-import { addTag, renameTag, setTagArchived } from "../services/database/tagWrites";
-import type { Random } from "../testing/random";
+} from "@/services/database/replication/replacedEdits";
+import type { Random } from "@/testing/random";
+
 import type { Actor } from "./Actor";
 
 export type UserScene = { actor: Actor; diary: Diary; random: Random; exports: Diary[] };

@@ -1,22 +1,28 @@
-import { DAY_MS, HOUR_MS } from "../domain/days";
-import { ACCOUNT_STATUSES } from "../modules/diary-cloud/pipe";
-import { ZONE_LOSSES } from "../testing/cloudKit/FakeCloudKit";
-import type { Mishap } from "../testing/cloudKit/FakeConnection";
-import type { World } from "../testing/Device";
-import type { Random } from "../testing/random";
-import type { Actor, Backup } from "./Actor";
+import { DAY_MS, HOUR_MS } from "@/domain/days";
+import { ACCOUNT_STATUSES } from "@/modules/diary-cloud/pipe";
+import { ZONE_LOSSES } from "@/testing/cloudKit/FakeCloudKit";
+import type { Mishap } from "@/testing/cloudKit/FakeConnection";
+import type { Random } from "@/testing/random";
+
 import { writeAsNewerRelease } from "./newerRelease";
-import type { Ledger } from "./oracle/Ledger";
+import type { WorldScene } from "./scene";
 
 export const ACCOUNTS = ["own", "other"];
 
-export type WorldScene = World & { actor: Actor; ledger: Ledger; backups: [Backup, Actor][] };
 type Step = (scene: WorldScene) => unknown;
 
 const PASSING_CODES = [
-  ...["networkFailure", "serverResponseLost", "operationCancelled", "internalError"],
-  ...["zoneBusy", "limitExceeded", "notAuthenticated", "serverRecordChanged", "aFutureCode"],
-  ...["serverRejectedRequest", "badContainer"],
+  "networkFailure",
+  "serverResponseLost",
+  "operationCancelled",
+  "internalError",
+  "zoneBusy",
+  "limitExceeded",
+  "notAuthenticated",
+  "serverRecordChanged",
+  "aFutureCode",
+  "serverRejectedRequest",
+  "badContainer",
 ];
 
 export const randomMishap = (random: Random): Mishap =>

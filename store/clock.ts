@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 
-import { DAY_MS, MINUTE_MS, dayOf, timestampAt } from "../domain/days";
+import { DAY_MS, MINUTE_MS, dayOf, timestampAt } from "@/domain/days";
 
 export const currentTime = () => timestampAt(Date.now());
 

@@ -1,12 +1,13 @@
 import { create } from "zustand";
 
-import { joinPeriods, type PeriodSpan } from "../domain/periods";
-import type { Attack } from "../domain/records";
-import { listTags, type TagList } from "../domain/tags";
-import type { DiaryDatabase, Mirror } from "../services/database/DiaryDatabase";
-import { readOpenAttacks, readPeriods, readTags } from "../services/database/queries";
-import type { Sql } from "../services/database/sql";
-import { reportFault } from "../utils/reportFault";
+import { joinPeriods, type PeriodSpan } from "@/domain/periods";
+import type { Attack } from "@/domain/records";
+import { listTags, type TagList } from "@/domain/tags";
+import { readOpenAttacks, readPeriods, readTags } from "@/services/database/diary/queries";
+import type { DiaryDatabase, Mirror } from "@/services/database/DiaryDatabase";
+import type { Sql } from "@/services/database/sql";
+import { reportFault } from "@/utils/reportFault";
+
 import { tick } from "./clock";
 
 /** The little that most screens need. Attacks and doses stay in SQLite and are read by range. */

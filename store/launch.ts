@@ -1,8 +1,9 @@
-import { openOnDevice } from "../services/database/openOnDevice";
-import { purgeIfNeverSynced } from "../services/database/outbox";
-import { removeTemporaryFiles } from "../services/files/deviceFiles";
-import { Refusal } from "../utils/Refusal";
-import { reportFault } from "../utils/reportFault";
+import { openOnDevice } from "@/services/database/openOnDevice";
+import { purgeIfNeverSynced } from "@/services/database/replication/outbox";
+import { removeTemporaryFiles } from "@/services/files/deviceFiles";
+import { Refusal } from "@/utils/Refusal";
+import { reportFault } from "@/utils/reportFault";
+
 import { startClock } from "./clock";
 import { followDiary } from "./diary";
 import { usePreferences } from "./preferences";

@@ -4,7 +4,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { useShallow } from "zustand/react/shallow";
 
-import { CYCLE_LENGTHS, PERIOD_LENGTHS, type TypicalLengths } from "../domain/cycle";
+import { CYCLE_LENGTHS, PERIOD_LENGTHS, type TypicalLengths } from "@/domain/cycle";
 
 const length = ({ min, max, usual }: { min: number; max: number; usual: number }) =>
   z.int().min(min).max(max).catch(usual);

@@ -2,12 +2,13 @@ import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { create } from "zustand";
 
-import { loadCloudPipe } from "../modules/diary-cloud";
-import type { DiaryDatabase } from "../services/database/DiaryDatabase";
-import { connectSync } from "../services/sync/connectSync";
-import type { SyncStatus } from "../services/sync/status";
-import type { SyncSchedule } from "../services/sync/SyncSchedule";
-import { deviceTimers } from "../services/sync/timers";
+import { loadCloudPipe } from "@/modules/diary-cloud";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { connectSync } from "@/services/sync/connectSync";
+import type { SyncStatus } from "@/services/sync/status";
+import type { SyncSchedule } from "@/services/sync/SyncSchedule";
+import { deviceTimers } from "@/services/sync/timers";
+
 import { currentTime } from "./clock";
 import { setPreferences, usePreferences } from "./preferences";
 

@@ -1,4 +1,5 @@
-import type { Attack } from "../domain/records";
+import type { Attack } from "@/domain/records";
+
 import { useDiary } from "./diary";
 
 let tapped: Attack | undefined;

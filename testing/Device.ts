@@ -1,10 +1,11 @@
 import type { Database } from "sql.js";
 
-import { DiaryDatabase } from "../services/database/DiaryDatabase";
-import { readDiary } from "../services/database/queries";
-import { connectSync } from "../services/sync/connectSync";
-import type { SyncStatus } from "../services/sync/status";
-import type { SyncSchedule } from "../services/sync/SyncSchedule";
+import { readDiary } from "@/services/database/diary/queries";
+import { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { connectSync } from "@/services/sync/connectSync";
+import type { SyncStatus } from "@/services/sync/status";
+import type { SyncSchedule } from "@/services/sync/SyncSchedule";
+
 import { FakeCloudKit } from "./cloudKit/FakeCloudKit";
 import { FakeConnection } from "./cloudKit/FakeConnection";
 import { seededRandom } from "./random";
@@ -73,7 +74,7 @@ export class Device {
       {
         after: (ms, action) => clock.after(ms, () => process.isAlive && action()),
         random: random.next,
-        breathe: async () => undefined,
+        yieldToScreen: async () => undefined,
       },
       (status) => process.isAlive && (this.status = status),
     );

@@ -1,6 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, dateOf, timestampAfter, timestampAt } from "../domain/days";
-import type { Attack, Diary, Dose, Period, Tag, TagKind } from "../domain/records";
-import { STARTER_TAGS } from "../domain/tags";
+import { DAY_MS, HOUR_MS, MINUTE_MS, dateOf, timestampAfter, timestampAt } from "@/domain/days";
+import type { Attack, Diary, Dose, Period, Tag, TagKind } from "@/domain/records";
+import { STARTER_TAGS } from "@/domain/tags";
+
 import { seededRandom } from "./random";
 
 export type DiaryShape = {

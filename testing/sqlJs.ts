@@ -1,6 +1,6 @@
 import initSqlJs, { type Database, type SqlJsStatic } from "sql.js";
 
-import type { Sql, SqlValue } from "../services/database/sql";
+import type { Sql, SqlValue } from "@/services/database/sql";
 
 let engine: Promise<SqlJsStatic> | undefined;
 

@@ -1,6 +1,6 @@
-import type { Diary } from "../domain/records";
-import type { DiaryDatabase } from "../services/database/DiaryDatabase";
-import { importRecords } from "../services/database/importRecords";
+import type { Diary } from "@/domain/records";
+import { importRecords } from "@/services/database/diary/importRecords";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 
 /** Writes a diary's records with their own ids and stamps. */
 export const storeDiary = (database: DiaryDatabase, diary: Partial<Diary>) => {

@@ -3,7 +3,8 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { AccessibilityInfo, useColorScheme } from "react-native";
 
-import { usePreferences } from "../store/preferences";
+import { usePreferences } from "@/store/preferences";
+
 import { LookContext, type Look } from "./look";
 import { CALM_PALETTE, DAY_PALETTE, NIGHT_PALETTE } from "./palettes";
 import { darkenSystemParts, useSystemTextScale } from "./system";

@@ -28,7 +28,7 @@ export const LookContext = createContext<Look>({
 export const useLook = () => useContext(LookContext);
 
 /** Makes a hook for a style sheet, which is built once for each look and shared by all its users. */
-export const themedSheet = <Sheet extends StyleSheet.NamedStyles<Sheet>>(
+export const themedStyles = <Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Palette, look: Look) => Sheet,
 ) => {
   const sheets = new WeakMap<Look, Sheet>();

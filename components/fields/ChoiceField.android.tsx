@@ -1,8 +1,9 @@
 import { Picker } from "@react-native-picker/picker";
 import { View } from "react-native";
 
-import { useLook } from "../../theme/look";
-import { CALM_TEXT_SCALE, typeStyle } from "../../theme/typeScale";
+import { useLook } from "@/theme/look";
+import { CALM_TEXT_SCALE, typeStyle } from "@/theme/typeScale";
+
 import { FieldFrame, useInputStyles } from "./FieldFrame";
 import type { ChoiceProps } from "./types";
 

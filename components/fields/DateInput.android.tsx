@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 
-import { useDeviceCalendar } from "../../hooks/useDeviceCalendar";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+
 import { PickerButton } from "./PickerButton";
 import type { DateInputProps } from "./types";
 import { fromPickerDate, toPickerDate } from "./wallClock";

@@ -1,7 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 
-import { useLook } from "../../theme/look";
+import { useLook } from "@/theme/look";
+
 import { PickerButton } from "./PickerButton";
 import type { DateInputProps } from "./types";
 import { fromPickerDate, toPickerDate } from "./wallClock";

@@ -1,7 +1,8 @@
 import { useState, type SyntheticEvent } from "react";
 
-import { TARGET_SIZE, useLook } from "../../theme/look";
-import { typeStyle } from "../../theme/typeScale";
+import { TARGET_SIZE, useLook } from "@/theme/look";
+import { typeStyle } from "@/theme/typeScale";
+
 import type { DateInputProps } from "./types";
 
 /** The browser's input cannot wrap its text, so it grows less than other text does. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TARGET_SIZE, themedSheet } from "../../theme/look";
-import { typeStyle } from "../../theme/typeScale";
-import { Note } from "../Note";
-import { Problem } from "../Problem";
+import { Note } from "@/components/ui/Note";
+import { Problem } from "@/components/ui/Problem";
+import { TARGET_SIZE, themedStyles } from "@/theme/look";
+import { typeStyle } from "@/theme/typeScale";
 
 type Props = { label: string; problem?: string; children: ReactNode };
 
@@ -19,7 +19,7 @@ export const FieldFrame = ({ label, problem, children }: Props) => (
 const layout = StyleSheet.create({ frame: { gap: 6 } });
 
 /** The look that every kind of input shares. */
-export const useInputStyles = themedSheet((colors, { textScale }) => ({
+export const useInputStyles = themedStyles((colors, { textScale }) => ({
   box: {
     minHeight: TARGET_SIZE,
     justifyContent: "center",

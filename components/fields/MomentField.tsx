@@ -1,8 +1,9 @@
-import { timestampFromWallClock } from "../../domain/days";
-import { describeDate, describeMoment } from "../../domain/wording";
-import { useDeviceCalendar } from "../../hooks/useDeviceCalendar";
-import { currentTime } from "../../store/clock";
-import { Button } from "../Button";
+import { Button } from "@/components/ui/Button";
+import { timestampFromWallClock } from "@/domain/days";
+import { describeDate, describeMoment } from "@/domain/wording";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { currentTime } from "@/store/clock";
+
 import { DateInput } from "./DateInput";
 import { FieldFrame } from "./FieldFrame";
 

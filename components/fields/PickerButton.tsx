@@ -1,7 +1,8 @@
 import { Keyboard } from "react-native";
 
-import { Tappable } from "../Tappable";
-import { Words } from "../Words";
+import { AppText } from "@/components/ui/AppText";
+import { Tappable } from "@/components/ui/Tappable";
+
 import { useInputStyles } from "./FieldFrame";
 
 type Props = { label: string; text: string; isOpen?: boolean; onPress(): void };
@@ -17,6 +18,6 @@ export const PickerButton = ({ label, text, isOpen, onPress }: Props) => (
       onPress();
     }}
   >
-    <Words tone={isOpen ? "accent" : "ink"}>{text}</Words>
+    <AppText tone={isOpen ? "accent" : "ink"}>{text}</AppText>
   </Tappable>
 );

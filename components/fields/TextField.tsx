@@ -1,6 +1,7 @@
 import { TextInput, type TextInputProps } from "react-native";
 
-import { useLook } from "../../theme/look";
+import { useLook } from "@/theme/look";
+
 import { FieldFrame, useInputStyles } from "./FieldFrame";
 
 type Props = TextInputProps & { label: string; problem?: string };

@@ -1,5 +1,6 @@
 // From Android 12 on, `allowBackup: false` no longer stops the transfer to a new phone.
 const { mkdirSync, writeFileSync } = require("node:fs");
+
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
 
 const NOTHING = ["root", "file", "database", "sharedpref", "external"]

@@ -1,19 +1,20 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useCallback, useState } from "react";
 
-import { EmptyState } from "../../components/EmptyState";
-import { Button } from "../../components/Button";
-import { NoticeIcon } from "../../components/icons";
-import { Page } from "../../components/Page";
-import { BackBar } from "../../components/TitleBar";
-import { draftOf } from "../../domain/attackDraft";
-import { FIRST_SEVERITY, blankAttack } from "../../domain/attacks";
-import { useDiaryQuery } from "../../hooks/useDiaryQuery";
-import { readAttack, readDosesOf } from "../../services/database/queries";
-import type { Sql } from "../../services/database/sql";
-import { currentTime } from "../../store/clock";
-import { attackInMemory } from "../../store/tappedAttack";
-import type { StackRoutes } from "../../types/routes";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { NoticeIcon } from "@/components/ui/icons";
+import { Page } from "@/components/ui/Page";
+import { BackBar } from "@/components/ui/TitleBar";
+import { draftOf } from "@/domain/attackDraft";
+import { FIRST_SEVERITY, blankAttack } from "@/domain/attacks";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { readAttack, readDosesOf } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { currentTime } from "@/store/clock";
+import { attackInMemory } from "@/store/tappedAttack";
+import type { StackRoutes } from "@/types/routes";
+
 import { AttackForm } from "./components/AttackForm";
 
 type Props = NativeStackScreenProps<StackRoutes, "Attack">;

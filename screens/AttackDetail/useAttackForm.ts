@@ -3,17 +3,17 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { useEffect, useState } from "react";
 import { createStore, useStore as useZustand } from "zustand";
 
-import { addAttackOrAsk } from "../../components/addAttackOrAsk";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
-import { draftProblems, hasEdits, rebaseDraft, type AttackDraft } from "../../domain/attackDraft";
-import { endingNow } from "../../domain/attacks";
-import type { Problems } from "../../domain/schemas";
-import { feelSaved } from "../../hooks/haptics";
-import { useAction } from "../../hooks/useAction";
-import { updateAttack } from "../../services/database/attackWrites";
-import { currentTime } from "../../store/clock";
-import { diaryDatabase } from "../../store/diary";
-import { changedFields, isEmpty } from "../../utils/fields";
+import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
+import { addAttackOrAsk } from "@/components/diary/addAttackOrAsk";
+import { draftProblems, hasEdits, rebaseDraft, type AttackDraft } from "@/domain/attackDraft";
+import { endingNow } from "@/domain/attacks";
+import type { Problems } from "@/domain/schemas";
+import { feelSaved } from "@/hooks/haptics";
+import { useAction } from "@/hooks/useAction";
+import { updateAttack } from "@/services/database/diary/attackWrites";
+import { currentTime } from "@/store/clock";
+import { diaryDatabase } from "@/store/diary";
+import { changedFields, isEmpty } from "@/utils/fields";
 
 export type AttackSource = {
   /** Null for a new attack. */

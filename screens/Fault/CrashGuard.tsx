@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from "react";
 
-import { reportFault } from "../../utils/reportFault";
+import { reportFault } from "@/utils/reportFault";
+
 import { Fault } from ".";
 
 type Props = { children: ReactNode };

@@ -1,8 +1,8 @@
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { NoticeIcon } from "../../components/icons";
-import { Page } from "../../components/Page";
-import { TitleBar } from "../../components/TitleBar";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { NoticeIcon } from "@/components/ui/icons";
+import { Page } from "@/components/ui/Page";
+import { TitleBar } from "@/components/ui/TitleBar";
 
 type Props = { title: string; detail: string; onRetry(): void };
 

@@ -3,16 +3,17 @@ import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { MonthBar } from "../../components/MonthBar";
-import { Page } from "../../components/Page";
-import { dayOf, includesDay, rangeOfMonths, type Day } from "../../domain/days";
-import { attacksTouching } from "../../domain/statistics";
-import { useChosenMonth } from "../../hooks/useChosenMonth";
-import { useDiaryQuery } from "../../hooks/useDiaryQuery";
-import { readAttacksNear } from "../../services/database/queries";
-import type { Sql } from "../../services/database/sql";
-import { useNow } from "../../store/clock";
-import type { TabRoutes } from "../../types/routes";
+import { MonthBar } from "@/components/diary/MonthBar";
+import { Page } from "@/components/ui/Page";
+import { dayOf, includesDay, rangeOfMonths, type Day } from "@/domain/days";
+import { attacksTouching } from "@/domain/statistics";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useChosenMonth } from "@/hooks/useChosenMonth";
+import { readAttacksNear } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { useNow } from "@/store/clock";
+import type { TabRoutes } from "@/types/routes";
+
 import { Calendar } from "./components/Calendar";
 import { DayList } from "./components/DayList";
 import { Legend } from "./components/Legend";

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { InsightsIcon } from "../../components/icons";
-import { Page } from "../../components/Page";
-import { TitleBar } from "../../components/TitleBar";
-import { useDiaryQuery } from "../../hooks/useDiaryQuery";
-import { readAttackTimes } from "../../services/database/queries";
-import { useTypicalLengths } from "../../store/preferences";
-import { openQuickLog } from "../../store/quickLog";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { InsightsIcon } from "@/components/ui/icons";
+import { Page } from "@/components/ui/Page";
+import { TitleBar } from "@/components/ui/TitleBar";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { readAttackTimes } from "@/services/database/diary/queries";
+import { useTypicalLengths } from "@/store/preferences";
+import { openQuickLog } from "@/store/quickLog";
+
 import { HalfYear } from "./components/HalfYear";
 import { MonthFigures } from "./components/MonthFigures";
 import { PhaseCard } from "./components/PhaseCard";

@@ -1,10 +1,10 @@
 import { useCallback } from "react";
 
-import { rangeOfMonths } from "../../domain/days";
-import { useChosenMonth } from "../../hooks/useChosenMonth";
-import { useDiaryQuery } from "../../hooks/useDiaryQuery";
-import { readEntries, readFirstDays } from "../../services/database/queries";
-import type { Sql } from "../../services/database/sql";
+import { rangeOfMonths } from "@/domain/days";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useChosenMonth } from "@/hooks/useChosenMonth";
+import { readEntries, readFirstDays } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
 
 export type ShownMonth = NonNullable<ReturnType<typeof useMonth>["shown"]>;
 

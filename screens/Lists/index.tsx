@@ -1,20 +1,20 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Chip, ChipRow } from "../../components/Chip";
-import { EmptyState } from "../../components/EmptyState";
-import { CalmIcon } from "../../components/icons";
-import { NameDialog, askForNewTag } from "../../components/NameDialog";
-import { OptionLine } from "../../components/OptionLine";
-import { Page, panelLayout } from "../../components/Page";
-import { BackBar } from "../../components/TitleBar";
-import { TAG_KINDS, type TagKind } from "../../domain/records";
-import type { ListedTag } from "../../domain/tags";
-import { renameTag, setTagArchived } from "../../services/database/tagWrites";
-import { showDialog } from "../../store/dialog";
-import { diaryDatabase, useDiary } from "../../store/diary";
+import { NameDialog, askForNewTag } from "@/components/dialogs/NameDialog";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { CalmIcon } from "@/components/ui/icons";
+import { OptionLine } from "@/components/ui/OptionLine";
+import { Page, panelLayout } from "@/components/ui/Page";
+import { BackBar } from "@/components/ui/TitleBar";
+import { TAG_KINDS, type TagKind } from "@/domain/records";
+import type { ListedTag } from "@/domain/tags";
+import { renameTag, setTagArchived } from "@/services/database/diary/tagWrites";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase, useDiary } from "@/store/diary";
 
 const LIST_NAMES = { symptom: "Symptoms", trigger: "Triggers", medication: "Medications" };
 

@@ -1,16 +1,16 @@
 import { useState } from "react";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { CycleQuestions } from "../../components/CycleQuestions";
-import { EmptyState } from "../../components/EmptyState";
-import { CalmIcon } from "../../components/icons";
-import { Note } from "../../components/Note";
-import { Page } from "../../components/Page";
-import { TitleBar } from "../../components/TitleBar";
-import { Words } from "../../components/Words";
-import { DISCLAIMER } from "../../domain/wording";
-import { setPreferences } from "../../store/preferences";
+import { CycleQuestions } from "@/components/diary/CycleQuestions";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { CalmIcon } from "@/components/ui/icons";
+import { Note } from "@/components/ui/Note";
+import { Page } from "@/components/ui/Page";
+import { TitleBar } from "@/components/ui/TitleBar";
+import { DISCLAIMER } from "@/domain/wording";
+import { setPreferences } from "@/store/preferences";
 
 export const Onboarding = () => {
   const [hasRead, setHasRead] = useState(false);
@@ -30,7 +30,7 @@ export const Onboarding = () => {
           detail="Log an attack in two taps. What you write stays on this device, and in your own iCloud if you sync or back up."
         />
         <Card title="Not medical advice">
-          <Words>{DISCLAIMER}</Words>
+          <AppText>{DISCLAIMER}</AppText>
         </Card>
       </Page>
     );

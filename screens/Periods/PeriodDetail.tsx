@@ -1,18 +1,19 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useState } from "react";
 
-import { Button } from "../../components/Button";
-import { Dialog } from "../../components/Dialog";
-import { EmptyState } from "../../components/EmptyState";
-import { NoticeIcon } from "../../components/icons";
-import { Page } from "../../components/Page";
-import { Problem } from "../../components/Problem";
-import { BackBar } from "../../components/TitleBar";
-import type { PeriodSpan } from "../../domain/periods";
-import { deletePeriod } from "../../services/database/periodWrites";
-import { showDialog } from "../../store/dialog";
-import { diaryDatabase, useDiary } from "../../store/diary";
-import type { StackRoutes } from "../../types/routes";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { NoticeIcon } from "@/components/ui/icons";
+import { Page } from "@/components/ui/Page";
+import { Problem } from "@/components/ui/Problem";
+import { BackBar } from "@/components/ui/TitleBar";
+import type { PeriodSpan } from "@/domain/periods";
+import { deletePeriod } from "@/services/database/diary/periodWrites";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase, useDiary } from "@/store/diary";
+import type { StackRoutes } from "@/types/routes";
+
 import { PeriodDates } from "./components/PeriodDates";
 import { usePeriodForm } from "./usePeriodForm";
 

@@ -2,15 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { FlatList } from "react-native";
 
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { PeriodIcon } from "../../components/icons";
-import { Page, panelLayout } from "../../components/Page";
-import { Problem } from "../../components/Problem";
-import { TileCard } from "../../components/TileCard";
-import { BackBar } from "../../components/TitleBar";
-import { counted, describeDay, describeRange } from "../../domain/wording";
-import { useDiary } from "../../store/diary";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PeriodIcon } from "@/components/ui/icons";
+import { Page, panelLayout } from "@/components/ui/Page";
+import { Problem } from "@/components/ui/Problem";
+import { TileCard } from "@/components/ui/TileCard";
+import { BackBar } from "@/components/ui/TitleBar";
+import { counted, describeDay, describeRange } from "@/domain/wording";
+import { useDiary } from "@/store/diary";
+
 import { PeriodDates } from "./components/PeriodDates";
 import { usePeriodForm } from "./usePeriodForm";
 

@@ -1,19 +1,19 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import { useEffect, useMemo, useRef } from "react";
 
-import { Dialog } from "../../components/Dialog";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
-import { extensionFor, fieldsOfSpan, periodProblems, type PeriodSpan } from "../../domain/periods";
-import type { PeriodFields } from "../../domain/records";
-import { describeDay } from "../../domain/wording";
-import { feelSaved } from "../../hooks/haptics";
-import { useAction } from "../../hooks/useAction";
-import { addPeriod, updatePeriod } from "../../services/database/periodWrites";
-import { currentTime, useToday } from "../../store/clock";
-import { showDialog } from "../../store/dialog";
-import { diaryDatabase, useDiary } from "../../store/diary";
-import { usePreferences } from "../../store/preferences";
-import { changedFields, isEmpty } from "../../utils/fields";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
+import { extensionFor, fieldsOfSpan, periodProblems, type PeriodSpan } from "@/domain/periods";
+import type { PeriodFields } from "@/domain/records";
+import { describeDay } from "@/domain/wording";
+import { feelSaved } from "@/hooks/haptics";
+import { useAction } from "@/hooks/useAction";
+import { addPeriod, updatePeriod } from "@/services/database/diary/periodWrites";
+import { currentTime, useToday } from "@/store/clock";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase, useDiary } from "@/store/diary";
+import { usePreferences } from "@/store/preferences";
+import { changedFields, isEmpty } from "@/utils/fields";
 
 export type PeriodFormApi = ReturnType<typeof usePeriodForm>["form"];
 

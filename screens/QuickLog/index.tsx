@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 
-import { useHardwareBack } from "../../hooks/useHardwareBack";
-import { closeQuickLog, useQuickLog } from "../../store/quickLog";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { closeQuickLog, useQuickLog } from "@/store/quickLog";
+
 import { Sheet } from "./components/Sheet";
 
 /** The next entry's sheet is built and measured ahead of time, unseen, so a tap only reveals it. */

@@ -1,24 +1,25 @@
 import { useState } from "react";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Chip, ChipRow } from "../../components/Chip";
-import { MomentField } from "../../components/fields/MomentField";
-import { ToggleLine } from "../../components/OptionLine";
-import { Page } from "../../components/Page";
-import { Problem } from "../../components/Problem";
-import { BackBar } from "../../components/TitleBar";
-import { dateOf, dayOf, lastMonths, type PlainDate } from "../../domain/days";
-import { rangeProblems } from "../../domain/schemas";
-import { counted } from "../../domain/wording";
-import { useAction } from "../../hooks/useAction";
-import { useDeviceCalendar } from "../../hooks/useDeviceCalendar";
-import { sharePdf } from "../../services/files/deviceFiles";
-import { reportHtml } from "../../services/report/reportHtml";
-import { currentTime, useToday } from "../../store/clock";
-import { diaryDatabase } from "../../store/diary";
-import { useTypicalLengths } from "../../store/preferences";
-import { isEmpty } from "../../utils/fields";
+import { MomentField } from "@/components/fields/MomentField";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ToggleLine } from "@/components/ui/OptionLine";
+import { Page } from "@/components/ui/Page";
+import { Problem } from "@/components/ui/Problem";
+import { BackBar } from "@/components/ui/TitleBar";
+import { dateOf, dayOf, lastMonths, type PlainDate } from "@/domain/days";
+import { rangeProblems } from "@/domain/schemas";
+import { counted } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { sharePdf } from "@/services/files/deviceFiles";
+import { reportHtml } from "@/services/report/reportHtml";
+import { currentTime, useToday } from "@/store/clock";
+import { diaryDatabase } from "@/store/diary";
+import { useTypicalLengths } from "@/store/preferences";
+import { isEmpty } from "@/utils/fields";
+
 import { Contents } from "./components/Contents";
 
 const PRESET_MONTHS = [1, 3, 6];

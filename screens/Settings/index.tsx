@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Card } from "../../components/Card";
-import { CycleQuestions } from "../../components/CycleQuestions";
-import { OptionLine, ToggleLine } from "../../components/OptionLine";
-import { Page } from "../../components/Page";
-import { SyncQuestionCard } from "../../components/SyncQuestionCard";
-import { BackBar } from "../../components/TitleBar";
-import { setPreferences, usePreferences } from "../../store/preferences";
+import { CycleQuestions } from "@/components/diary/CycleQuestions";
+import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
+import { Card } from "@/components/ui/Card";
+import { OptionLine, ToggleLine } from "@/components/ui/OptionLine";
+import { Page } from "@/components/ui/Page";
+import { BackBar } from "@/components/ui/TitleBar";
+import { setPreferences, usePreferences } from "@/store/preferences";
+
 import { DataCard } from "./components/DataCard";
 import { SyncCard } from "./components/SyncCard";
 

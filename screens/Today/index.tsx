@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { IconButton } from "../../components/IconButton";
-import { InsightsIcon, PeriodIcon, ReportIcon, SettingsIcon } from "../../components/icons";
-import { Page } from "../../components/Page";
-import { SyncQuestionCard } from "../../components/SyncQuestionCard";
-import { TileCard } from "../../components/TileCard";
-import { TitleBar } from "../../components/TitleBar";
-import { describeDay } from "../../domain/wording";
-import { useToday } from "../../store/clock";
-import { useTypicalLengths } from "../../store/preferences";
-import { LARGE_TEXT_SCALE, useLook } from "../../theme/look";
+import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
+import { IconButton } from "@/components/ui/IconButton";
+import { InsightsIcon, PeriodIcon, ReportIcon, SettingsIcon } from "@/components/ui/icons";
+import { Page } from "@/components/ui/Page";
+import { TileCard } from "@/components/ui/TileCard";
+import { TitleBar } from "@/components/ui/TitleBar";
+import { describeDay } from "@/domain/wording";
+import { useToday } from "@/store/clock";
+import { useTypicalLengths } from "@/store/preferences";
+import { LARGE_TEXT_SCALE, useLook } from "@/theme/look";
+
 import { CycleStatus } from "./components/CycleStatus";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";

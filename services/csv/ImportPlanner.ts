@@ -1,9 +1,10 @@
-import type { Timestamp } from "../../domain/days";
-import type { Diary, FieldsOf, RecordKind, Stored } from "../../domain/records";
-import { entryProblems } from "../../domain/schemas";
-import { batches } from "../../utils/batches";
-import { breathe } from "../../utils/breathe";
-import type { Imported } from "../database/importRecords";
+import type { Timestamp } from "@/domain/days";
+import type { Diary, FieldsOf, RecordKind, Stored } from "@/domain/records";
+import { entryProblems } from "@/domain/schemas";
+import type { Imported } from "@/services/database/diary/importRecords";
+import { batches } from "@/utils/batches";
+import { yieldToScreen } from "@/utils/yieldToScreen";
+
 import { BadCell } from "./BadCell";
 import { dateReaderFor } from "./dates";
 import { CSV_KINDS, type Column } from "./format";
@@ -16,7 +17,7 @@ export type SkippedRow = { file: string; row: number; cause: string };
 /** What one file will write: its valid rows, and the tags that they name for the first time. */
 export type FilePlan = { rows: Imported[]; newTags: Imported[] };
 
-const ROWS_PER_BREATH = 500;
+const ROWS_PER_STEP = 500;
 
 /** Checks each row and finds the record that it stands for. It writes nothing. */
 export class ImportPlanner {
@@ -57,7 +58,7 @@ export class ImportPlanner {
     const plan: FilePlan = { rows: [], newTags: [] };
     const dates = dateReaderFor(table.rows);
     const match = this.matcherFor(kind);
-    for (const batch of batches(table.rows, ROWS_PER_BREATH)) {
+    for (const batch of batches(table.rows, ROWS_PER_STEP)) {
       for (const row of batch) {
         try {
           const context = { cells: row.cells, dates, tags: this.tags, now: this.now };
@@ -72,7 +73,7 @@ export class ImportPlanner {
         }
       }
       onProgress(batch.length);
-      await breathe();
+      await yieldToScreen();
     }
     return plan;
   }

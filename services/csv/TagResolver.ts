@@ -1,7 +1,8 @@
-import type { Tag, TagFields, TagKind } from "../../domain/records";
-import { recordSchemas } from "../../domain/schemas";
-import { listTags, tagKey, tagsWithIds, type TagList } from "../../domain/tags";
-import type { Imported } from "../database/importRecords";
+import type { Tag, TagFields, TagKind } from "@/domain/records";
+import { recordSchemas } from "@/domain/schemas";
+import { listTags, tagKey, tagsWithIds, type TagList } from "@/domain/tags";
+import type { Imported } from "@/services/database/diary/importRecords";
+
 import { BadCell } from "./BadCell";
 
 /** Turns the names in a file into tag ids, and makes the tags that are new. */

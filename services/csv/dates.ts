@@ -1,12 +1,19 @@
 import { z } from "zod";
 
-import { timestampFromWallClock, type PlainDate, type Timestamp } from "../../domain/days";
+import { timestampFromWallClock, type PlainDate, type Timestamp } from "@/domain/days";
+
 import { BadCell } from "./BadCell";
 import type { Column } from "./format";
 import type { TableRow } from "./readTables";
 
 const DATE_COLUMNS = [
-  ...["startAt", "endAt", "takenAt", "startDate", "endDate", "createdAt", "updatedAt"],
+  "startAt",
+  "endAt",
+  "takenAt",
+  "startDate",
+  "endDate",
+  "createdAt",
+  "updatedAt",
 ] as const satisfies Column[];
 
 const MONTHS =

@@ -1,8 +1,9 @@
 import JSZip from "jszip";
 import Papa from "papaparse";
 
-import type { Diary, RecordKind } from "../../domain/records";
-import { listTags, medicationName, tagNames } from "../../domain/tags";
+import type { Diary, RecordKind } from "@/domain/records";
+import { listTags, medicationName, tagNames } from "@/domain/tags";
+
 import { CSV_FILES, LIST_SEPARATOR, guardFormulas, type Column } from "./format";
 
 /** Without it, Excel reads UTF-8 as the system's code page. */

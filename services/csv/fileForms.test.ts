@@ -1,6 +1,7 @@
 import { describe, expect, test } from "@jest/globals";
 
-import { inTimeZone } from "../../domain/examples.test.support";
+import { inTimeZone } from "@/domain/examples.test.support";
+
 import { imported, load, storedRows, zipOf } from "./importing.test.support";
 
 const ROWS = [

@@ -1,7 +1,8 @@
 import Papa from "papaparse";
 
-import type { RecordKind } from "../../domain/records";
-import { Refusal } from "../../utils/Refusal";
+import type { RecordKind } from "@/domain/records";
+import { Refusal } from "@/utils/Refusal";
+
 import { CSV_FILES, CSV_KINDS, SAVE_AS_CSV, type Column } from "./format";
 
 export type Header = {

@@ -1,4 +1,4 @@
-import type { RecordKind } from "../../domain/records";
+import type { RecordKind } from "@/domain/records";
 
 /** In the order of import: each file can refer to those before it. */
 export const CSV_FILES = {

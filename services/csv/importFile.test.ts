@@ -1,9 +1,10 @@
 import { expect, jest, test } from "@jest/globals";
 
-import { sortOutOpen } from "../../domain/attacks";
-import { timestampAt } from "../../domain/days";
-import { recordsOn } from "../../testing/cloudKit/scenario";
-import { Device, makeWorld } from "../../testing/Device";
+import { splitOpenAttacks } from "@/domain/attacks";
+import { timestampAt } from "@/domain/days";
+import { recordsOn } from "@/testing/cloudKit/scenario";
+import { Device, makeWorld } from "@/testing/Device";
+
 import { describeSummary, importFile } from "./importFile";
 import { imported, install, load, picked, storedRows, zipOf } from "./importing.test.support";
 
@@ -111,7 +112,7 @@ test("rows with no end are all kept, and only the latest is ongoing", async () =
     "startAt,severity\n2026-05-31 08:00Z,3\n2026-05-12 08:00Z,1\n2026-05-30 08:00Z,2",
   );
   expect(summary.withoutEnd).toBe(3);
-  expect(sortOutOpen(attacks, timestampAt(device.now()))).toMatchObject({
+  expect(splitOpenAttacks(attacks, timestampAt(device.now()))).toMatchObject({
     ongoing: { severity: 3 },
     unended: [{ severity: 2 }, { severity: 1 }],
   });

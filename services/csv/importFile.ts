@@ -1,10 +1,15 @@
-import { timestampAt } from "../../domain/days";
-import { counted } from "../../domain/wording";
-import { Refusal } from "../../utils/Refusal";
-import { reportFault } from "../../utils/reportFault";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
-import { countOlderRows, importRecords, type OlderRows } from "../database/importRecords";
-import { readDiary } from "../database/queries";
+import { timestampAt } from "@/domain/days";
+import { counted } from "@/domain/wording";
+import {
+  countOlderRows,
+  importRecords,
+  type OlderRows,
+} from "@/services/database/diary/importRecords";
+import { readDiary } from "@/services/database/diary/queries";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { Refusal } from "@/utils/Refusal";
+import { reportFault } from "@/utils/reportFault";
+
 import { ImportPlanner, type SkippedRow } from "./ImportPlanner";
 import { readTables } from "./readTables";
 import { unpack, type PickedFile } from "./unpack";

@@ -1,6 +1,7 @@
 import JSZip from "jszip";
 
-import { Device, makeWorld } from "../../testing/Device";
+import { Device, makeWorld } from "@/testing/Device";
+
 import { importFile } from "./importFile";
 
 /** Its clock reads noon UTC on 1 June 2026. */

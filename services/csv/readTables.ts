@@ -1,4 +1,5 @@
-import type { RecordKind } from "../../domain/records";
+import type { RecordKind } from "@/domain/records";
+
 import { findHeader } from "./findHeader";
 import { MAX_ROWS, unguardFormulas, type Column } from "./format";
 import { isBlank, scanRows, tooManyRows, type Sheet } from "./scanRows";

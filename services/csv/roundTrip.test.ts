@@ -2,15 +2,16 @@ import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 import JSZip from "jszip";
 
-import { dateOf, dayOf, timestampAfter } from "../../domain/days";
-import { TAG_KINDS } from "../../domain/records";
-import { STARTER_TAGS, tagKey } from "../../domain/tags";
-import { ATTACK, logAttack } from "../../testing/cloudKit/scenario";
-import { generateDiary } from "../../testing/generateDiary";
-import { seededRandom } from "../../testing/random";
-import { storeDiary } from "../../testing/storeDiary";
-import { deleteAttack } from "../database/attackWrites";
-import { deleteAll } from "../database/deleteAll";
+import { dateOf, dayOf, timestampAfter } from "@/domain/days";
+import { TAG_KINDS } from "@/domain/records";
+import { STARTER_TAGS, tagKey } from "@/domain/tags";
+import { deleteAttack } from "@/services/database/diary/attackWrites";
+import { deleteAll } from "@/services/database/diary/deleteAll";
+import { ATTACK, logAttack } from "@/testing/cloudKit/scenario";
+import { generateDiary } from "@/testing/generateDiary";
+import { seededRandom } from "@/testing/random";
+import { storeDiary } from "@/testing/storeDiary";
+
 import { exportZip } from "./exportZip";
 import { imported, install, load } from "./importing.test.support";
 

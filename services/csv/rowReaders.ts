@@ -1,9 +1,10 @@
 import { v5 as uuidFromName } from "uuid";
 
-import { instantOf, type Timestamp } from "../../domain/days";
-import type { FieldsOf, RecordKind, TagKind } from "../../domain/records";
-import { recordId } from "../../domain/schemas";
-import { medicationName, tagKey, type TagList } from "../../domain/tags";
+import { instantOf, type Timestamp } from "@/domain/days";
+import type { FieldsOf, RecordKind, TagKind } from "@/domain/records";
+import { recordId } from "@/domain/schemas";
+import { medicationName, tagKey, type TagList } from "@/domain/tags";
+
 import { BadCell } from "./BadCell";
 import type { DateReader } from "./dates";
 import { LIST_SEPARATOR, type Column } from "./format";

@@ -1,7 +1,8 @@
 import Papa from "papaparse";
 
-import { breathe } from "../../utils/breathe";
-import { Refusal } from "../../utils/Refusal";
+import { Refusal } from "@/utils/Refusal";
+import { yieldToScreen } from "@/utils/yieldToScreen";
+
 import type { Header } from "./findHeader";
 
 export type Sheet = { name: string; text: string; header: Header };
@@ -55,7 +56,7 @@ export const scanRows = (
           take(results, (chunkEnd += CHUNK_CHARACTERS));
           if (chunkEnd >= text.length) return;
           parser.pause();
-          void breathe().then(() => parser.resume());
+          void yieldToScreen().then(() => parser.resume());
         } catch (error) {
           reject(error);
           parser.abort();

@@ -1,7 +1,8 @@
 import { TextDecoder, getBOMEncoding } from "@exodus/bytes/encoding-lite.js";
 import JSZip from "jszip";
 
-import { Refusal } from "../../utils/Refusal";
+import { Refusal } from "@/utils/Refusal";
+
 import { MAX_BYTES, SAVE_AS_CSV } from "./format";
 
 export type PickedFile = { name: string; size: number; bytes(): Promise<Uint8Array> };

@@ -1,12 +1,13 @@
 import { expect, test } from "@jest/globals";
 
-import { at, attack } from "../../domain/examples.test.support";
-import { Device, makeWorld } from "../../testing/Device";
-import { openSqlite, sqlOver } from "../../testing/sqlJs";
-import { addAttack, updateAttack } from "./attackWrites";
-import { deleteAll } from "./deleteAll";
+import { at, attack } from "@/domain/examples.test.support";
+import { Device, makeWorld } from "@/testing/Device";
+import { openSqlite, sqlOver } from "@/testing/sqlJs";
+
+import { addAttack, updateAttack } from "./diary/attackWrites";
+import { deleteAll } from "./diary/deleteAll";
+import { readAttackTimes, readOpenAttacks } from "./diary/queries";
 import { MIGRATIONS, migrate } from "./migrations";
-import { readAttackTimes, readOpenAttacks } from "./queries";
 import { selectCount } from "./sql";
 
 const OPEN = attack(at("06-01 08:00"), null, { doses: [], notes: "private words" });

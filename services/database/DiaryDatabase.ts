@@ -9,7 +9,7 @@ export type Transaction = Host & {
   /** The kinds of record that were written, for the listeners. */
   touched: Set<string>;
   /** In background work: rolls back and starts again later if the user is waiting. */
-  giveWay(): void;
+  rollBackIfUserWaits(): void;
 };
 
 export type Commit = { kinds: ReadonlySet<string>; origin: "user" | "sync" };
@@ -20,7 +20,7 @@ export type Mirror = (sql: Sql, kinds: ReadonlySet<string>) => Promise<void>;
 /** After this many restarts, background work finishes even if the user has to wait. */
 const MAX_RESTARTS = 5;
 
-class GaveWay extends Error {}
+class UserIsWaiting extends Error {}
 
 /**
  * The one door to SQLite. expo-sqlite's transactions take in whatever else runs on the connection
@@ -76,7 +76,7 @@ export class DiaryDatabase {
       try {
         return await this.transact(work, "sync", restarts < MAX_RESTARTS);
       } catch (error) {
-        if (!(error instanceof GaveWay)) throw error;
+        if (!(error instanceof UserIsWaiting)) throw error;
       }
     }
   }
@@ -93,13 +93,13 @@ export class DiaryDatabase {
   ) {
     return this.read(async (sql) => {
       const touched = new Set<string>();
-      const giveWay = () => {
-        if (yields && this.waiting > 0) throw new GaveWay();
+      const rollBackIfUserWaits = () => {
+        if (yields && this.waiting > 0) throw new UserIsWaiting();
       };
       let result: Result;
       await sql.execAsync("BEGIN");
       try {
-        result = await work({ ...this.host, sql, touched, giveWay });
+        result = await work({ ...this.host, sql, touched, rollBackIfUserWaits });
         await sql.execAsync("COMMIT");
       } catch (error) {
         // After some faults, a full disk among them, SQLite has rolled back already.

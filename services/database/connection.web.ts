@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import { Refusal } from "../../utils/Refusal";
+import { Refusal } from "@/utils/Refusal";
+
 import type * as Phone from "./connection";
 
 /** A page that is being reloaded takes a moment to let go. */

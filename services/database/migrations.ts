@@ -1,4 +1,5 @@
-import { Refusal } from "../../utils/Refusal";
+import { Refusal } from "@/utils/Refusal";
+
 import { selectCount, type Sql } from "./sql";
 
 /** Entry N takes a database from version N to N + 1. A released entry never changes. */

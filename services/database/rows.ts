@@ -1,5 +1,6 @@
-import type { OpenFields, Version } from "../../domain/records";
-import { batches } from "../../utils/batches";
+import type { OpenFields, Version } from "@/domain/records";
+import { batches } from "@/utils/batches";
+
 import type { Transaction } from "./DiaryDatabase";
 import { IN_LIST, selectJson, type Sql } from "./sql";
 
@@ -32,8 +33,15 @@ export const rowsWithIds = async (sql: Sql, ids: readonly string[]) => {
 
 /** A version that iCloud holds as it is. */
 export const settled = ({ id, kind, updatedAt, data }: Version): Row => ({
-  ...{ id, kind, updatedAt, data },
-  ...{ queued: false, base: null, sent: null, importMark: null, serverDate: null },
+  id,
+  kind,
+  updatedAt,
+  data,
+  queued: false,
+  base: null,
+  sent: null,
+  importMark: null,
+  serverDate: null,
 });
 
 /** A local version that follows `previous` and waits to be sent. */
@@ -65,8 +73,15 @@ const asText = (fields: OpenFields | null) => fields && JSON.stringify(fields);
 const columnsOf = ({ id, kind, updatedAt, data, ...state }: Row) => {
   const date = data?.startAt ?? data?.takenAt ?? data?.startDate;
   return [
-    ...[id, kind, updatedAt, asText(data), Number(state.queued)],
-    ...[asText(state.base), asText(state.sent), state.importMark, state.serverDate],
+    id,
+    kind,
+    updatedAt,
+    asText(data),
+    Number(state.queued),
+    asText(state.base),
+    asText(state.sent),
+    state.importMark,
+    state.serverDate,
     typeof date === "string" ? date.slice(0, 10) : null,
     (kind === "dose" && data?.attackId) || null,
     Number(kind === "attack" && data?.endAt === null),
@@ -74,8 +89,18 @@ const columnsOf = ({ id, kind, updatedAt, data, ...state }: Row) => {
 };
 
 const COLUMNS = [
-  ...["id", "kind", "updated_at", "data", "queued", "base", "sent", "import_mark", "server_date"],
-  ...["day", "attack_id", "is_open"],
+  "id",
+  "kind",
+  "updated_at",
+  "data",
+  "queued",
+  "base",
+  "sent",
+  "import_mark",
+  "server_date",
+  "day",
+  "attack_id",
+  "is_open",
 ];
 const PUT_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join()})
   SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`;
@@ -88,7 +113,7 @@ const dropReplacedEdits = ({ sql }: Transaction, attackIds: readonly string[]) =
 /** The one statement through which records are written: by forms, import and sync alike. */
 export const putRows = async (transaction: Transaction, rows: readonly Row[]) => {
   for (const batch of batches(rows, ROWS_PER_STATEMENT)) {
-    transaction.giveWay();
+    transaction.rollBackIfUserWaits();
     await transaction.sql.runAsync(PUT_ROWS, [JSON.stringify(batch.map(columnsOf))]);
   }
   for (const { kind } of rows) transaction.touched.add(kind);

@@ -4,7 +4,8 @@ import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import type { PickedFile } from "../csv/unpack";
+import type { PickedFile } from "@/services/csv/unpack";
+
 import { PICKER_OPTIONS } from "./pickerOptions";
 
 const OWN_FOLDER = "Outgoing";

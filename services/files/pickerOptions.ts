@@ -1,4 +1,4 @@
 import type { DocumentPickerOptions } from "expo-document-picker";
 
-/** The picked file is moved afterwards, so it must be a copy that belongs to the app. */
-export const PICKER_OPTIONS: DocumentPickerOptions = { copyToCacheDirectory: true };
+/** iOS has made a copy already. Asked for another, the library would leave the first behind. */
+export const PICKER_OPTIONS: DocumentPickerOptions = { copyToCacheDirectory: false };

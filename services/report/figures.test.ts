@@ -1,10 +1,11 @@
 import { describe, expect, test } from "@jest/globals";
 
-import { TYPICAL, at, attack, period, range } from "../../domain/examples.test.support";
-import { Device, makeWorld } from "../../testing/Device";
-import { addAttack, deleteAttack } from "../database/attackWrites";
-import { addPeriod } from "../database/periodWrites";
-import { addTag } from "../database/tagWrites";
+import { TYPICAL, at, attack, period, range } from "@/domain/examples.test.support";
+import { addAttack, deleteAttack } from "@/services/database/diary/attackWrites";
+import { addPeriod } from "@/services/database/diary/periodWrites";
+import { addTag } from "@/services/database/diary/tagWrites";
+import { Device, makeWorld } from "@/testing/Device";
+
 import { reportHtml } from "./reportHtml";
 
 // Every expected figure was worked out from the rules, not taken from the app's output.

@@ -1,11 +1,11 @@
-import type { TypicalLengths } from "../../domain/cycle";
-import type { DayRange, Timestamp } from "../../domain/days";
-import { joinPeriods } from "../../domain/periods";
-import { comparePhases } from "../../domain/phaseComparison";
-import { attacksTouching } from "../../domain/statistics";
-import { listTags } from "../../domain/tags";
-import { readDosesOf, readEntries, readPeriods, readTags } from "../database/queries";
-import type { Sql } from "../database/sql";
+import type { TypicalLengths } from "@/domain/cycle";
+import type { DayRange, Timestamp } from "@/domain/days";
+import { joinPeriods } from "@/domain/periods";
+import { comparePhases } from "@/domain/phaseComparison";
+import { attacksTouching } from "@/domain/statistics";
+import { listTags } from "@/domain/tags";
+import { readDosesOf, readEntries, readPeriods, readTags } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
 
 export type ReportOptions = {
   range: DayRange;

@@ -1,8 +1,9 @@
 import { expect, test } from "@jest/globals";
 
-import { TYPICAL, at, attack, range } from "../../domain/examples.test.support";
-import { Device, makeWorld } from "../../testing/Device";
-import { addAttack } from "../database/attackWrites";
+import { TYPICAL, at, attack, range } from "@/domain/examples.test.support";
+import { addAttack } from "@/services/database/diary/attackWrites";
+import { Device, makeWorld } from "@/testing/Device";
+
 import { reportHtml } from "./reportHtml";
 
 const report = async (options) => {

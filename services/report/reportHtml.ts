@@ -1,5 +1,6 @@
-import { DISCLAIMER, describeDate, describeRange } from "../../domain/wording";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
+import { DISCLAIMER, describeDate, describeRange } from "@/domain/wording";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+
 import { markup } from "./html";
 import { readReportData, type ReportOptions } from "./reportData";
 import { attackList, medicationUse, monthlyTable, phaseBreakdown, summary } from "./sections";

@@ -1,5 +1,5 @@
-import { dayOf, intersect, monthOf, monthsOf, rangeOfMonths } from "../../domain/days";
-import type { PhaseComparison } from "../../domain/phaseComparison";
+import { dayOf, intersect, monthOf, monthsOf, rangeOfMonths } from "@/domain/days";
+import type { PhaseComparison } from "@/domain/phaseComparison";
 import {
   AROUND_NOTE,
   COMPARISON_NOTE,
@@ -7,10 +7,10 @@ import {
   describeGaps,
   describeProgress,
   describeRatio,
-} from "../../domain/phaseWording";
-import { RELIEF_NAMES, type Attack, type Dose } from "../../domain/records";
-import { countDoseDays, meanOf, statisticsFor } from "../../domain/statistics";
-import { medicationName, tagNames } from "../../domain/tags";
+} from "@/domain/phaseWording";
+import { RELIEF_NAMES, type Attack, type Dose } from "@/domain/records";
+import { countDoseDays, meanOf, statisticsFor } from "@/domain/statistics";
+import { medicationName, tagNames } from "@/domain/tags";
 import {
   FIGURE_NAMES,
   describeDate,
@@ -21,8 +21,9 @@ import {
   describeMomentFrom,
   describeMonth,
   describeTime,
-} from "../../domain/wording";
-import { groupBy } from "../../utils/groupBy";
+} from "@/domain/wording";
+import { groupBy } from "@/utils/groupBy";
+
 import { markup, row, table } from "./html";
 import type { ReportData } from "./reportData";
 

@@ -1,8 +1,9 @@
-import type { Version } from "../../domain/records";
-import type { WireRecord } from "../../modules/diary-cloud/pipe";
-import { batches } from "../../utils/batches";
-import type { Pull, Unreadable } from "../database/applyPull";
-import type { Pulled } from "../database/merge";
+import type { Version } from "@/domain/records";
+import type { WireRecord } from "@/modules/diary-cloud/pipe";
+import type { Pull, Unreadable } from "@/services/database/replication/applyPull";
+import type { Pulled } from "@/services/database/replication/merge";
+import { batches } from "@/utils/batches";
+
 import type { CloudCall } from "./cloudCalls";
 import { SyncFault, isFault } from "./faults";
 import { MARKER_ID, decodeMarker, decodeVersion, encodeMarker, encodeVersion } from "./payload";
@@ -24,7 +25,7 @@ export class CloudKitStore implements SyncStore {
   constructor(
     private readonly call: CloudCall,
     private readonly newId: () => string,
-    private readonly giveWay: () => Promise<unknown>,
+    private readonly waitForQuiet: () => Promise<unknown>,
   ) {}
 
   async accountStatus(): Promise<Account> {
@@ -101,7 +102,7 @@ export class CloudKitStore implements SyncStore {
       if (!isIdle) await this.expectAccount(from.account);
       for (const id of page.deletedIds) changes.set(id, null);
       for (const records of batches(page.records, RECORDS_PER_STEP)) {
-        await this.giveWay();
+        await this.waitForQuiet();
         for (const record of records) {
           if (record.id === MARKER_ID) marker = ownMarker(record, from);
           else changes.set(record.id, decodeVersion(record));

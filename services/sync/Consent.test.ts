@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { MINUTE_MS } from "../../domain/days";
+import { MINUTE_MS } from "@/domain/days";
 import {
   callsDuring,
   inCloud,
@@ -11,10 +11,10 @@ import {
   pushesIn,
   sync,
   syncingDevice,
-} from "../../testing/cloudKit/scenario";
-import { Device, makeWorld } from "../../testing/Device";
-import { storeDiary } from "../../testing/storeDiary";
-import { drain } from "../../testing/VirtualClock";
+} from "@/testing/cloudKit/scenario";
+import { Device, makeWorld } from "@/testing/Device";
+import { storeDiary } from "@/testing/storeDiary";
+import { drain } from "@/testing/VirtualClock";
 
 test("agreeing to another account sends it the whole diary and reads the whole of its own", async () => {
   const { world, cloud, phone } = await phoneAndTablet();

@@ -1,5 +1,6 @@
-import { bindTo, readBinding, type Binding } from "../database/binding";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { bindTo, readBinding, type Binding } from "@/services/database/replication/binding";
+
 import type { SyncStore } from "./SyncStore";
 
 /**

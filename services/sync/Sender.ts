@@ -1,7 +1,13 @@
-import type { Binding } from "../database/binding";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
-import { acknowledge, noteSending, readBatch, type Batch } from "../database/outbox";
-import { rowsWithIds } from "../database/rows";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import type { Binding } from "@/services/database/replication/binding";
+import {
+  acknowledge,
+  noteSending,
+  readBatch,
+  type Batch,
+} from "@/services/database/replication/outbox";
+import { rowsWithIds } from "@/services/database/rows";
+
 import { SyncFault, isFault } from "./faults";
 import { MARKER_ID } from "./payload";
 import type { SyncStore } from "./SyncStore";

@@ -1,6 +1,7 @@
-import { reportFault } from "../../utils/reportFault";
-import { applyPull, readImportMark } from "../database/applyPull";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { applyPull, readImportMark } from "@/services/database/replication/applyPull";
+import { reportFault } from "@/utils/reportFault";
+
 import { Consent } from "./Consent";
 import { SyncFault, isFault } from "./faults";
 import { Sender } from "./Sender";

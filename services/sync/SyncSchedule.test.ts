@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { HOUR_MS, MINUTE_MS } from "../../domain/days";
+import { HOUR_MS, MINUTE_MS } from "@/domain/days";
 import {
   callsDuring,
   editAttack,
@@ -12,9 +12,9 @@ import {
   pushesIn,
   sync,
   syncingDevice,
-} from "../../testing/cloudKit/scenario";
-import { Device, makeWorld } from "../../testing/Device";
-import { drain } from "../../testing/VirtualClock";
+} from "@/testing/cloudKit/scenario";
+import { Device, makeWorld } from "@/testing/Device";
+import { drain } from "@/testing/VirtualClock";
 
 /** The times at which the device's passes begin, from now on. */
 const watchPasses = (device, clock) => {

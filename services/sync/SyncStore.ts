@@ -1,7 +1,7 @@
-import type { Version } from "../../domain/records";
-import type { AccountStatus } from "../../modules/diary-cloud/pipe";
-import type { Pull } from "../database/applyPull";
-import type { Binding, MarkerState } from "../database/binding";
+import type { Version } from "@/domain/records";
+import type { AccountStatus } from "@/modules/diary-cloud/pipe";
+import type { Pull } from "@/services/database/replication/applyPull";
+import type { Binding, MarkerState } from "@/services/database/replication/binding";
 
 export type CloudDiary = Pick<Binding, "account" | "diaryId">;
 

@@ -4,7 +4,8 @@ import {
   type PipeCall,
   type WireAnswer,
   type WireRequest,
-} from "../../modules/diary-cloud/pipe";
+} from "@/modules/diary-cloud/pipe";
+
 import { SyncFault, faultOf } from "./faults";
 import type { Timers } from "./timers";
 
@@ -15,7 +16,7 @@ export type CloudCall = (name: PipeCall, request?: WireRequest) => Promise<WireA
 
 /** Calls the pipe. The answer is validated, and any failure inside it is thrown as a `SyncFault`. */
 export const cloudCalls =
-  (pipe: CloudPipe, timers: Timers, giveWay: () => Promise<void>): CloudCall =>
+  (pipe: CloudPipe, timers: Timers, waitForQuiet: () => Promise<void>): CloudCall =>
   async (name, request = {}) => {
     let answer: WireAnswer;
     try {
@@ -23,7 +24,7 @@ export const cloudCalls =
         const cancel = timers.after(WATCHDOG_MS, reject);
         pipe[name](JSON.stringify(request)).then(resolve, reject).finally(cancel);
       });
-      if (name === "fetchChanges") await giveWay();
+      if (name === "fetchChanges") await waitForQuiet();
       answer = wireAnswer.parse(JSON.parse(json));
     } catch {
       throw new SyncFault("unreachable");

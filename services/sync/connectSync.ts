@@ -1,5 +1,6 @@
-import type { CloudPipe } from "../../modules/diary-cloud/pipe";
-import type { DiaryDatabase } from "../database/DiaryDatabase";
+import type { CloudPipe } from "@/modules/diary-cloud/pipe";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+
 import { cloudCalls } from "./cloudCalls";
 import { CloudKitStore } from "./CloudKitStore";
 import type { SyncStatus } from "./status";
@@ -18,16 +19,20 @@ export const connectSync = (
 ) => {
   let saveShown = Promise.resolve();
   // A save is many short trips to SQLite, and each would otherwise wait behind some of sync's work.
-  const giveWay = async () => {
-    await timers.breathe();
+  const waitForQuiet = async () => {
+    await timers.yieldToScreen();
     await database.settled();
     await saveShown;
   };
-  const store = new CloudKitStore(cloudCalls(pipe, timers, giveWay), database.host.newId, giveWay);
+  const store = new CloudKitStore(
+    cloudCalls(pipe, timers, waitForQuiet),
+    database.host.newId,
+    waitForQuiet,
+  );
   const schedule = new SyncSchedule(new SyncEngine(database, store), timers, onStatus);
   database.onCommit(({ origin }) => {
     if (origin !== "user") return;
-    saveShown = timers.breathe(SHOWING_A_SAVE_MS);
+    saveShown = timers.yieldToScreen(SHOWING_A_SAVE_MS);
     schedule.request();
   });
   pipe.addListener("onAccountChanged", () => schedule.accountChanged());

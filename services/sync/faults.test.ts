@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { HOUR_MS, MINUTE_MS } from "../../domain/days";
+import { HOUR_MS, MINUTE_MS } from "@/domain/days";
 import {
   DOSE,
   backlogOf,
@@ -16,10 +16,11 @@ import {
   sync,
   syncingDevice,
   zoneOf,
-} from "../../testing/cloudKit/scenario";
-import { makeWorld } from "../../testing/Device";
-import { storeDiary } from "../../testing/storeDiary";
-import { drain } from "../../testing/VirtualClock";
+} from "@/testing/cloudKit/scenario";
+import { makeWorld } from "@/testing/Device";
+import { storeDiary } from "@/testing/storeDiary";
+import { drain } from "@/testing/VirtualClock";
+
 import { MARKER_ID } from "./payload";
 import { describeStatus } from "./statusWording";
 
@@ -35,8 +36,14 @@ const failingPush = async (mishap) => {
 const THROTTLES = ["serviceUnavailable", "requestRateLimited", "zoneBusy"];
 
 test.each([
-  ...["networkUnavailable", "networkFailure", "serverResponseLost", "operationCancelled"],
-  ...["internalError", "unknown", "aCodeFromTheFuture", ...THROTTLES],
+  "networkUnavailable",
+  "networkFailure",
+  "serverResponseLost",
+  "operationCancelled",
+  "internalError",
+  "unknown",
+  "aCodeFromTheFuture",
+  ...THROTTLES,
 ])("%s keeps the change queued and tries again soon", async (code) => {
   const { world, clock, phone, id, mend } = await failingPush({ code });
   expect(phone.status).toEqual({ state: "waiting" });
@@ -78,7 +85,10 @@ test.each(["serverRecordChanged", "unknownItem"])(
     phone.connection.once("modifyRecords", { code });
     const calls = await callsDuring(phone, () => logAttack(phone));
     expect(calls.map(({ call }) => call).filter((call) => /Changes|modify/.test(call))).toEqual([
-      ...["fetchChanges", "modifyRecords", "fetchChanges", "modifyRecords"],
+      "fetchChanges",
+      "modifyRecords",
+      "fetchChanges",
+      "modifyRecords",
     ]);
     expect(Object.keys(inCloud(world))).toHaveLength(1);
   },

@@ -1,4 +1,4 @@
-import type { WireFailure } from "../../modules/diary-cloud/pipe";
+import type { WireFailure } from "@/modules/diary-cloud/pipe";
 
 /** What each CloudKit code means to sync. Of several in one answer, the first listed here counts. */
 export const CODES_BY_MEANING = {

@@ -1,8 +1,15 @@
 import { describe, expect, test } from "@jest/globals";
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/days";
-import { STARTER_TAGS } from "../../domain/tags";
-import { ZONE_LOSSES } from "../../testing/cloudKit/FakeCloudKit";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/domain/days";
+import { STARTER_TAGS } from "@/domain/tags";
+import { deleteAttack, endAttack } from "@/services/database/diary/attackWrites";
+import { deleteAll } from "@/services/database/diary/deleteAll";
+import { renameTag } from "@/services/database/diary/tagWrites";
+import {
+  readReplacedEdits,
+  restoreReplacedEdit,
+} from "@/services/database/replication/replacedEdits";
+import { ZONE_LOSSES } from "@/testing/cloudKit/FakeCloudKit";
 import {
   ATTACK,
   DOSE,
@@ -24,14 +31,10 @@ import {
   syncingDevice,
   tagsOn,
   zoneOf,
-} from "../../testing/cloudKit/scenario";
-import { Device } from "../../testing/Device";
-import { storeDiary } from "../../testing/storeDiary";
-import { drain } from "../../testing/VirtualClock";
-import { deleteAttack, endAttack } from "../database/attackWrites";
-import { deleteAll } from "../database/deleteAll";
-import { readReplacedEdits, restoreReplacedEdit } from "../database/replacedEdits";
-import { renameTag } from "../database/tagWrites";
+} from "@/testing/cloudKit/scenario";
+import { Device } from "@/testing/Device";
+import { storeDiary } from "@/testing/storeDiary";
+import { drain } from "@/testing/VirtualClock";
 
 // Ways in which diaries that sync through iCloud are known to lose, double or revive records.
 

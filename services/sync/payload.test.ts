@@ -1,5 +1,7 @@
 import { expect, test } from "@jest/globals";
 
+import { deleteAttack } from "@/services/database/diary/attackWrites";
+import { deleteAll } from "@/services/database/diary/deleteAll";
 import {
   ATTACK,
   DOSE,
@@ -11,10 +13,8 @@ import {
   phoneAndTablet,
   sync,
   zoneOf,
-} from "../../testing/cloudKit/scenario";
-import { drain } from "../../testing/VirtualClock";
-import { deleteAttack } from "../database/attackWrites";
-import { deleteAll } from "../database/deleteAll";
+} from "@/testing/cloudKit/scenario";
+import { drain } from "@/testing/VirtualClock";
 
 /** Stores a record as a later release of the app might. */
 const putNewer = (world, id, fields) => {

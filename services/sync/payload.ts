@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import type { Version } from "../../domain/records";
-import { isRecordKind, recordId, recordSchemas } from "../../domain/schemas";
-import type { WireRecord } from "../../modules/diary-cloud/pipe";
-import type { Unreadable } from "../database/applyPull";
-import type { Pulled } from "../database/merge";
+import type { Version } from "@/domain/records";
+import { isRecordKind, recordId, recordSchemas } from "@/domain/schemas";
+import type { WireRecord } from "@/modules/diary-cloud/pipe";
+import type { Unreadable } from "@/services/database/replication/applyPull";
+import type { Pulled } from "@/services/database/replication/merge";
 
 /** Rises only when older releases would misread a record. New fields go into `data` without it. */
 const FORMAT = 1;

@@ -11,8 +11,8 @@ import {
   phoneAndTablet,
   pushesIn,
   sync,
-} from "../../testing/cloudKit/scenario";
-import { storeDiary } from "../../testing/storeDiary";
+} from "@/testing/cloudKit/scenario";
+import { storeDiary } from "@/testing/storeDiary";
 
 test("an idle poll makes at most 3 requests and only reads the database", async () => {
   const { clock, phone } = await phoneAndTablet();

@@ -1,4 +1,5 @@
-import { counted } from "../../domain/wording";
+import { counted } from "@/domain/wording";
+
 import type { PauseCause, Question, SyncStatus } from "./status";
 
 const PAUSE_DETAILS: Record<PauseCause, string> = {

@@ -1,4 +1,4 @@
-import { breathe } from "../../utils/breathe";
+import { yieldToScreen } from "@/utils/yieldToScreen";
 
 export type Cancel = () => void;
 
@@ -7,7 +7,7 @@ export type Timers = {
   after(ms: number, action: () => void): Cancel;
   random(): number;
   /** Lets the screen draw and answer taps. */
-  breathe(ms?: number): Promise<void>;
+  yieldToScreen(ms?: number): Promise<void>;
 };
 
 export const deviceTimers: Timers = {
@@ -16,5 +16,5 @@ export const deviceTimers: Timers = {
     return () => clearTimeout(timer);
   },
   random: Math.random,
-  breathe,
+  yieldToScreen,
 };

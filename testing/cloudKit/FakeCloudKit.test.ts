@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { makeWorld } from "../Device";
+import { makeWorld } from "@/testing/Device";
 
 const withZone = () => {
   const { cloud, clock } = makeWorld();

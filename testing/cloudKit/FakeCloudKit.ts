@@ -1,5 +1,6 @@
-import type { PipeCall, WireAnswer, WireRequest } from "../../modules/diary-cloud/pipe";
-import type { Random } from "../random";
+import type { PipeCall, WireAnswer, WireRequest } from "@/modules/diary-cloud/pipe";
+import type { Random } from "@/testing/random";
+
 import { FakeZone, type PageStyle } from "./FakeZone";
 
 export const ZONE_LOSSES = ["zoneNotFound", "userDeletedZone", "keyReset"] as const;

@@ -1,7 +1,8 @@
 import { expect, jest, test } from "@jest/globals";
 
-import { ACCOUNT_STATUSES, wireAnswer } from "../../modules/diary-cloud/pipe";
-import { makeWorld } from "../Device";
+import { ACCOUNT_STATUSES, wireAnswer } from "@/modules/diary-cloud/pipe";
+import { makeWorld } from "@/testing/Device";
+
 import { FakeConnection } from "./FakeConnection";
 
 const connect = (isAlive) => {

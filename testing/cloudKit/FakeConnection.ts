@@ -5,7 +5,8 @@ import {
   type PipeCall,
   type WireAnswer,
   type WireRequest,
-} from "../../modules/diary-cloud/pipe";
+} from "@/modules/diary-cloud/pipe";
+
 import { failure, type FakeCloudKit } from "./FakeCloudKit";
 
 /** What goes wrong with one call. */

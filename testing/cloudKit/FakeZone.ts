@@ -1,10 +1,5 @@
-import type {
-  WireAnswer,
-  WireFailure,
-  WireRecord,
-  WireRequest,
-} from "../../modules/diary-cloud/pipe";
-import type { Random } from "../random";
+import type { WireAnswer, WireFailure, WireRecord, WireRequest } from "@/modules/diary-cloud/pipe";
+import type { Random } from "@/testing/random";
 
 export type ServerRecord = { payload?: string; tag: string; modifiedAt: number };
 type Change = { serial: number; record: ServerRecord | null };

@@ -1,12 +1,12 @@
-import { draftOf, type AttackDraft } from "../../domain/attackDraft";
-import { listTags } from "../../domain/tags";
-import { addAttack, updateAttack } from "../../services/database/attackWrites";
-import { readBacklog } from "../../services/database/outbox";
-import { readAttack, readDosesOf } from "../../services/database/queries";
-import { MARKER_ID } from "../../services/sync/payload";
-import { Device, makeWorld, type World } from "../Device";
-import { generateDiary } from "../generateDiary";
-import { drain } from "../VirtualClock";
+import { draftOf, type AttackDraft } from "@/domain/attackDraft";
+import { listTags } from "@/domain/tags";
+import { addAttack, updateAttack } from "@/services/database/diary/attackWrites";
+import { readAttack, readDosesOf } from "@/services/database/diary/queries";
+import { readBacklog } from "@/services/database/replication/outbox";
+import { MARKER_ID } from "@/services/sync/payload";
+import { Device, makeWorld, type World } from "@/testing/Device";
+import { generateDiary } from "@/testing/generateDiary";
+import { drain } from "@/testing/VirtualClock";
 
 // The steps that sync tests share. Each lets sync go as far as it can without time passing.
 

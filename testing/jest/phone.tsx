@@ -2,10 +2,11 @@ import { afterEach, beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
-import { App } from "../../App";
-import { closeDialog } from "../../store/dialog";
-import { closeQuickLog } from "../../store/quickLog";
-import { selectFrom } from "../sqlJs";
+import { App } from "@/App";
+import { closeDialog } from "@/store/dialog";
+import { closeQuickLog } from "@/store/quickLog";
+import { selectFrom } from "@/testing/sqlJs";
+
 import { files } from "./fileSystem";
 import { disk } from "./sqlite";
 

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { PIPE_CALLS, type PipeCall } from "../../modules/diary-cloud/pipe";
-import type { FakeConnection } from "../cloudKit/FakeConnection";
+import { PIPE_CALLS, type PipeCall } from "@/modules/diary-cloud/pipe";
+import type { FakeConnection } from "@/testing/cloudKit/FakeConnection";
 
 /**
  * Puts the stand-in where Expo looks for native modules in a web view, so the built preview syncs

@@ -2,11 +2,11 @@ import { readFileSync } from "node:fs";
 
 import { expect, test } from "@jest/globals";
 
-import { load } from "../../services/csv/importing.test.support";
-import { readReplacedEdits } from "../../services/database/replacedEdits";
-import { backlogOf, inCloud, sync, syncingDevice } from "../cloudKit/scenario";
-import { Device, makeWorld } from "../Device";
-import { drain } from "../VirtualClock";
+import { load } from "@/services/csv/importing.test.support";
+import { readReplacedEdits } from "@/services/database/replication/replacedEdits";
+import { backlogOf, inCloud, sync, syncingDevice } from "@/testing/cloudKit/scenario";
+import { Device, makeWorld } from "@/testing/Device";
+import { drain } from "@/testing/VirtualClock";
 
 // The files in `first/` were written by commit 0701c06 and never change. They hold one diary: its
 // database with five unsent changes, its iCloud zone without them, and its export.

@@ -1,21 +1,22 @@
 import { useStore } from "@tanstack/react-form";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Dialog } from "../../../components/Dialog";
-import { TextField } from "../../../components/fields/TextField";
-import { Later } from "../../../components/Later";
-import { Page } from "../../../components/Page";
-import { Problem } from "../../../components/Problem";
-import { SeveritySlider } from "../../../components/SeveritySlider";
-import { BackBar } from "../../../components/TitleBar";
-import { Words } from "../../../components/Words";
-import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
-import { deleteAttack } from "../../../services/database/attackWrites";
-import { showDialog } from "../../../store/dialog";
-import { diaryDatabase } from "../../../store/diary";
-import { isEmpty } from "../../../utils/fields";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { SeveritySlider } from "@/components/diary/SeveritySlider";
+import { TextField } from "@/components/fields/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
+import { Page } from "@/components/ui/Page";
+import { Problem } from "@/components/ui/Problem";
+import { BackBar } from "@/components/ui/TitleBar";
+import { useOpenAttacks } from "@/hooks/useOpenAttacks";
+import { deleteAttack } from "@/services/database/diary/attackWrites";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase } from "@/store/diary";
+import { isEmpty } from "@/utils/fields";
+
 import { useAttackForm, type AttackSource } from "../useAttackForm";
 import { Doses } from "./Doses";
 import { ReplacedEdits } from "./ReplacedEdits";
@@ -76,7 +77,7 @@ export const AttackForm = (source: AttackSource) => {
     <Page header={<BackBar title={id ? "Attack" : "Add attack"} />} footer={footer}>
       {id && !stored && (
         <Card ground="cautionWash">
-          <Words>This attack has been deleted. Save brings it back as you see it here.</Words>
+          <AppText>This attack has been deleted. Save brings it back as you see it here.</AppText>
         </Card>
       )}
       {id && stored && <ReplacedEdits attackId={id} current={stored} />}
@@ -90,7 +91,7 @@ export const AttackForm = (source: AttackSource) => {
           {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
         </form.Field>
       </Card>
-      <Later>
+      <Deferred>
         <Doses form={form} problems={wasSubmitted ? problems : {}} isOngoing={isOngoing} />
         {TAG_FIELDS.map(({ name, kind, title }) => (
           <Card key={name} title={title}>
@@ -122,7 +123,7 @@ export const AttackForm = (source: AttackSource) => {
         {id && stored && (
           <Button label="Delete attack" kind="caution" onPress={() => askToDelete(id)} />
         )}
-      </Later>
+      </Deferred>
     </Page>
   );
 };

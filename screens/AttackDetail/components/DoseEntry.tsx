@@ -1,17 +1,17 @@
 import { View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Chip, ChipRow } from "../../../components/Chip";
-import { ChoiceField } from "../../../components/fields/ChoiceField";
-import { FieldFrame } from "../../../components/fields/FieldFrame";
-import { MomentField } from "../../../components/fields/MomentField";
-import { TextField } from "../../../components/fields/TextField";
-import { askForNewTag } from "../../../components/NameDialog";
-import type { DoseDraft } from "../../../domain/attackDraft";
-import { RELIEF_NAMES } from "../../../domain/records";
-import { medicationName, tagsToOffer } from "../../../domain/tags";
-import { useDiary } from "../../../store/diary";
-import { themedSheet } from "../../../theme/look";
+import { askForNewTag } from "@/components/dialogs/NameDialog";
+import { ChoiceField } from "@/components/fields/ChoiceField";
+import { FieldFrame } from "@/components/fields/FieldFrame";
+import { MomentField } from "@/components/fields/MomentField";
+import { TextField } from "@/components/fields/TextField";
+import { Button } from "@/components/ui/Button";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import type { DoseDraft } from "@/domain/attackDraft";
+import { RELIEF_NAMES } from "@/domain/records";
+import { medicationName, tagsToOffer } from "@/domain/tags";
+import { useDiary } from "@/store/diary";
+import { themedStyles } from "@/theme/look";
 
 type Props = {
   dose: DoseDraft;
@@ -81,6 +81,6 @@ export const DoseEntry = ({ dose, problemOf, onChange, onRemove }: Props) => {
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   entry: { gap: 12, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colors.line },
 }));

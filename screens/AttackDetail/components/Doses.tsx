@@ -1,13 +1,14 @@
 import { useStore } from "@tanstack/react-form";
 
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { askForNewTag } from "../../../components/NameDialog";
-import type { DoseDraft } from "../../../domain/attackDraft";
-import type { Problems } from "../../../domain/schemas";
-import { tagsToOffer } from "../../../domain/tags";
-import { currentTime } from "../../../store/clock";
-import { diaryDatabase, useDiary } from "../../../store/diary";
+import { askForNewTag } from "@/components/dialogs/NameDialog";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import type { DoseDraft } from "@/domain/attackDraft";
+import type { Problems } from "@/domain/schemas";
+import { tagsToOffer } from "@/domain/tags";
+import { currentTime } from "@/store/clock";
+import { diaryDatabase, useDiary } from "@/store/diary";
+
 import type { AttackFormApi } from "../useAttackForm";
 import { DoseEntry } from "./DoseEntry";
 

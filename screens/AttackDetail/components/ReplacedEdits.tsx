@@ -1,23 +1,23 @@
 import { View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Problem } from "../../../components/Problem";
-import { Words } from "../../../components/Words";
-import type { AttackFields } from "../../../domain/records";
-import { tagNames } from "../../../domain/tags";
-import { describeMoment } from "../../../domain/wording";
-import { useAction } from "../../../hooks/useAction";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Problem } from "@/components/ui/Problem";
+import type { AttackFields } from "@/domain/records";
+import { tagNames } from "@/domain/tags";
+import { describeMoment } from "@/domain/wording";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useAction } from "@/hooks/useAction";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import {
   REPLACED_EDIT_KINDS,
   dismissReplacedEdit,
   readReplacedEdits,
   restoreReplacedEdit,
   type EditableField,
-} from "../../../services/database/replacedEdits";
-import { diaryDatabase, useDiary } from "../../../store/diary";
+} from "@/services/database/replication/replacedEdits";
+import { diaryDatabase, useDiary } from "@/store/diary";
 
 type Props = { attackId: string; current: AttackFields };
 
@@ -54,14 +54,14 @@ export const ReplacedEdits = ({ attackId, current }: Props) => {
         ground="cautionWash"
         testID="replaced-edit"
       >
-        <Words type="small">
+        <AppText type="small">
           This attack was changed on two devices at once, and the later change was kept.
-        </Words>
+        </AppText>
         {edit.changed.map((name) => (
           <View key={name}>
-            <Words type="strong">{FIELD_NAMES[name]}</Words>
-            <Words>Replaced: {describe(edit.version, name)}</Words>
-            <Words tone="quietInk">Now: {describe(current, name)}</Words>
+            <AppText type="strong">{FIELD_NAMES[name]}</AppText>
+            <AppText>Replaced: {describe(edit.version, name)}</AppText>
+            <AppText tone="quietInk">Now: {describe(current, name)}</AppText>
           </View>
         ))}
         <Problem message={problem} />

@@ -1,8 +1,8 @@
-import { Chip, ChipRow } from "../../../components/Chip";
-import { askForNewTag } from "../../../components/NameDialog";
-import type { TagKind } from "../../../domain/records";
-import { tagsToOffer } from "../../../domain/tags";
-import { useDiary } from "../../../store/diary";
+import { askForNewTag } from "@/components/dialogs/NameDialog";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import type { TagKind } from "@/domain/records";
+import { tagsToOffer } from "@/domain/tags";
+import { useDiary } from "@/store/diary";
 
 type Props = {
   kind: TagKind;

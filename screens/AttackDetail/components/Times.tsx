@@ -1,14 +1,15 @@
 import { useStore } from "@tanstack/react-form";
 
-import { Card } from "../../../components/Card";
-import { MomentField } from "../../../components/fields/MomentField";
-import { Words } from "../../../components/Words";
-import { durationMs, endingNow } from "../../../domain/attacks";
-import { dayOf } from "../../../domain/days";
-import type { Problems } from "../../../domain/schemas";
-import { describeDuration, describeLength, describeMomentFrom } from "../../../domain/wording";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useNow } from "../../../store/clock";
+import { MomentField } from "@/components/fields/MomentField";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { durationMs, endingNow } from "@/domain/attacks";
+import { dayOf } from "@/domain/days";
+import type { Problems } from "@/domain/schemas";
+import { describeDuration, describeLength, describeMomentFrom } from "@/domain/wording";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { useNow } from "@/store/clock";
+
 import type { AttackFormApi } from "../useAttackForm";
 
 type Props = { form: AttackFormApi; problems: Problems; openState: "ongoing" | "unended" | "new" };
@@ -32,9 +33,9 @@ export const Times = ({ form, problems, openState }: Props) => {
 
   return (
     <Card>
-      <Words type="heading" role="heading" testID="attack-summary">
+      <AppText type="heading" role="heading" testID="attack-summary">
         {summarise()}
-      </Words>
+      </AppText>
       <MomentField
         label="Start"
         value={startAt}

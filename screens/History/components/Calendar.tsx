@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Words } from "../../../components/Words";
-import { bandOf } from "../../../domain/attacks";
+import { AppText } from "@/components/ui/AppText";
+import { bandOf } from "@/domain/attacks";
 import {
   calendarOf,
   dayOf,
@@ -12,14 +12,15 @@ import {
   type Day,
   type Month,
   type Timestamp,
-} from "../../../domain/days";
-import { bleedingDays } from "../../../domain/periods";
-import type { Attack } from "../../../domain/records";
-import { severityByDay } from "../../../domain/statistics";
-import { describeDay } from "../../../domain/wording";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useDiary } from "../../../store/diary";
-import { useTypicalLengths } from "../../../store/preferences";
+} from "@/domain/days";
+import { bleedingDays } from "@/domain/periods";
+import type { Attack } from "@/domain/records";
+import { severityByDay } from "@/domain/statistics";
+import { describeDay } from "@/domain/wording";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { useDiary } from "@/store/diary";
+import { useTypicalLengths } from "@/store/preferences";
+
 import { COLUMN_PERCENT, DayCell } from "./DayCell";
 
 type Props = {
@@ -37,9 +38,9 @@ const Weekdays = memo(function Weekdays({ firstWeekday }: { firstWeekday: number
   return (
     <View style={styles.weekdays} aria-hidden>
       {Array.from({ length: 7 }, (_, column) => (
-        <Words key={column} type="cellNote" tone="quietInk" centered style={styles.weekday}>
+        <AppText key={column} type="cellNote" tone="quietInk" centered style={styles.weekday}>
           {describeDay(A_SUNDAY + firstWeekday + column, "dd")}
-        </Words>
+        </AppText>
       ))}
     </View>
   );

@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { SeverityDot } from "../../../components/SeverityDot";
-import { Tappable } from "../../../components/Tappable";
-import { Words } from "../../../components/Words";
-import type { SeverityBand } from "../../../domain/attacks";
-import { dateOf, type Day } from "../../../domain/days";
-import { describeDate } from "../../../domain/wording";
-import { themedSheet } from "../../../theme/look";
+import { SeverityDot } from "@/components/diary/SeverityDot";
+import { AppText } from "@/components/ui/AppText";
+import { Tappable } from "@/components/ui/Tappable";
+import type { SeverityBand } from "@/domain/attacks";
+import { dateOf, type Day } from "@/domain/days";
+import { describeDate } from "@/domain/wording";
+import { themedStyles } from "@/theme/look";
 
 type Props = {
   day: Day;
@@ -35,7 +35,7 @@ const Face = memo(function Face({ number, band, isPeriod, isToday, isChosen }: F
         isToday && styles.today,
       ]}
     >
-      <Words type="cell">{number}</Words>
+      <AppText type="cell">{number}</AppText>
       <View style={styles.dotPlace}>{band && <SeverityDot band={band} />}</View>
     </View>
   );
@@ -64,7 +64,7 @@ export const DayCell = memo(function DayCell({ day, onChoose, ...face }: Props) 
   );
 });
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   place: { width: `${COLUMN_PERCENT}%`, alignItems: "center", justifyContent: "center" },
   circle: {
     width: 46,

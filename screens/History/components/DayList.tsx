@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Button } from "../../../components/Button";
-import { Note } from "../../../components/Note";
-import { SeverityDot } from "../../../components/SeverityDot";
-import { TileCard } from "../../../components/TileCard";
-import { Words } from "../../../components/Words";
-import { bandOf } from "../../../domain/attacks";
-import { dateOf, timestampFromWallClock, type Day } from "../../../domain/days";
-import type { Attack } from "../../../domain/records";
-import { describeDay, describeLength, describeMomentFrom } from "../../../domain/wording";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
-import { useToday } from "../../../store/clock";
-import { noteTapped } from "../../../store/tappedAttack";
+import { SeverityDot } from "@/components/diary/SeverityDot";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Note } from "@/components/ui/Note";
+import { TileCard } from "@/components/ui/TileCard";
+import { bandOf } from "@/domain/attacks";
+import { dateOf, timestampFromWallClock, type Day } from "@/domain/days";
+import type { Attack } from "@/domain/records";
+import { describeDay, describeLength, describeMomentFrom } from "@/domain/wording";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { useOpenAttacks } from "@/hooks/useOpenAttacks";
+import { useToday } from "@/store/clock";
+import { noteTapped } from "@/store/tappedAttack";
 
 type Props = { day: Day; attacks: Attack[] };
 
@@ -34,9 +34,9 @@ export const DayList = ({ day, attacks }: Props) => {
 
   return (
     <>
-      <Words type="heading" role="heading">
+      <AppText type="heading" role="heading">
         {describeDay(day, "dddd D MMMM")}
-      </Words>
+      </AppText>
       {attacks.length === 0 && <Note>No attacks on this day.</Note>}
       {attacks.map((attack) => (
         <TileCard

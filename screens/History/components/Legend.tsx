@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { SeverityDot } from "../../../components/SeverityDot";
-import { Words } from "../../../components/Words";
-import { usePreferences } from "../../../store/preferences";
-import { themedSheet } from "../../../theme/look";
+import { SeverityDot } from "@/components/diary/SeverityDot";
+import { AppText } from "@/components/ui/AppText";
+import { usePreferences } from "@/store/preferences";
+import { themedStyles } from "@/theme/look";
 
 const BANDS = [
   ["light", "Light 0–3"],
@@ -24,16 +24,16 @@ export const Legend = memo(function Legend() {
       {entries.map(({ label, mark }) => (
         <View key={label} style={styles.entry}>
           {mark}
-          <Words type="cellNote" tone="quietInk">
+          <AppText type="cellNote" tone="quietInk">
             {label}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>
   );
 });
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
-import { Note } from "../../../components/Note";
-import { Words } from "../../../components/Words";
-import type { Statistics } from "../../../domain/statistics";
-import { FIGURE_NAMES, describeFigures } from "../../../domain/wording";
-import { LARGE_TEXT_SCALE, themedSheet } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Note } from "@/components/ui/Note";
+import type { Statistics } from "@/domain/statistics";
+import { FIGURE_NAMES, describeFigures } from "@/domain/wording";
+import { LARGE_TEXT_SCALE, themedStyles } from "@/theme/look";
 
 type Props = { statistics: Statistics; isUnfinished: boolean };
 
@@ -22,16 +22,16 @@ export const Figures = ({ statistics, isUnfinished }: Props) => {
   const values = describeFigures(statistics);
   return (
     <>
-      <Words type="small" tone="quietInk" centered>
+      <AppText type="small" tone="quietInk" centered>
         {isUnfinished ? "This month so far" : "The whole month"}
-      </Words>
+      </AppText>
       <View style={styles.grid}>
         {FIGURES.map(([figure, testID]) => (
           <View key={figure} accessible style={styles.figure}>
             <Note>{FIGURE_NAMES[figure]}</Note>
-            <Words type="title" testID={testID}>
+            <AppText type="title" testID={testID}>
               {values[figure]}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>
@@ -39,7 +39,7 @@ export const Figures = ({ statistics, isUnfinished }: Props) => {
   );
 };
 
-const useStyles = themedSheet((colors, { textScale }) => ({
+const useStyles = themedStyles((colors, { textScale }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   figure: {
     flexGrow: 1,

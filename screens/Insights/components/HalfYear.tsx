@@ -1,12 +1,13 @@
 import { useCallback } from "react";
 
-import { monthOf, monthsOf, rangeOfMonths, type Day, type Month } from "../../../domain/days";
-import { attacksStarting, countAttackDays, mostLogged } from "../../../domain/statistics";
-import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
-import { readAttacksNear } from "../../../services/database/queries";
-import type { Sql } from "../../../services/database/sql";
-import { useNow } from "../../../store/clock";
-import { useDiary } from "../../../store/diary";
+import { monthOf, monthsOf, rangeOfMonths, type Day, type Month } from "@/domain/days";
+import { attacksStarting, countAttackDays, mostLogged } from "@/domain/statistics";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { readAttacksNear } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { useNow } from "@/store/clock";
+import { useDiary } from "@/store/diary";
+
 import { TopList } from "./TopList";
 import { Trend } from "./Trend";
 

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 
-import { Card } from "../../../components/Card";
-import { MonthBar } from "../../../components/MonthBar";
-import { dayOf, monthOf, rangeOfMonths } from "../../../domain/days";
-import { statisticsFor } from "../../../domain/statistics";
-import { useNow } from "../../../store/clock";
+import { MonthBar } from "@/components/diary/MonthBar";
+import { Card } from "@/components/ui/Card";
+import { dayOf, monthOf, rangeOfMonths } from "@/domain/days";
+import { statisticsFor } from "@/domain/statistics";
+import { useNow } from "@/store/clock";
+
 import type { ShownMonth } from "../useMonth";
 import { Figures } from "./Figures";
 

@@ -2,16 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Note } from "../../../components/Note";
-import { Words } from "../../../components/Words";
-import type { AttackTimes } from "../../../domain/attacks";
-import type { TypicalLengths } from "../../../domain/cycle";
-import { CYCLES_NEEDED, comparePhases } from "../../../domain/phaseComparison";
-import { COMPARISON_NOTE, describeGaps, describeProgress } from "../../../domain/phaseWording";
-import { useNow } from "../../../store/clock";
-import { useDiary } from "../../../store/diary";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Note } from "@/components/ui/Note";
+import type { AttackTimes } from "@/domain/attacks";
+import type { TypicalLengths } from "@/domain/cycle";
+import { CYCLES_NEEDED, comparePhases } from "@/domain/phaseComparison";
+import { COMPARISON_NOTE, describeGaps, describeProgress } from "@/domain/phaseWording";
+import { useNow } from "@/store/clock";
+import { useDiary } from "@/store/diary";
+
 import { PhaseRow } from "./PhaseRow";
 
 type Props = { attacks: AttackTimes[]; typical: TypicalLengths };
@@ -35,9 +36,9 @@ export const PhaseCard = ({ attacks, typical }: Props) => {
     return (
       <Card title={TITLE} testID="phase-card">
         <View style={styles.progress}>
-          <Words type="strong">Not enough data</Words>
+          <AppText type="strong">Not enough data</AppText>
           {describeProgress(comparison).map((line) => (
-            <Words key={line}>{line}</Words>
+            <AppText key={line}>{line}</AppText>
           ))}
         </View>
         <Note>A complete cycle runs from one period’s first day to the next. {gaps}</Note>

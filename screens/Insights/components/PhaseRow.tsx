@@ -1,12 +1,13 @@
 import { View } from "react-native";
 
-import { Later } from "../../../components/Later";
-import { Note } from "../../../components/Note";
-import { Words } from "../../../components/Words";
-import type { ComparisonRow } from "../../../domain/phaseComparison";
-import { AROUND_NOTE, PHASE_NAMES, describeRatio } from "../../../domain/phaseWording";
-import { counted } from "../../../domain/wording";
-import { themedSheet, useLook } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Deferred } from "@/components/ui/Deferred";
+import { Note } from "@/components/ui/Note";
+import type { ComparisonRow } from "@/domain/phaseComparison";
+import { AROUND_NOTE, PHASE_NAMES, describeRatio } from "@/domain/phaseWording";
+import { counted } from "@/domain/wording";
+import { themedStyles, useLook } from "@/theme/look";
+
 import { Bars } from "./Bars";
 
 type Props = { row: ComparisonRow; allAttackDays: number; scale: number };
@@ -21,13 +22,13 @@ export const PhaseRow = ({ row, allAttackDays, scale }: Props) => {
   return (
     <View testID={`phase-${row.key}`} accessible style={[styles.row, isAround && styles.apart]}>
       <View style={styles.heading}>
-        <Words type="strong">{PHASE_NAMES[row.key]} </Words>
+        <AppText type="strong">{PHASE_NAMES[row.key]} </AppText>
         <Note>
           {row.attackDays} of {counted(allAttackDays, "attack day")}{" "}
         </Note>
       </View>
       <View style={styles.track} aria-hidden>
-        <Later>
+        <Deferred>
           <Bars
             direction="horizontal"
             values={[row.ratio ?? 0]}
@@ -35,16 +36,18 @@ export const PhaseRow = ({ row, allAttackDays, scale }: Props) => {
             thickness={BAR_HEIGHT}
             color={color}
           />
-        </Later>
+        </Deferred>
         <View style={[styles.average, { left: `${100 / scale}%` }]} />
       </View>
-      <Words type={row.verdict === "consistent" ? "strong" : "body"}>{describeRatio(row)}</Words>
+      <AppText type={row.verdict === "consistent" ? "strong" : "body"}>
+        {describeRatio(row)}
+      </AppText>
       {isAround && <Note>{AROUND_NOTE}</Note>}
     </View>
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   row: { gap: 6, paddingBottom: 4 },
   apart: { paddingTop: 14, borderTopWidth: 1, borderTopColor: colors.line },
   heading: {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "../../../components/Card";
-import { Note } from "../../../components/Note";
-import { Words } from "../../../components/Words";
-import type { DayRange } from "../../../domain/days";
-import { describeDay } from "../../../domain/wording";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Note } from "@/components/ui/Note";
+import type { DayRange } from "@/domain/days";
+import { describeDay } from "@/domain/wording";
 
 type Props = { title: string; range: DayRange; entries: { name: string; count: number }[] };
 
@@ -16,8 +16,8 @@ export const TopList = ({ title, range, entries }: Props) => (
     </Note>
     {entries.map(({ name, count }) => (
       <View key={name} accessible style={styles.line}>
-        <Words style={styles.name}>{name}</Words>
-        <Words type="strong">{count}</Words>
+        <AppText style={styles.name}>{name}</AppText>
+        <AppText type="strong">{count}</AppText>
       </View>
     ))}
   </Card>

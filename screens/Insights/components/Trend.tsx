@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "../../../components/Card";
-import { Words } from "../../../components/Words";
-import type { Month } from "../../../domain/days";
-import { counted, describeMonth } from "../../../domain/wording";
-import { useLook } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import type { Month } from "@/domain/days";
+import { counted, describeMonth } from "@/domain/wording";
+import { useLook } from "@/theme/look";
+
 import { Bars } from "./Bars";
 
 type Props = { months: { month: Month; attackDays: number; isKnown: boolean }[] };
@@ -35,10 +36,10 @@ export const Trend = ({ months }: Props) => {
             aria-label={`${describeMonth(month)}: ${isKnown ? counted(attackDays, "attack day") : "before your diary began"}`}
             style={styles.label}
           >
-            <Words type="cell">{isKnown ? attackDays : "\u00a0"}</Words>
-            <Words type="cellNote" tone="quietInk">
+            <AppText type="cell">{isKnown ? attackDays : "\u00a0"}</AppText>
+            <AppText type="cellNote" tone="quietInk">
               {describeMonth(month, "MMM")}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>

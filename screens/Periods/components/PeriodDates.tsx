@@ -1,6 +1,7 @@
-import { Card } from "../../../components/Card";
-import { MomentField } from "../../../components/fields/MomentField";
-import type { Problems } from "../../../domain/schemas";
+import { MomentField } from "@/components/fields/MomentField";
+import { Card } from "@/components/ui/Card";
+import type { Problems } from "@/domain/schemas";
+
 import type { PeriodFormApi } from "../usePeriodForm";
 
 type Props = { title?: string; form: PeriodFormApi; problems: Problems };

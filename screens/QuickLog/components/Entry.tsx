@@ -2,23 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { addAttackOrAsk } from "../../../components/addAttackOrAsk";
-import { Button } from "../../../components/Button";
-import { MomentField } from "../../../components/fields/MomentField";
-import { IconButton } from "../../../components/IconButton";
-import { ClearIcon } from "../../../components/icons";
-import { Problem } from "../../../components/Problem";
-import { SeveritySlider } from "../../../components/SeveritySlider";
-import { TitleBar } from "../../../components/TitleBar";
-import { draftOf } from "../../../domain/attackDraft";
-import { FIRST_SEVERITY, blankAttack, isPastLimit } from "../../../domain/attacks";
-import type { Timestamp } from "../../../domain/days";
-import { entryProblems } from "../../../domain/schemas";
-import { feelSaved } from "../../../hooks/haptics";
-import { useAction } from "../../../hooks/useAction";
-import { currentTime, useNow } from "../../../store/clock";
-import { closeQuickLog } from "../../../store/quickLog";
-import type { StackRoutes } from "../../../types/routes";
+import { addAttackOrAsk } from "@/components/diary/addAttackOrAsk";
+import { SeveritySlider } from "@/components/diary/SeveritySlider";
+import { MomentField } from "@/components/fields/MomentField";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { ClearIcon } from "@/components/ui/icons";
+import { Problem } from "@/components/ui/Problem";
+import { TitleBar } from "@/components/ui/TitleBar";
+import { draftOf } from "@/domain/attackDraft";
+import { FIRST_SEVERITY, blankAttack, isPastLimit } from "@/domain/attacks";
+import type { Timestamp } from "@/domain/days";
+import { entryProblems } from "@/domain/schemas";
+import { feelSaved } from "@/hooks/haptics";
+import { useAction } from "@/hooks/useAction";
+import { currentTime, useNow } from "@/store/clock";
+import { closeQuickLog } from "@/store/quickLog";
+import type { StackRoutes } from "@/types/routes";
+
 import { MAIN_BUTTON, Saved } from "./Saved";
 
 export const Entry = () => {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { EmptyState } from "../../../components/EmptyState";
-import { SavedIcon } from "../../../components/icons";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { closeQuickLog } from "../../../store/quickLog";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SavedIcon } from "@/components/ui/icons";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { closeQuickLog } from "@/store/quickLog";
 
 type Props = { severity: number; onAddDetails(): void };
 

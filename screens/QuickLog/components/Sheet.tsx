@@ -9,10 +9,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { panelLayout } from "../../../components/Page";
-import { closeQuickLog } from "../../../store/quickLog";
-import { themedSheet, useLook } from "../../../theme/look";
-import { UNSEEN } from "../../../theme/system";
+import { panelLayout } from "@/components/ui/Page";
+import { closeQuickLog } from "@/store/quickLog";
+import { themedStyles, useLook } from "@/theme/look";
+import { UNSEEN } from "@/theme/system";
+
 import { Entry } from "./Entry";
 
 type Props = { isOpen: boolean };
@@ -86,7 +87,7 @@ export const Sheet = ({ isOpen }: Props) => {
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   cover: { position: "absolute", inset: 0, overflow: "hidden" },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   background: { backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },

@@ -1,13 +1,13 @@
 import { useCallback } from "react";
 
-import { Note } from "../../../components/Note";
-import type { DayRange } from "../../../domain/days";
-import { attacksTouching } from "../../../domain/statistics";
-import { counted } from "../../../domain/wording";
-import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
-import { readAttacksNear } from "../../../services/database/queries";
-import type { Sql } from "../../../services/database/sql";
-import { currentTime } from "../../../store/clock";
+import { Note } from "@/components/ui/Note";
+import type { DayRange } from "@/domain/days";
+import { attacksTouching } from "@/domain/statistics";
+import { counted } from "@/domain/wording";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { readAttacksNear } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { currentTime } from "@/store/clock";
 
 export const Contents = ({ from, to }: DayRange) => {
   const count = useDiaryQuery(

@@ -1,22 +1,23 @@
 import { useState } from "react";
 
-import { Card } from "../../../components/Card";
-import { Dialog } from "../../../components/Dialog";
-import { OptionLine } from "../../../components/OptionLine";
-import { Problem } from "../../../components/Problem";
-import { Words } from "../../../components/Words";
-import { counted } from "../../../domain/wording";
-import { useAction } from "../../../hooks/useAction";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { exportZip } from "../../../services/csv/exportZip";
-import { describeSummary, importFile } from "../../../services/csv/importFile";
-import { readBinding } from "../../../services/database/binding";
-import type { OlderRows } from "../../../services/database/importRecords";
-import { readDiary } from "../../../services/database/queries";
-import { pickFile, shareZip } from "../../../services/files/deviceFiles";
-import { currentTime } from "../../../store/clock";
-import { showDialog } from "../../../store/dialog";
-import { diaryDatabase } from "../../../store/diary";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { OptionLine } from "@/components/ui/OptionLine";
+import { Problem } from "@/components/ui/Problem";
+import { counted } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { exportZip } from "@/services/csv/exportZip";
+import { describeSummary, importFile } from "@/services/csv/importFile";
+import type { OlderRows } from "@/services/database/diary/importRecords";
+import { readDiary } from "@/services/database/diary/queries";
+import { readBinding } from "@/services/database/replication/binding";
+import { pickFile, shareZip } from "@/services/files/deviceFiles";
+import { currentTime } from "@/store/clock";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase } from "@/store/diary";
+
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ImportOutcome } from "./ImportOutcome";
 
@@ -103,7 +104,7 @@ export const DataCard = () => {
         disabled={progress !== null}
         onPress={() => housekeeping.run(askToDeleteAll)}
       />
-      {outcome === "deleted" && <Words role="alert">{DELETED}</Words>}
+      {outcome === "deleted" && <AppText role="alert">{DELETED}</AppText>}
       <Problem message={housekeeping.problem} />
     </Card>
   );

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { Dialog } from "../../../components/Dialog";
-import { TextField } from "../../../components/fields/TextField";
-import { deleteAll } from "../../../services/database/deleteAll";
-import { removeTemporaryFiles } from "../../../services/files/deviceFiles";
-import { diaryDatabase } from "../../../store/diary";
+import { Dialog } from "@/components/dialogs/Dialog";
+import { TextField } from "@/components/fields/TextField";
+import { deleteAll } from "@/services/database/diary/deleteAll";
+import { removeTemporaryFiles } from "@/services/files/deviceFiles";
+import { diaryDatabase } from "@/store/diary";
 
 type Props = { hasSynced: boolean; onDeleted(): void };
 

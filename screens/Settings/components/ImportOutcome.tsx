@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Words } from "../../../components/Words";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { themedSheet } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { themedStyles } from "@/theme/look";
 
 type Props = { headline: string; lines: string[] };
 
@@ -17,9 +17,9 @@ export const ImportOutcome = ({ headline, lines }: Props) => {
   useAnnouncement(headline);
   return (
     <View testID="import-summary" style={styles.frame}>
-      <Words type="strong" role="alert">
+      <AppText type="strong" role="alert">
         {headline}
-      </Words>
+      </AppText>
       {lines.length > 0 && (
         <ScrollView
           style={styles.list}
@@ -28,9 +28,9 @@ export const ImportOutcome = ({ headline, lines }: Props) => {
           tabIndex={0}
         >
           {lines.slice(0, shown).map((line, index) => (
-            <Words key={index} type="small">
+            <AppText key={index} type="small">
               {line}
-            </Words>
+            </AppText>
           ))}
           {lines.length > shown && (
             <Button
@@ -45,7 +45,7 @@ export const ImportOutcome = ({ headline, lines }: Props) => {
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   frame: { padding: 12, gap: 8, borderRadius: 12, backgroundColor: colors.panel },
   list: { maxHeight: 240 },
   lines: { gap: 8 },

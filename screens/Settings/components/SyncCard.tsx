@@ -1,20 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
-import { Note } from "../../../components/Note";
-import { OptionLine, ToggleLine } from "../../../components/OptionLine";
-import { Words } from "../../../components/Words";
-import { counted, describeMoment, describeMomentFrom } from "../../../domain/wording";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
-import { readBacklog } from "../../../services/database/outbox";
-import { REPLACED_EDIT_KINDS, readReplacedEdits } from "../../../services/database/replacedEdits";
-import { describeStatus } from "../../../services/sync/statusWording";
-import { useToday } from "../../../store/clock";
-import { usePreferences } from "../../../store/preferences";
-import { setSyncEnabled, syncNow, useSyncStatus } from "../../../store/sync";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Note } from "@/components/ui/Note";
+import { OptionLine, ToggleLine } from "@/components/ui/OptionLine";
+import { counted, describeMoment, describeMomentFrom } from "@/domain/wording";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { readBacklog } from "@/services/database/replication/outbox";
+import {
+  REPLACED_EDIT_KINDS,
+  readReplacedEdits,
+} from "@/services/database/replication/replacedEdits";
+import { describeStatus } from "@/services/sync/statusWording";
+import { useToday } from "@/store/clock";
+import { usePreferences } from "@/store/preferences";
+import { setSyncEnabled, syncNow, useSyncStatus } from "@/store/sync";
 
 const BACKLOG_KINDS = ["attack", "dose", "period", "tag", "queue", "setAside"];
 
@@ -47,7 +50,7 @@ export const SyncCard = () => {
         onChange={setSyncEnabled}
       />
       <View testID="sync-status" accessible aria-live="polite" style={styles.status}>
-        <Words>{title}</Words>
+        <AppText>{title}</AppText>
         {[detail, ...(canSync ? facts : [])].map((line) => line && <Note key={line}>{line}</Note>)}
       </View>
       {replaced.map(({ serial, attackId, version }) => (

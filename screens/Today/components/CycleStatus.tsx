@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
-import { Tappable } from "../../../components/Tappable";
-import { Words } from "../../../components/Words";
-import { cycleDayOn, type CycleDay, type TypicalLengths } from "../../../domain/cycle";
-import type { Day } from "../../../domain/days";
-import { PHASE_NAMES } from "../../../domain/phaseWording";
-import { describeDay } from "../../../domain/wording";
-import { useDiary } from "../../../store/diary";
-import { useLook } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Tappable } from "@/components/ui/Tappable";
+import { cycleDayOn, type CycleDay, type TypicalLengths } from "@/domain/cycle";
+import type { Day } from "@/domain/days";
+import { PHASE_NAMES } from "@/domain/phaseWording";
+import { describeDay } from "@/domain/wording";
+import { useDiary } from "@/store/diary";
+import { useLook } from "@/theme/look";
+
 import { CycleTrack } from "./CycleTrack";
 
 type Props = { today: Day; typical: TypicalLengths };
@@ -33,12 +34,12 @@ export const CycleStatus = ({ today, typical }: Props) => {
   const { status, detail } = describe(cycle);
   return (
     <Tappable style={styles.frame} onPress={() => navigate("Periods")}>
-      <Words type="heading" tone="accent" centered testID="cycle-status">
+      <AppText type="heading" tone="accent" centered testID="cycle-status">
         {status}
-      </Words>
-      <Words type="small" tone="quietInk" centered>
+      </AppText>
+      <AppText type="small" tone="quietInk" centered>
         {detail}
-      </Words>
+      </AppText>
       {cycle?.phase && !isCalm && <CycleTrack cycle={cycle} />}
     </Tappable>
   );

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { phaseOf, type CycleDay } from "../../../domain/cycle";
-import { themedSheet } from "../../../theme/look";
-import { groupBy } from "../../../utils/groupBy";
+import { phaseOf, type CycleDay } from "@/domain/cycle";
+import { themedStyles } from "@/theme/look";
+import { groupBy } from "@/utils/groupBy";
 
 type Props = { cycle: CycleDay };
 
@@ -25,7 +25,7 @@ export const CycleTrack = ({ cycle: { cycleDay, cycleLen, periodLen } }: Props) 
 
 const RING_SIZE = 16;
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   track: { flexDirection: "row", alignItems: "center", height: RING_SIZE, marginTop: 12 },
   stretch: { height: 6, marginHorizontal: 1.5, borderRadius: 3 },
   menstrual: { backgroundColor: colors.periodMark },

@@ -1,20 +1,20 @@
-import { Glyph } from "../../../components/Glyph";
-import { MoreIcon } from "../../../components/icons";
-import { Tappable } from "../../../components/Tappable";
-import { Words } from "../../../components/Words";
-import { openQuickLog } from "../../../store/quickLog";
-import { themedSheet } from "../../../theme/look";
+import { AppText } from "@/components/ui/AppText";
+import { Glyph } from "@/components/ui/Glyph";
+import { MoreIcon } from "@/components/ui/icons";
+import { Tappable } from "@/components/ui/Tappable";
+import { openQuickLog } from "@/store/quickLog";
+import { themedStyles } from "@/theme/look";
 
 export const LogButton = () => (
   <Tappable testID="log-migraine" style={useStyles().button} onPress={openQuickLog}>
     <Glyph icon={MoreIcon} tone="onAction" size={28} />
-    <Words type="title" tone="onAction">
+    <AppText type="title" tone="onAction">
       Log migraine
-    </Words>
+    </AppText>
   </Tappable>
 );
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: 96,
     flexDirection: "row",

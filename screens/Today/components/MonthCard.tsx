@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
-import { HistoryIcon } from "../../../components/icons";
-import { TileCard } from "../../../components/TileCard";
-import { monthOf, rangeOfMonths, type Day } from "../../../domain/days";
-import { statisticsFor } from "../../../domain/statistics";
-import { counted, describeMean, describeMonth } from "../../../domain/wording";
-import { useDiaryQuery } from "../../../hooks/useDiaryQuery";
-import { readAttacksNear } from "../../../services/database/queries";
-import type { Sql } from "../../../services/database/sql";
-import { currentTime } from "../../../store/clock";
+import { HistoryIcon } from "@/components/ui/icons";
+import { TileCard } from "@/components/ui/TileCard";
+import { monthOf, rangeOfMonths, type Day } from "@/domain/days";
+import { statisticsFor } from "@/domain/statistics";
+import { counted, describeMean, describeMonth } from "@/domain/wording";
+import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { readAttacksNear } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { currentTime } from "@/store/clock";
 
 type Props = { today: Day };
 

@@ -1,27 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import { Button } from "../../../components/Button";
-import { OngoingIcon, UnendedIcon } from "../../../components/icons";
-import { Note } from "../../../components/Note";
-import { Problem } from "../../../components/Problem";
-import { TileCard } from "../../../components/TileCard";
-import { durationMs } from "../../../domain/attacks";
-import { dayOf } from "../../../domain/days";
-import {
-  counted,
-  describeDuration,
-  describeMoment,
-  describeMomentFrom,
-} from "../../../domain/wording";
-import { feelSaved } from "../../../hooks/haptics";
-import { useAction } from "../../../hooks/useAction";
-import { useDeviceCalendar } from "../../../hooks/useDeviceCalendar";
-import { useOpenAttacks } from "../../../hooks/useOpenAttacks";
-import { endAttack } from "../../../services/database/attackWrites";
-import { useNow } from "../../../store/clock";
-import { diaryDatabase } from "../../../store/diary";
-import { themedSheet } from "../../../theme/look";
+import { Button } from "@/components/ui/Button";
+import { OngoingIcon, UnendedIcon } from "@/components/ui/icons";
+import { Note } from "@/components/ui/Note";
+import { Problem } from "@/components/ui/Problem";
+import { TileCard } from "@/components/ui/TileCard";
+import { durationMs } from "@/domain/attacks";
+import { dayOf } from "@/domain/days";
+import { counted, describeDuration, describeMoment, describeMomentFrom } from "@/domain/wording";
+import { feelSaved } from "@/hooks/haptics";
+import { useAction } from "@/hooks/useAction";
+import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
+import { useOpenAttacks } from "@/hooks/useOpenAttacks";
+import { endAttack } from "@/services/database/diary/attackWrites";
+import { useNow } from "@/store/clock";
+import { diaryDatabase } from "@/store/diary";
+import { themedStyles } from "@/theme/look";
 
 /** An import can bring hundreds. Each one that is answered makes room for the next. */
 const UNENDED_SHOWN = 3;
@@ -82,7 +77,7 @@ export const OpenAttacks = () => {
   );
 };
 
-const useStyles = themedSheet((colors) => ({
+const useStyles = themedStyles((colors) => ({
   ongoing: { borderRadius: 16, backgroundColor: colors.card },
   end: { padding: 12, paddingTop: 0, gap: 8 },
 }));

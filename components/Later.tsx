@@ -1,6 +1,0 @@
-import { useDeferredValue, type ReactNode } from "react";
-
-type Props = { children: ReactNode };
-
-/** Draws and redraws its children just after the rest, so that a tap need not wait for them. */
-export const Later = ({ children }: Props) => useDeferredValue(children, null);

@@ -1,0 +1,53 @@
+import { useState } from "react";
+
+import { TextField } from "@/components/fields/TextField";
+import type { TagKind } from "@/domain/records";
+import { addTag } from "@/services/database/diary/tagWrites";
+import { showDialog } from "@/store/dialog";
+import { diaryDatabase } from "@/store/diary";
+
+import { Dialog, type Choice } from "./Dialog";
+
+type Props = {
+  title: string;
+  initial?: string;
+  saveLabel: string;
+  otherChoices?: Choice[];
+  onSave(name: string): Promise<unknown>;
+};
+
+export const NameDialog = ({
+  title,
+  initial = "",
+  saveLabel,
+  otherChoices = [],
+  onSave,
+}: Props) => {
+  const [name, setName] = useState(initial);
+  const save: Choice = {
+    label: saveLabel,
+    kind: "main",
+    testID: "save-name",
+    run: () => onSave(name),
+  };
+  return (
+    <Dialog title={title} choices={[save, ...otherChoices]}>
+      <TextField
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        autoFocus={!initial}
+        autoCapitalize="none"
+      />
+    </Dialog>
+  );
+};
+
+export const askForNewTag = (kind: TagKind, onAdded?: (id: string) => void) =>
+  showDialog(
+    <NameDialog
+      title={`Add a ${kind}`}
+      saveLabel="Add"
+      onSave={(name) => addTag(diaryDatabase(), kind, name).then(onAdded)}
+    />,
+  );

@@ -1,0 +1,18 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { About } from "@/screens/About";
+import { Lists } from "@/screens/Lists";
+import { Settings } from "@/screens/Settings";
+import type { SettingsRoutes } from "@/types/routes";
+
+import { useStackOptions } from "./useStackOptions";
+
+const Stack = createNativeStackNavigator<SettingsRoutes>();
+
+export const SettingsStack = () => (
+  <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Screen name="Overview" component={Settings} />
+    <Stack.Screen name="Lists" component={Lists} />
+    <Stack.Screen name="About" component={About} />
+  </Stack.Navigator>
+);

@@ -1,0 +1,39 @@
+import type { TagFields, TagKind } from "@/domain/records";
+import { listTags, tagKey, type ListedTag } from "@/domain/tags";
+import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
+import { Refusal } from "@/utils/Refusal";
+
+import { createRecord, writeFields } from "./edits";
+import { readTags } from "./queries";
+
+const findTag = async ({ sql }: Transaction, kind: TagKind, name: string) =>
+  listTags(await readTags(sql)).byKey.get(tagKey(kind, name));
+
+const writeToAll = async (
+  transaction: Transaction,
+  tag: ListedTag,
+  changes: Partial<TagFields>,
+) => {
+  for (const id of tag.ids) await writeFields(transaction, "tag", id, changes);
+};
+
+/** Returns the tag's id. A name that is on the list already is used, and restored if archived. */
+export const addTag = (database: DiaryDatabase, kind: TagKind, name: string) =>
+  database.write(async (transaction) => {
+    const existing = await findTag(transaction, kind, name);
+    if (!existing) return createRecord(transaction, "tag", { kind, name, archived: false });
+    await writeToAll(transaction, existing, { archived: false });
+    return existing.id;
+  });
+
+export const renameTag = (database: DiaryDatabase, tag: ListedTag, name: string) =>
+  database.write(async (transaction) => {
+    const existing = await findTag(transaction, tag.kind, name);
+    if (existing && !existing.ids.includes(tag.id)) {
+      throw new Refusal("That name is on this list already.");
+    }
+    await writeToAll(transaction, tag, { name });
+  });
+
+export const setTagArchived = (database: DiaryDatabase, tag: ListedTag, archived: boolean) =>
+  database.write((transaction) => writeToAll(transaction, tag, { archived }));

@@ -1,2 +1,0 @@
-/** Lets the screen draw and answer taps in the middle of long work. */
-export const breathe = (ms = 0) => new Promise<void>((resolve) => setTimeout(resolve, ms));
