@@ -24,6 +24,19 @@ const zones = LAYERS.map((layer, index) => ({
   from: paths([...LAYERS.slice(0, index).flat(), "App.tsx", ...TOOLING]),
 }));
 
+const screensDoor = {
+  target: paths(["navigation", "screens", "components"]),
+  from: paths([
+    "services/database",
+    "services/csv",
+    "services/report",
+    "store/diary.ts",
+    "hooks/diary/useDiaryQuery.ts",
+    "hooks/diary/onDiary.ts",
+  ]),
+  message: "Screens reach stored data only through the named hooks and writes in hooks/diary/.",
+};
+
 const MISSING_IN_HERMES = [
   { property: "toSorted" },
   { object: "Object", property: "groupBy" },
@@ -42,6 +55,7 @@ module.exports = defineConfig([
   {
     settings: { "import/internal-regex": "^@/" },
     rules: {
+      "import/no-duplicates": ["error", { "prefer-inline": true }],
       "import/order": ["error", IMPORT_ORDER],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "import/no-cycle": ["error", { ignoreExternal: true }],
@@ -52,7 +66,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "no-console": "error",
-      "import/no-restricted-paths": ["error", { zones }],
+      "import/no-restricted-paths": ["error", { zones: [...zones, screensDoor] }],
     },
   },
   { files: ["utils/reportFault.ts"], rules: { "no-console": "off" } },

@@ -1,8 +1,8 @@
 import { changedFields, isEmpty } from "@/utils/fields";
 
 import type { Timestamp } from "./days";
+import { entryProblems, type Problems } from "./problems";
 import type { AttackFields, DoseFields } from "./records";
-import { entryProblems, type Problems } from "./schemas";
 
 export type DoseDraft = Omit<DoseFields, "attackId"> & { id: string };
 

@@ -9,16 +9,26 @@ import {
   type DayRange,
   type Timestamp,
 } from "./days";
+import { MAX_ATTACK_MS, MAX_SEVERITY } from "./limits";
 import type { Attack, AttackFields } from "./records";
-import { MAX_ATTACK_MS } from "./schemas";
 
 export type AttackTimes = Pick<AttackFields, "startAt" | "endAt">;
 
 export type SeverityBand = "light" | "medium" | "strong";
 
 /** Severity 0 is aura without pain: still an attack, so it is light. */
+export const SEVERITY_BANDS: Record<SeverityBand, { name: string; min: number; max: number }> = {
+  light: { name: "Light", min: 0, max: 3 },
+  medium: { name: "Medium", min: 4, max: 6 },
+  strong: { name: "Strong", min: 7, max: MAX_SEVERITY },
+};
+
 export const bandOf = (severity: number): SeverityBand =>
-  severity >= 7 ? "strong" : severity >= 4 ? "medium" : "light";
+  severity >= SEVERITY_BANDS.strong.min
+    ? "strong"
+    : severity >= SEVERITY_BANDS.medium.min
+      ? "medium"
+      : "light";
 
 /** What the slider shows before it is touched. */
 export const FIRST_SEVERITY = 5;

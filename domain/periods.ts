@@ -1,9 +1,9 @@
 import { dateOf, dayOf, type Day, type DayRange, type Timestamp } from "./days";
+import { entryProblems, type Problems } from "./problems";
 import type { Period, PeriodFields } from "./records";
-import { entryProblems, type Problems } from "./schemas";
 
 /** Bleeding that restarts this soon belongs to the same period, not to a new cycle. */
-const SAME_PERIOD_DAYS = 10;
+export const SAME_PERIOD_DAYS = 10;
 
 /** A period as it is read: one stored row, or several that describe the same one. */
 export type PeriodSpan = { ids: string[]; start: Day; end: Day | null };

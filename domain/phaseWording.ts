@@ -1,3 +1,4 @@
+import { CYCLE_LENGTHS } from "./cycle";
 import {
   ATTACKS_NEEDED,
   CYCLES_NEEDED,
@@ -35,4 +36,4 @@ export const describeProgress = ({ completeCycles, attacks }: PhaseComparison) =
 export const describeGaps = ({ gapsLeftOut }: PhaseComparison) =>
   gapsLeftOut === 0
     ? null
-    : `${counted(gapsLeftOut, "gap")} between periods left out, being under 21 or over 45 days.`;
+    : `${counted(gapsLeftOut, "gap")} between periods left out, being under ${CYCLE_LENGTHS.min} or over ${CYCLE_LENGTHS.max} days.`;

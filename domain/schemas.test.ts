@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 
 import { at, attack, day } from "./examples.test.support";
-import { entryProblems, rangeProblems } from "./schemas";
+import { entryProblems, rangeProblems } from "./problems";
 
 const NOW = at("04-21 12:00");
 const problemsOf = (fields) =>

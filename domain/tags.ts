@@ -1,6 +1,9 @@
 import { groupBy } from "@/utils/groupBy";
 
-import type { Tag, TagKind } from "./records";
+import type { Tag } from "./records";
+
+export const TAG_KINDS = ["symptom", "trigger", "medication"] as const;
+export type TagKind = (typeof TAG_KINDS)[number];
 
 const starter = (serial: number, kind: TagKind, name: string): Tag => ({
   id: `5eed0000-0000-4000-8000-00000000000${serial}`,

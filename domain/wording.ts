@@ -18,6 +18,9 @@ export const DISCLAIMER =
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
+/** 2,000. The number is grouped here because loading `Intl` is slow. */
+export const describeCount = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+
 const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => calendarOf(month * 31).format("MMM"));
 
 /** Written from the text of the date, because a report formats hundreds of these. */

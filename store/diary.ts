@@ -4,7 +4,7 @@ import { joinPeriods, type PeriodSpan } from "@/domain/periods";
 import type { Attack } from "@/domain/records";
 import { listTags, type TagList } from "@/domain/tags";
 import { readOpenAttacks, readPeriods, readTags } from "@/services/database/diary/queries";
-import type { DiaryDatabase, Mirror } from "@/services/database/DiaryDatabase";
+import type { DiaryDatabase, Mirror, Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { reportFault } from "@/utils/reportFault";
 
@@ -26,23 +26,23 @@ export const diaryDatabase = () => {
   return opened;
 };
 
-const readState = async (sql: Sql, kinds: ReadonlySet<string>): Promise<Partial<DiaryState>> => ({
-  ...(kinds.has("attack") && { openAttacks: await readOpenAttacks(sql) }),
-  ...(kinds.has("period") && { periods: joinPeriods(await readPeriods(sql)) }),
-  ...(kinds.has("tag") && { tags: listTags(await readTags(sql)) }),
+const readState = async (sql: Sql, topics: ReadonlySet<Topic>): Promise<Partial<DiaryState>> => ({
+  ...(topics.has("attack") && { openAttacks: await readOpenAttacks(sql) }),
+  ...(topics.has("period") && { periods: joinPeriods(await readPeriods(sql)) }),
+  ...(topics.has("tag") && { tags: listTags(await readTags(sql)) }),
 });
 
-const refresh: Mirror = async (sql, kinds) => {
-  const state = await readState(sql, kinds);
+const refresh: Mirror = async (sql, topics) => {
+  const state = await readState(sql, topics);
   tick();
   useDiary.setState(state);
 };
 
 /** Memory follows the database: it changes only after a commit, by reading back. */
 export const followDiary = async (database: DiaryDatabase) => {
-  await database.read((sql) => refresh(sql, new Set(["attack", "period", "tag"])));
+  await database.read((sql) => refresh(sql, new Set(["attack", "period", "tag"] as const)));
   opened = database;
-  database.mirror = (sql, kinds) =>
-    refresh(sql, kinds).catch((error: unknown) => reportFault("refresh", error));
+  database.mirror = (sql, topics) =>
+    refresh(sql, topics).catch((error: unknown) => reportFault("refresh", error));
   return () => void (database.mirror = null);
 };

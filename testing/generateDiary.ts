@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, dateOf, timestampAfter, timestampAt } from "@/domain/days";
-import type { Attack, Diary, Dose, Period, Tag, TagKind } from "@/domain/records";
-import { STARTER_TAGS } from "@/domain/tags";
+import type { Attack, Diary, Dose, Period, Tag } from "@/domain/records";
+import { type TagKind, STARTER_TAGS } from "@/domain/tags";
 
 import { seededRandom } from "./random";
 

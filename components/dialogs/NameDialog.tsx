@@ -1,10 +1,9 @@
 import { useState } from "react";
 
 import { TextField } from "@/components/fields/TextField";
-import type { TagKind } from "@/domain/records";
-import { addTag } from "@/services/database/diary/tagWrites";
+import type { TagKind } from "@/domain/tags";
+import { addTag } from "@/hooks/diary/tags";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase } from "@/store/diary";
 
 import { Dialog, type Choice } from "./Dialog";
 
@@ -48,6 +47,6 @@ export const askForNewTag = (kind: TagKind, onAdded?: (id: string) => void) =>
     <NameDialog
       title={`Add a ${kind}`}
       saveLabel="Add"
-      onSave={(name) => addTag(diaryDatabase(), kind, name).then(onAdded)}
+      onSave={(name) => addTag(kind, name).then(onAdded)}
     />,
   );

@@ -6,15 +6,14 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { LessIcon, MoreIcon } from "@/components/ui/icons";
 import { Tappable } from "@/components/ui/Tappable";
-import { bandOf } from "@/domain/attacks";
-import { MAX_SEVERITY } from "@/domain/schemas";
+import { SEVERITY_BANDS, bandOf } from "@/domain/attacks";
+import { MAX_SEVERITY } from "@/domain/limits";
 import { feelStep } from "@/hooks/haptics";
 import { themedStyles } from "@/theme/look";
 
 type Props = { value: number; onChange(value: number): void };
 
 const STOPS = Array.from({ length: MAX_SEVERITY + 1 }, (_, stop) => stop);
-const BAND_NAMES = { light: "Light", medium: "Medium", strong: "Strong" };
 
 export const SeveritySlider = ({ value, onChange }: Props) => {
   const styles = useStyles();
@@ -53,7 +52,7 @@ export const SeveritySlider = ({ value, onChange }: Props) => {
             {value}
           </AppText>
           <AppText type="cell" tone="quietInk" centered>
-            {value === 0 ? "No pain" : BAND_NAMES[bandOf(value)]}
+            {value === 0 ? "No pain" : SEVERITY_BANDS[bandOf(value)].name}
           </AppText>
         </View>
         <IconButton

@@ -5,14 +5,13 @@ import { MomentField } from "@/components/fields/MomentField";
 import type { AttackDraft } from "@/domain/attackDraft";
 import { endingNow } from "@/domain/attacks";
 import type { Timestamp } from "@/domain/days";
+import { entryProblems } from "@/domain/problems";
 import type { Attack } from "@/domain/records";
-import { entryProblems } from "@/domain/schemas";
 import { describeMoment } from "@/domain/wording";
+import { AnotherIsOpen, addAttack } from "@/hooks/diary/attacks";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { AnotherIsOpen, addAttack } from "@/services/database/diary/attackWrites";
 import { currentTime, useNow } from "@/store/clock";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase } from "@/store/diary";
 
 type EndProps = { ongoing: Attack; onEnd(endAt?: Timestamp): Promise<void> };
 
@@ -61,14 +60,14 @@ type Outcomes = { onSaved(id: string): void; onOpenOther(id: string): void };
 /** Saves a new attack, asking first if another is open. The caller's form stays as it is meanwhile. */
 export const addAttackOrAsk = async (draft: AttackDraft, { onSaved, onOpenOther }: Outcomes) => {
   try {
-    onSaved(await addAttack(diaryDatabase(), draft));
+    onSaved(await addAttack(draft));
   } catch (error) {
     if (!(error instanceof AnotherIsOpen)) throw error;
     const { id } = error.ongoing;
     showDialog(
       <OpenAttackDialog
         ongoing={error.ongoing}
-        onEnd={(endAt) => addAttack(diaryDatabase(), draft, { id, endAt }).then(onSaved)}
+        onEnd={(endAt) => addAttack(draft, { id, endAt }).then(onSaved)}
         onKeep={() => onOpenOther(id)}
       />,
     );

@@ -2,18 +2,17 @@ import { useFocusEffect } from "@react-navigation/native";
 import equal from "fast-deep-equal";
 import { useCallback, useState } from "react";
 
+import type { Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { diaryDatabase } from "@/store/diary";
 
-const ENTRY_KINDS = ["attack", "dose", "period"];
-
 /**
- * The result of a query, read again after each commit to one of `kinds` while the screen is on
+ * The result of a query, read again after each commit to one of `topics` while the screen is on
  * show. The last result stays until the next is ready. Both arguments must keep their identity.
  */
 export const useDiaryQuery = <Result>(
   query: (sql: Sql) => Promise<Result>,
-  kinds: readonly string[] = ENTRY_KINDS,
+  topics: readonly Topic[],
 ) => {
   const [result, setResult] = useState<Result>();
 
@@ -32,13 +31,13 @@ export const useDiaryQuery = <Result>(
         );
       void load();
       const unsubscribe = database.onCommit((commit) => {
-        if (kinds.some((kind) => commit.kinds.has(kind))) void load();
+        if (topics.some((topic) => commit.topics.has(topic))) void load();
       });
       return () => {
         isCurrent = false;
         unsubscribe();
       };
-    }, [query, kinds]),
+    }, [query, topics]),
   );
 
   return result;

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -8,11 +8,8 @@ import { Page } from "@/components/ui/Page";
 import { BackBar } from "@/components/ui/TitleBar";
 import { draftOf } from "@/domain/attackDraft";
 import { FIRST_SEVERITY, blankAttack } from "@/domain/attacks";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
-import { readAttack, readDosesOf } from "@/services/database/diary/queries";
-import type { Sql } from "@/services/database/sql";
+import { useAttack } from "@/hooks/diary/attacks";
 import { currentTime } from "@/store/clock";
-import { attackInMemory } from "@/store/tappedAttack";
 import type { StackRoutes } from "@/types/routes";
 
 import { AttackForm } from "./components/AttackForm";
@@ -20,25 +17,12 @@ import { AttackForm } from "./components/AttackForm";
 type Props = NativeStackScreenProps<StackRoutes, "Attack">;
 
 const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
-  const stored = useDiaryQuery(
-    useCallback(
-      async (sql: Sql) => {
-        const [attack, doses] = await Promise.all([readAttack(sql, id), readDosesOf(sql, [id])]);
-        return attack && draftOf(attack, doses);
-      },
-      [id],
-    ),
-  );
+  const stored = useAttack(id);
   // Once shown, the form stays even if another device deletes the attack, with all that was typed.
-  const [first, setFirst] = useState(() => {
-    // The form takes in the stored version, doses and all, as it does another device's change.
-    const known = attackInMemory(id);
-    return known && draftOf(known);
-  });
+  const [first, setFirst] = useState(stored);
   if (stored && !first) setFirst(stored);
 
-  if (first)
-    return <AttackForm id={id} initial={first} stored={stored === undefined ? first : stored} />;
+  if (first) return <AttackForm id={id} initial={first} stored={stored ?? null} />;
   return (
     <Page header={<BackBar title="Attack" />}>
       {stored === null && (

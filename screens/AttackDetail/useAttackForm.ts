@@ -7,12 +7,11 @@ import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
 import { addAttackOrAsk } from "@/components/diary/addAttackOrAsk";
 import { draftProblems, hasEdits, rebaseDraft, type AttackDraft } from "@/domain/attackDraft";
 import { endingNow } from "@/domain/attacks";
-import type { Problems } from "@/domain/schemas";
+import type { Problems } from "@/domain/problems";
+import { updateAttack } from "@/hooks/diary/attacks";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
-import { updateAttack } from "@/services/database/diary/attackWrites";
 import { currentTime } from "@/store/clock";
-import { diaryDatabase } from "@/store/diary";
 import { changedFields, isEmpty } from "@/utils/fields";
 
 export type AttackSource = {
@@ -51,7 +50,7 @@ export const useAttackForm = ({ id, initial, stored }: AttackSource) => {
         if (meta.thenLeave) leave();
         else baseStore.setState(value);
       };
-      if (id) return updateAttack(diaryDatabase(), id, baseStore.getState(), value).then(onSaved);
+      if (id) return updateAttack(id, baseStore.getState(), value).then(onSaved);
       const onOpenOther = (other: string) =>
         navigation.dispatch(StackActions.push("Attack", { id: other }));
       return addAttackOrAsk(value, { onSaved, onOpenOther });

@@ -1,16 +1,14 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { MonthBar } from "@/components/diary/MonthBar";
 import { Page } from "@/components/ui/Page";
-import { dayOf, includesDay, rangeOfMonths, type Day } from "@/domain/days";
+import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "@/domain/days";
 import { attacksTouching } from "@/domain/statistics";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useAttacksNear } from "@/hooks/diary/calendar";
 import { useChosenMonth } from "@/hooks/useChosenMonth";
-import { readAttacksNear } from "@/services/database/diary/queries";
-import type { Sql } from "@/services/database/sql";
 import { useNow } from "@/store/clock";
 import type { TabRoutes } from "@/types/routes";
 
@@ -27,13 +25,7 @@ export const History = ({ route }: Props) => {
   const today = dayOf(now);
   const { month, step } = useChosenMonth(route.params);
   const [tappedDay, setTappedDay] = useState<Day | null>(null);
-  // The month travels with its attacks, so a grid never shows another month's dots.
-  const shown = useDiaryQuery(
-    useCallback(
-      async (sql: Sql) => ({ month, attacks: await readAttacksNear(sql, rangeOfMonths(month)) }),
-      [month],
-    ),
-  );
+  const shown = useAttacksNear(rangeOfMonths(month));
 
   const swipe = useMemo(
     () =>
@@ -48,7 +40,8 @@ export const History = ({ route }: Props) => {
     [step],
   );
 
-  const shownMonth = shown?.month ?? month;
+  // The month turns with its attacks, so a grid never shows another month's dots.
+  const shownMonth = shown ? monthOf(shown.range.from) : month;
   const range = rangeOfMonths(shownMonth);
   const chosenDay =
     [tappedDay, today].find((day) => day !== null && includesDay(range, day)) ?? range.from;
@@ -60,7 +53,13 @@ export const History = ({ route }: Props) => {
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false}>
             {shown && (
-              <Calendar {...shown} now={now} chosenDay={chosenDay} onChoose={setTappedDay} />
+              <Calendar
+                month={shownMonth}
+                attacks={shown.attacks}
+                now={now}
+                chosenDay={chosenDay}
+                onChoose={setTappedDay}
+              />
             )}
             <Legend />
           </View>

@@ -5,24 +5,21 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { InsightsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TitleBar } from "@/components/ui/TitleBar";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
-import { readAttackTimes } from "@/services/database/diary/queries";
+import { useAttackTimes, useMonth } from "@/hooks/diary/insights";
+import { useChosenMonth } from "@/hooks/useChosenMonth";
 import { useTypicalLengths } from "@/store/preferences";
 import { openQuickLog } from "@/store/quickLog";
 
 import { HalfYear } from "./components/HalfYear";
 import { MonthFigures } from "./components/MonthFigures";
 import { PhaseCard } from "./components/PhaseCard";
-import { useMonth } from "./useMonth";
-
-const ATTACKS = ["attack"];
-const readNothing = async () => null;
 
 export const Insights = () => {
   const { navigate } = useNavigation();
   const typical = useTypicalLengths();
-  const attacks = useDiaryQuery(typical ? readAttackTimes : readNothing, ATTACKS);
-  const { shown, step } = useMonth();
+  const attacks = useAttackTimes(typical !== null);
+  const { month, present, step } = useChosenMonth();
+  const shown = useMonth(month);
 
   const logFirst = () => {
     navigate("Tabs", { screen: "Today" });
@@ -41,7 +38,7 @@ export const Insights = () => {
         </EmptyState>
       )}
       {shown && attacks && typical && <PhaseCard attacks={attacks} typical={typical} />}
-      {shown && <MonthFigures shown={shown} onStep={step} />}
+      {shown && <MonthFigures shown={shown} onStep={(months) => step(months, present)} />}
       {shown && shown.firstDays.any !== null && (
         <HalfYear lastMonth={shown.month} firstDay={shown.firstDays.any} />
       )}

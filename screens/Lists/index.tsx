@@ -10,11 +10,9 @@ import { CalmIcon } from "@/components/ui/icons";
 import { OptionLine } from "@/components/ui/OptionLine";
 import { Page, panelLayout } from "@/components/ui/Page";
 import { BackBar } from "@/components/ui/TitleBar";
-import { TAG_KINDS, type TagKind } from "@/domain/records";
-import type { ListedTag } from "@/domain/tags";
-import { renameTag, setTagArchived } from "@/services/database/diary/tagWrites";
+import { TAG_KINDS, type TagKind, type ListedTag } from "@/domain/tags";
+import { renameTag, setTagArchived, useTags } from "@/hooks/diary/tags";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase, useDiary } from "@/store/diary";
 
 const LIST_NAMES = { symptom: "Symptoms", trigger: "Triggers", medication: "Medications" };
 
@@ -24,11 +22,11 @@ const edit = (tag: ListedTag) =>
       title={`Edit ${tag.kind}`}
       initial={tag.name}
       saveLabel="Rename"
-      onSave={(name) => renameTag(diaryDatabase(), tag, name)}
+      onSave={(name) => renameTag(tag, name)}
       otherChoices={[
         {
           label: tag.archived ? "Restore" : "Archive",
-          run: () => setTagArchived(diaryDatabase(), tag, !tag.archived),
+          run: () => setTagArchived(tag, !tag.archived),
         },
       ]}
     />,
@@ -36,7 +34,7 @@ const edit = (tag: ListedTag) =>
 
 export const Lists = () => {
   const [kind, setKind] = useState<TagKind>("symptom");
-  const tags = useDiary((diary) => diary.tags).all.filter((tag) => tag.kind === kind);
+  const tags = useTags().all.filter((tag) => tag.kind === kind);
   return (
     <Page
       header={<BackBar title="Lists" />}

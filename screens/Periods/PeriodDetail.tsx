@@ -9,9 +9,8 @@ import { Page } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
 import type { PeriodSpan } from "@/domain/periods";
-import { deletePeriod } from "@/services/database/diary/periodWrites";
+import { deletePeriod, usePeriods } from "@/hooks/diary/periods";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase, useDiary } from "@/store/diary";
 import type { StackRoutes } from "@/types/routes";
 
 import { PeriodDates } from "./components/PeriodDates";
@@ -31,7 +30,7 @@ const Editor = ({ span }: { span: PeriodSpan }) => {
           {
             label: "Delete",
             kind: "caution",
-            run: () => deletePeriod(diaryDatabase(), span.ids).then(leave),
+            run: () => deletePeriod(span.ids).then(leave),
           },
         ]}
       />,
@@ -54,9 +53,7 @@ const Editor = ({ span }: { span: PeriodSpan }) => {
 };
 
 export const PeriodDetail = ({ route, navigation }: Props) => {
-  const stored = useDiary(({ periods }) =>
-    periods.find(({ ids }) => ids.includes(route.params?.id)),
-  );
+  const stored = usePeriods().find(({ ids }) => ids.includes(route.params?.id));
   // If another device deletes it, the form stays with what was typed.
   const [first] = useState(stored);
   const span = stored ?? first;

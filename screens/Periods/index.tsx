@@ -10,14 +10,14 @@ import { Problem } from "@/components/ui/Problem";
 import { TileCard } from "@/components/ui/TileCard";
 import { BackBar } from "@/components/ui/TitleBar";
 import { counted, describeDay, describeRange } from "@/domain/wording";
-import { useDiary } from "@/store/diary";
+import { usePeriods } from "@/hooks/diary/periods";
 
 import { PeriodDates } from "./components/PeriodDates";
 import { usePeriodForm } from "./usePeriodForm";
 
 export const Periods = () => {
   const { navigate } = useNavigation();
-  const periods = useDiary((diary) => diary.periods);
+  const periods = usePeriods();
   const latestFirst = useMemo(() => [...periods].reverse(), [periods]);
   const { form, problems, failure, save } = usePeriodForm(null);
 

@@ -3,15 +3,20 @@ import { useEffect, useMemo, useRef } from "react";
 
 import { Dialog } from "@/components/dialogs/Dialog";
 import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
-import { extensionFor, fieldsOfSpan, periodProblems, type PeriodSpan } from "@/domain/periods";
+import {
+  SAME_PERIOD_DAYS,
+  extensionFor,
+  fieldsOfSpan,
+  periodProblems,
+  type PeriodSpan,
+} from "@/domain/periods";
 import type { PeriodFields } from "@/domain/records";
 import { describeDay } from "@/domain/wording";
+import { addPeriod, currentPeriods, updatePeriod } from "@/hooks/diary/periods";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
-import { addPeriod, updatePeriod } from "@/services/database/diary/periodWrites";
 import { currentTime, useToday } from "@/store/clock";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase, useDiary } from "@/store/diary";
 import { usePreferences } from "@/store/preferences";
 import { changedFields, isEmpty } from "@/utils/fields";
 
@@ -24,8 +29,7 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
   const { start, end } = span ?? { start: today, end: null };
   const base = useMemo(() => fieldsOfSpan({ start, end }), [start, end]);
 
-  const others = () =>
-    useDiary.getState().periods.filter(({ ids }) => !span?.ids.includes(ids[0]!));
+  const others = () => currentPeriods().filter(({ ids }) => !span?.ids.includes(ids[0]!));
 
   const check = ({ value }: { value: PeriodFields }) => {
     const entered = span ? changedFields(base, value) : value;
@@ -38,7 +42,6 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
     canSubmitWhenInvalid: true,
     validators: { onChange: check },
     onSubmit: async ({ value, formApi }): Promise<void> => {
-      const database = diaryDatabase();
       const onSaved = () => {
         feelSaved();
         if (span) leave();
@@ -51,21 +54,19 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
       const extension =
         isNewStart && extensionFor(value, others(), usePreferences.getState().typicalPeriodLen);
       if (!extension) {
-        await (span
-          ? updatePeriod(database, span.ids, value, changes)
-          : addPeriod(database, value));
+        await (span ? updatePeriod(span.ids, value, changes) : addPeriod(value));
         return onSaved();
       }
       const ids = [...extension.span.ids, ...(span?.ids ?? [])];
       showDialog(
         <Dialog
           title="Is this the same period?"
-          message={`One that began on ${describeDay(extension.span.start)} is within 10 days of it.`}
+          message={`One that began on ${describeDay(extension.span.start)} is within ${SAME_PERIOD_DAYS} days of it.`}
           choices={[
             {
               label: "Extend that period",
               kind: "main",
-              run: () => updatePeriod(database, ids, extension.fields).then(onSaved),
+              run: () => updatePeriod(ids, extension.fields).then(onSaved),
             },
           ]}
         />,

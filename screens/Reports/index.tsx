@@ -9,14 +9,13 @@ import { Page } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
 import { dateOf, dayOf, lastMonths, type PlainDate } from "@/domain/days";
-import { rangeProblems } from "@/domain/schemas";
+import { rangeProblems } from "@/domain/problems";
 import { counted } from "@/domain/wording";
+import { reportHtml } from "@/hooks/diary/report";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import { sharePdf } from "@/services/files/deviceFiles";
-import { reportHtml } from "@/services/report/reportHtml";
 import { currentTime, useToday } from "@/store/clock";
-import { diaryDatabase } from "@/store/diary";
 import { useTypicalLengths } from "@/store/preferences";
 import { isEmpty } from "@/utils/fields";
 
@@ -49,7 +48,7 @@ export const Reports = () => {
     run(async () => {
       setIsWorking(true);
       try {
-        const html = await reportHtml(diaryDatabase(), {
+        const html = await reportHtml({
           range,
           now: currentTime(),
           withNotes,

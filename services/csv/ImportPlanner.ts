@@ -1,13 +1,19 @@
 import type { Timestamp } from "@/domain/days";
-import type { Diary, FieldsOf, RecordKind, Stored } from "@/domain/records";
-import { entryProblems } from "@/domain/schemas";
+import { entryProblems } from "@/domain/problems";
+import {
+  recordsOf,
+  type Diary,
+  type FieldsOf,
+  type RecordKind,
+  RECORD_KINDS,
+} from "@/domain/records";
 import type { Imported } from "@/services/database/diary/importRecords";
 import { batches } from "@/utils/batches";
 import { yieldToScreen } from "@/utils/yieldToScreen";
 
 import { BadCell } from "./BadCell";
 import { dateReaderFor } from "./dates";
-import { CSV_KINDS, type Column } from "./format";
+import { type Column } from "./format";
 import type { Table, TableRow } from "./readTables";
 import { ROW_READERS, idFrom, type RowContext } from "./rowReaders";
 import { TagResolver } from "./TagResolver";
@@ -22,30 +28,24 @@ const ROWS_PER_STEP = 500;
 /** Checks each row and finds the record that it stands for. It writes nothing. */
 export class ImportPlanner {
   readonly skipped: SkippedRow[] = [];
-  private readonly stored: { [Kind in RecordKind]: Stored<Kind>[] };
   private readonly kindOf = new Map<string, RecordKind>();
   private readonly rowOf = new Map<string, number>();
   private readonly skippedAttacks = new Set<string>();
   private readonly tags: TagResolver;
 
   constructor(
-    diary: Diary,
+    private readonly diary: Diary,
     private readonly now: Timestamp,
     private readonly newId: () => string,
   ) {
-    this.stored = {
-      attack: diary.attacks,
-      dose: diary.doses,
-      period: diary.periods,
-      tag: diary.tags,
-    };
-    for (const kind of CSV_KINDS) for (const { id } of this.stored[kind]) this.kindOf.set(id, kind);
+    for (const kind of RECORD_KINDS)
+      for (const { id } of recordsOf(diary, kind)) this.kindOf.set(id, kind);
     this.tags = new TagResolver(diary.tags, newId);
   }
 
   async plan(tables: readonly Table[], onProgress: (rows: number) => void) {
     const plans: FilePlan[] = [];
-    for (const kind of CSV_KINDS) {
+    for (const kind of RECORD_KINDS) {
       for (const table of tables.filter((each) => each.kind === kind)) {
         plans.push(await this.planTable(kind, table, onProgress));
       }
@@ -81,7 +81,9 @@ export class ImportPlanner {
   /** Finds a row's id and fields: by its id if it has one, otherwise by what it describes. */
   private matcherFor<Kind extends RecordKind>(kind: Kind) {
     const { read, identity } = ROW_READERS[kind];
-    const byId = new Map<string, FieldsOf[Kind]>(this.stored[kind].map((each) => [each.id, each]));
+    const byId = new Map<string, FieldsOf[Kind]>(
+      recordsOf(this.diary, kind).map((each) => [each.id, each]),
+    );
     const idByIdentity = new Map(
       [...byId].map(([id, each]) => [identity(each, this.tags.list), id]),
     );

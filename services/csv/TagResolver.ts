@@ -1,6 +1,5 @@
-import type { Tag, TagFields, TagKind } from "@/domain/records";
-import { recordSchemas } from "@/domain/schemas";
-import { listTags, tagKey, tagsWithIds, type TagList } from "@/domain/tags";
+import { type Tag, type TagFields, schemaOf } from "@/domain/records";
+import { type TagKind, listTags, tagKey, tagsWithIds, type TagList } from "@/domain/tags";
 import type { Imported } from "@/services/database/diary/importRecords";
 
 import { BadCell } from "./BadCell";
@@ -33,7 +32,7 @@ export class TagResolver {
       this.made.get(key) ??
       this.pending.get(key)?.id;
     if (known) return known;
-    const { data, error } = recordSchemas.tag.safeParse({ kind, name, archived: false });
+    const { data, error } = schemaOf("tag").safeParse({ kind, name, archived: false });
     if (error) throw new BadCell(column, name, error.issues[0]!.message);
     const id = this.newId();
     this.pending.set(key, { id, kind: "tag", updatedAt: null, data });

@@ -1,8 +1,14 @@
 import JSZip from "jszip";
 import Papa from "papaparse";
 
-import type { Diary, RecordKind } from "@/domain/records";
-import { listTags, medicationName, tagNames } from "@/domain/tags";
+import {
+  RECORD_KINDS,
+  recordsOf,
+  type Diary,
+  type RecordKind,
+  type Stored,
+} from "@/domain/records";
+import { listTags, medicationName, tagNames, type TagList } from "@/domain/tags";
 
 import { CSV_FILES, LIST_SEPARATOR, guardFormulas, type Column } from "./format";
 
@@ -13,38 +19,36 @@ type Cells<Kind extends RecordKind> = Record<Column<Kind>, string | number | boo
   updatedAt: number;
 };
 
-const addFile = <Kind extends RecordKind>(zip: JSZip, kind: Kind, rows: Cells<Kind>[]) => {
+type CellWriters = { [Kind in RecordKind]: (record: Stored<Kind>, tags: TagList) => Cells<Kind> };
+
+const CELL_WRITERS: CellWriters = {
+  tag: (tag) => tag,
+  attack: (attack, tags) => ({
+    ...attack,
+    symptoms: tagNames(attack.symptomIds, tags).join(LIST_SEPARATOR),
+    triggers: tagNames(attack.triggerIds, tags).join(LIST_SEPARATOR),
+  }),
+  dose: (dose, tags) => ({ ...dose, medication: medicationName(dose.medicationId, tags) }),
+  period: (period) => period,
+};
+
+const addFile = <Kind extends RecordKind>(zip: JSZip, kind: Kind, diary: Diary, tags: TagList) => {
   const columns: readonly Column<Kind>[] = CSV_FILES[kind].columns;
-  const lines = rows.map((row) =>
-    columns.map((column) =>
+  const lines = recordsOf(diary, kind).map((record) => {
+    const cells = CELL_WRITERS[kind](record, tags);
+    return columns.map((column) =>
       column === "updatedAt"
-        ? new Date(row.updatedAt).toISOString()
-        : guardFormulas(String(row[column] ?? "")),
-    ),
-  );
+        ? new Date(cells.updatedAt).toISOString()
+        : guardFormulas(String(cells[column] ?? "")),
+    );
+  });
   zip.file(CSV_FILES[kind].name, `${BYTE_ORDER_MARK}${Papa.unparse([columns, ...lines])}\r\n`);
 };
 
 export const exportZip = (diary: Diary) => {
   const tags = listTags(diary.tags);
-  const names = (ids: string[]) => tagNames(ids, tags).join(LIST_SEPARATOR);
   const zip = new JSZip();
-  addFile(
-    zip,
-    "attack",
-    diary.attacks.map((attack) => ({
-      ...attack,
-      symptoms: names(attack.symptomIds),
-      triggers: names(attack.triggerIds),
-    })),
-  );
-  addFile(
-    zip,
-    "dose",
-    diary.doses.map((dose) => ({ ...dose, medication: medicationName(dose.medicationId, tags) })),
-  );
-  addFile(zip, "period", diary.periods);
-  addFile(zip, "tag", diary.tags);
+  for (const kind of RECORD_KINDS) addFile(zip, kind, diary, tags);
   return zip.generateAsync({
     type: "uint8array",
     compression: "DEFLATE",

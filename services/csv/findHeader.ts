@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 
-import type { RecordKind } from "@/domain/records";
+import { type RecordKind, RECORD_KINDS } from "@/domain/records";
 import { Refusal } from "@/utils/Refusal";
 
-import { CSV_FILES, CSV_KINDS, SAVE_AS_CSV, type Column } from "./format";
+import { CSV_FILES, SAVE_AS_CSV, type Column } from "./format";
 
 export type Header = {
   kind: RecordKind;
@@ -26,7 +26,7 @@ const candidatesIn = (text: string) =>
       .data.slice(0, SEARCHED_ROWS)
       .flatMap((cells, rowIndex) => {
         const names = cells.map(plain);
-        return CSV_KINDS.map((kind) => {
+        return RECORD_KINDS.map((kind) => {
           const positions = CSV_FILES[kind].columns
             .map((column): [Column, number] => [column, names.indexOf(plain(column))])
             .filter(([, position]) => position >= 0);

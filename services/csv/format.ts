@@ -1,6 +1,5 @@
 import type { RecordKind } from "@/domain/records";
 
-/** In the order of import: each file can refer to those before it. */
 export const CSV_FILES = {
   tag: {
     name: "tags.csv",
@@ -32,9 +31,7 @@ export const CSV_FILES = {
     columns: ["id", "startDate", "endDate", "updatedAt"],
     required: ["startDate"],
   },
-} as const;
-
-export const CSV_KINDS = Object.keys(CSV_FILES) as RecordKind[];
+} as const satisfies Record<RecordKind, unknown>;
 
 export type Column<Kind extends RecordKind = RecordKind> =
   (typeof CSV_FILES)[Kind]["columns"][number];

@@ -3,8 +3,7 @@ import * as fc from "fast-check";
 import JSZip from "jszip";
 
 import { dateOf, dayOf, timestampAfter } from "@/domain/days";
-import { TAG_KINDS } from "@/domain/records";
-import { STARTER_TAGS, tagKey } from "@/domain/tags";
+import { TAG_KINDS, STARTER_TAGS, tagKey } from "@/domain/tags";
 import { deleteAttack } from "@/services/database/diary/attackWrites";
 import { deleteAll } from "@/services/database/diary/deleteAll";
 import { ATTACK, logAttack } from "@/testing/cloudKit/scenario";

@@ -1,9 +1,9 @@
 import { v5 as uuidFromName } from "uuid";
 
 import { instantOf, type Timestamp } from "@/domain/days";
-import type { FieldsOf, RecordKind, TagKind } from "@/domain/records";
+import type { FieldsOf, RecordKind } from "@/domain/records";
 import { recordId } from "@/domain/schemas";
-import { medicationName, tagKey, type TagList } from "@/domain/tags";
+import { type TagKind, medicationName, tagKey, type TagList } from "@/domain/tags";
 
 import { BadCell } from "./BadCell";
 import type { DateReader } from "./dates";

@@ -1,21 +1,26 @@
+import type { RecordKind } from "@/domain/records";
+
 import { migrate } from "./migrations";
 import type { Sql } from "./sql";
 
 /** What the database takes from the device; tests and the simulation bring their own. */
 export type Host = { now(): number; newId(): string };
 
+/** What a commit can change: a kind of record, or a part of sync's own state. */
+export type Topic = RecordKind | "queue" | "setAside" | "replaced";
+
 export type Transaction = Host & {
   sql: Sql;
-  /** The kinds of record that were written, for the listeners. */
-  touched: Set<string>;
+  /** What has been written, for the listeners. */
+  touched: Set<Topic>;
   /** In background work: rolls back and starts again later if the user is waiting. */
   rollBackIfUserWaits(): void;
 };
 
-export type Commit = { kinds: ReadonlySet<string>; origin: "user" | "sync" };
+export type Commit = { topics: ReadonlySet<Topic>; origin: "user" | "sync" };
 
 /** Reads back what a commit changed. It must not fail, nor use the queue that it is holding. */
-export type Mirror = (sql: Sql, kinds: ReadonlySet<string>) => Promise<void>;
+export type Mirror = (sql: Sql, topics: ReadonlySet<Topic>) => Promise<void>;
 
 /** After this many restarts, background work finishes even if the user has to wait. */
 const MAX_RESTARTS = 5;
@@ -92,7 +97,7 @@ export class DiaryDatabase {
     yields: boolean,
   ) {
     return this.read(async (sql) => {
-      const touched = new Set<string>();
+      const touched = new Set<Topic>();
       const rollBackIfUserWaits = () => {
         if (yields && this.waiting > 0) throw new UserIsWaiting();
       };
@@ -108,7 +113,7 @@ export class DiaryDatabase {
       }
       if (touched.size === 0) return result;
       await this.mirror?.(sql, touched);
-      this.listeners.forEach((notify) => notify({ kinds: touched, origin }));
+      this.listeners.forEach((notify) => notify({ topics: touched, origin }));
       return result;
     });
   }

@@ -1,8 +1,8 @@
-import type { OpenFields, Version } from "@/domain/records";
+import { RECORD_TABLE, isRecordKind, type OpenFields, type Version } from "@/domain/records";
 import { batches } from "@/utils/batches";
 
 import type { Transaction } from "./DiaryDatabase";
-import { IN_LIST, selectJson, type Sql } from "./sql";
+import { IN_LIST, selectObjects, type Sql } from "./sql";
 
 /** A record with its sync state. The columns are explained in the migrations. */
 export type Row = Version & {
@@ -15,16 +15,20 @@ export type Row = Version & {
 
 const ROWS_PER_STATEMENT = 200;
 
-// Stored JSON is spliced in as text. SQLite's JSON functions never rewrite what the user typed.
-const ROW_JSON = `
-  '{"id":' || json_quote(id) || ',"kind":' || json_quote(kind) || ',"updatedAt":' || updated_at
-  || ',"data":' || ifnull(data, 'null') || ',"queued":' || iif(queued, 'true', 'false')
-  || ',"base":' || ifnull(base, 'null') || ',"sent":' || ifnull(sent, 'null')
-  || ',"importMark":' || ifnull(import_mark, 'null')
-  || ',"serverDate":' || ifnull(server_date, 'null') || '}'`;
+const ROW_FIELDS = {
+  id: "id",
+  kind: "kind",
+  updatedAt: "updated_at",
+  data: { json: "data" },
+  queued: { json: "iif(queued, 'true', 'false')" },
+  base: { json: "base" },
+  sent: { json: "sent" },
+  importMark: "import_mark",
+  serverDate: "server_date",
+};
 
 export const selectRows = (sql: Sql, where: string, params: (string | number)[] = []) =>
-  selectJson<Row>(sql, ROW_JSON, `records WHERE ${where}`, params);
+  selectObjects<Row>(sql, ROW_FIELDS, `records WHERE ${where}`, params);
 
 export const rowsWithIds = async (sql: Sql, ids: readonly string[]) => {
   const rows = await selectRows(sql, `id ${IN_LIST}`, [JSON.stringify(ids)]);
@@ -71,7 +75,8 @@ export const tombstoneOf = (row: Pick<Version, "id" | "kind" | "updatedAt">, now
 const asText = (fields: OpenFields | null) => fields && JSON.stringify(fields);
 
 const columnsOf = ({ id, kind, updatedAt, data, ...state }: Row) => {
-  const date = data?.startAt ?? data?.takenAt ?? data?.startDate;
+  const dateField = isRecordKind(kind) && RECORD_TABLE[kind].dateField;
+  const date = dateField && data?.[dateField];
   return [
     id,
     kind,
@@ -110,13 +115,18 @@ const dropReplacedEdits = ({ sql }: Transaction, attackIds: readonly string[]) =
     JSON.stringify(attackIds),
   ]);
 
+/** A tombstone can be of a kind that only a newer release knows. It concerns the queue alone. */
+const noteTouched = ({ touched }: Transaction, rows: readonly Row[]) => {
+  for (const { kind } of rows) touched.add(isRecordKind(kind) ? kind : "queue");
+};
+
 /** The one statement through which records are written: by forms, import and sync alike. */
 export const putRows = async (transaction: Transaction, rows: readonly Row[]) => {
   for (const batch of batches(rows, ROWS_PER_STATEMENT)) {
     transaction.rollBackIfUserWaits();
     await transaction.sql.runAsync(PUT_ROWS, [JSON.stringify(batch.map(columnsOf))]);
   }
-  for (const { kind } of rows) transaction.touched.add(kind);
+  noteTouched(transaction, rows);
   const gone = rows.filter(({ kind, data }) => kind === "attack" && !data).map(({ id }) => id);
   if (gone.length > 0) await dropReplacedEdits(transaction, gone);
 };
@@ -127,5 +137,5 @@ export const dropRows = async (transaction: Transaction, rows: readonly Row[]) =
   const ids = rows.map(({ id }) => id);
   await transaction.sql.runAsync(`DELETE FROM records WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
   await dropReplacedEdits(transaction, ids);
-  for (const { kind } of rows) transaction.touched.add(kind);
+  noteTouched(transaction, rows);
 };

@@ -18,16 +18,26 @@ export const selectValue = async <Value>(sql: Sql, source: string, params: SqlVa
 export const selectCount = async (sql: Sql, source: string, params: SqlValue[] = []) =>
   (await selectValue<number>(sql, source, params)) ?? 0;
 
+/** An SQL expression for a plain value, or under `json` one that is JSON text already. */
+type Source = string | { json: string };
+
+const asJson = (source: Source) =>
+  typeof source === "string" ? `json_quote(${source})` : `ifnull(${source.json}, 'null')`;
+
 /**
- * Reads rows whose `json` expression is JSON text. They cross from SQLite as one string, which
- * costs a fraction of what building each row's object does.
+ * Reads each row as an object with these fields. The rows cross from SQLite as one JSON string,
+ * which is far cheaper than one object each. `json_object` is avoided because it would parse every
+ * stored record again, and refuses one that is deeply nested.
  */
-export const selectJson = async <Row>(
+export const selectObjects = async <Row>(
   sql: Sql,
-  json: string,
+  fields: Record<keyof Row, Source>,
   from: string,
   params: SqlValue[] = [],
 ): Promise<Row[]> => {
-  const source = `SELECT group_concat(item) FROM (SELECT ${json} AS item FROM ${from})`;
-  return JSON.parse(`[${(await selectValue<string>(sql, source, params)) ?? ""}]`) as Row[];
+  const members = Object.entries<Source>(fields).map(
+    ([name, source]) => `"${name}":' || ${asJson(source)} || '`,
+  );
+  const query = `SELECT group_concat(item) FROM (SELECT '{${members.join()}}' AS item FROM ${from})`;
+  return JSON.parse(`[${(await selectValue<string>(sql, query, params)) ?? ""}]`) as Row[];
 };

@@ -1,4 +1,5 @@
 import { dayOf, intersect, monthOf, monthsOf, rangeOfMonths } from "@/domain/days";
+import { RELIEF_NAMES } from "@/domain/doses";
 import type { PhaseComparison } from "@/domain/phaseComparison";
 import {
   AROUND_NOTE,
@@ -8,7 +9,7 @@ import {
   describeProgress,
   describeRatio,
 } from "@/domain/phaseWording";
-import { RELIEF_NAMES, type Attack, type Dose } from "@/domain/records";
+import { type Attack, type Dose } from "@/domain/records";
 import { countDoseDays, meanOf, statisticsFor } from "@/domain/statistics";
 import { medicationName, tagNames } from "@/domain/tags";
 import {

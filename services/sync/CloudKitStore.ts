@@ -96,7 +96,8 @@ export class CloudKitStore implements SyncStore {
         continue;
       }
       if (!page.token || page.moreComing === undefined) throw new SyncFault("unreachable");
-      // Even an empty page counts if it ends a pull or its token is kept. Only an idle poll is spared.
+      // Any page may come from another account, and even an empty one can end a pull or leave its
+      // token behind. A poll that finds nothing new changes nothing, so it skips the check.
       const isEmpty = page.records.length + page.deletedIds.length === 0;
       const isIdle = isEmpty && pages === 0 && !page.moreComing && since !== null && !confirm;
       if (!isIdle) await this.expectAccount(from.account);

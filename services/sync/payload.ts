@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import type { Version } from "@/domain/records";
-import { isRecordKind, recordId, recordSchemas } from "@/domain/schemas";
+import { type Version, isRecordKind, schemaOf } from "@/domain/records";
+import { recordId } from "@/domain/schemas";
 import type { WireRecord } from "@/modules/diary-cloud/pipe";
 import type { Unreadable } from "@/services/database/replication/applyPull";
 import type { Pulled } from "@/services/database/replication/merge";
@@ -52,7 +52,7 @@ export const decodeVersion = ({ id, payload, modifiedAt }: WireRecord): Pulled |
     format <= FORMAT &&
     isRecordKind(kind) &&
     recordId.safeParse(id).success &&
-    recordSchemas[kind].safeParse(data).success;
+    schemaOf(kind).safeParse(data).success;
   // The data is kept as it came, with any fields that this release does not know.
   return isReadable
     ? { id, kind, updatedAt, data: data as Pulled["data"], serverDate }

@@ -11,10 +11,8 @@ import { Deferred } from "@/components/ui/Deferred";
 import { Page } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
-import { useOpenAttacks } from "@/hooks/useOpenAttacks";
-import { deleteAttack } from "@/services/database/diary/attackWrites";
+import { useOpenAttacks, deleteAttack } from "@/hooks/diary/attacks";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase } from "@/store/diary";
 import { isEmpty } from "@/utils/fields";
 
 import { useAttackForm, type AttackSource } from "../useAttackForm";
@@ -43,7 +41,7 @@ export const AttackForm = (source: AttackSource) => {
           {
             label: "Delete",
             kind: "caution",
-            run: () => deleteAttack(diaryDatabase(), attackId).then(leave),
+            run: () => deleteAttack(attackId).then(leave),
           },
         ]}
       />,

@@ -8,9 +8,9 @@ import { TextField } from "@/components/fields/TextField";
 import { Button } from "@/components/ui/Button";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import type { DoseDraft } from "@/domain/attackDraft";
-import { RELIEF_NAMES } from "@/domain/records";
+import { RELIEF_NAMES } from "@/domain/doses";
 import { medicationName, tagsToOffer } from "@/domain/tags";
-import { useDiary } from "@/store/diary";
+import { useTags } from "@/hooks/diary/tags";
 import { themedStyles } from "@/theme/look";
 
 type Props = {
@@ -22,7 +22,7 @@ type Props = {
 
 export const DoseEntry = ({ dose, problemOf, onChange, onRemove }: Props) => {
   const styles = useStyles();
-  const tags = useDiary((diary) => diary.tags);
+  const tags = useTags();
   const listed = tags.byId.get(dose.medicationId);
   const options = tagsToOffer("medication", [dose.medicationId], tags).map(({ id, name }) => ({
     value: id,

@@ -4,10 +4,11 @@ import { askForNewTag } from "@/components/dialogs/NameDialog";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import type { DoseDraft } from "@/domain/attackDraft";
-import type { Problems } from "@/domain/schemas";
+import type { Problems } from "@/domain/problems";
 import { tagsToOffer } from "@/domain/tags";
+import { newRecordId } from "@/hooks/diary/attacks";
+import { useTags } from "@/hooks/diary/tags";
 import { currentTime } from "@/store/clock";
-import { diaryDatabase, useDiary } from "@/store/diary";
 
 import type { AttackFormApi } from "../useAttackForm";
 import { DoseEntry } from "./DoseEntry";
@@ -16,13 +17,13 @@ type Props = { form: AttackFormApi; problems: Problems; isOngoing: boolean };
 
 export const Doses = ({ form, problems, isOngoing }: Props) => {
   const doses = useStore(form.store, ({ values }) => values.doses);
-  const tags = useDiary((diary) => diary.tags);
+  const tags = useTags();
   const update = (change: (all: DoseDraft[]) => DoseDraft[]) => form.setFieldValue("doses", change);
 
   const addDose = (medicationId: string) => {
     const { startAt, endAt } = form.state.values;
     const takenAt = isOngoing && endAt === null ? currentTime() : startAt;
-    const id = diaryDatabase().host.newId();
+    const id = newRecordId();
     update((all) => [...all, { id, medicationId, dose: "", takenAt, relief: null }]);
   };
 

@@ -4,39 +4,23 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Problem } from "@/components/ui/Problem";
-import type { AttackFields } from "@/domain/records";
+import { RECORD_TABLE, type AttackFields, type FieldName } from "@/domain/records";
 import { tagNames } from "@/domain/tags";
 import { describeMoment } from "@/domain/wording";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { dismissReplacedEdit, restoreReplacedEdit, useReplacedEdits } from "@/hooks/diary/sync";
+import { useTags } from "@/hooks/diary/tags";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import {
-  REPLACED_EDIT_KINDS,
-  dismissReplacedEdit,
-  readReplacedEdits,
-  restoreReplacedEdit,
-  type EditableField,
-} from "@/services/database/replication/replacedEdits";
-import { diaryDatabase, useDiary } from "@/store/diary";
 
 type Props = { attackId: string; current: AttackFields };
 
-const FIELD_NAMES: Record<EditableField, string> = {
-  severity: "Severity",
-  startAt: "Start",
-  endAt: "End",
-  symptomIds: "Symptoms",
-  triggerIds: "Triggers",
-  notes: "Notes",
-};
-
 export const ReplacedEdits = ({ attackId, current }: Props) => {
-  const edits = useDiaryQuery(readReplacedEdits, REPLACED_EDIT_KINDS) ?? [];
-  const tags = useDiary((diary) => diary.tags);
+  const edits = useReplacedEdits();
+  const tags = useTags();
   const { uses24Hours } = useDeviceCalendar();
   const { run, problem } = useAction();
 
-  const describe = (fields: AttackFields, name: EditableField) => {
+  const describe = (fields: AttackFields, name: FieldName<"attack">) => {
     const value = fields[name];
     const isTime = (name === "startAt" || name === "endAt") && typeof value === "string";
     if (isTime) return describeMoment(value, uses24Hours);
@@ -59,21 +43,14 @@ export const ReplacedEdits = ({ attackId, current }: Props) => {
         </AppText>
         {edit.changed.map((name) => (
           <View key={name}>
-            <AppText type="strong">{FIELD_NAMES[name]}</AppText>
+            <AppText type="strong">{RECORD_TABLE.attack.labels[name]}</AppText>
             <AppText>Replaced: {describe(edit.version, name)}</AppText>
             <AppText tone="quietInk">Now: {describe(current, name)}</AppText>
           </View>
         ))}
         <Problem message={problem} />
-        <Button
-          label="Restore"
-          onPress={() => run(() => restoreReplacedEdit(diaryDatabase(), edit))}
-        />
-        <Button
-          label="Dismiss"
-          kind="plain"
-          onPress={() => run(() => dismissReplacedEdit(diaryDatabase(), edit))}
-        />
+        <Button label="Restore" onPress={() => run(() => restoreReplacedEdit(edit))} />
+        <Button label="Dismiss" kind="plain" onPress={() => run(() => dismissReplacedEdit(edit))} />
       </Card>
     ));
 };

@@ -1,8 +1,7 @@
 import { askForNewTag } from "@/components/dialogs/NameDialog";
 import { Chip, ChipRow } from "@/components/ui/Chip";
-import type { TagKind } from "@/domain/records";
-import { tagsToOffer } from "@/domain/tags";
-import { useDiary } from "@/store/diary";
+import { type TagKind, tagsToOffer } from "@/domain/tags";
+import { useTags } from "@/hooks/diary/tags";
 
 type Props = {
   kind: TagKind;
@@ -13,7 +12,7 @@ type Props = {
 };
 
 export const TagChips = ({ kind, chosenIds, keptIds, onChange }: Props) => {
-  const tags = useDiary((diary) => diary.tags);
+  const tags = useTags();
   const choose = (id: string) => onChange((ids) => (ids.includes(id) ? ids : [...ids, id]));
   return (
     <ChipRow>

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { durationMs, endingNow } from "@/domain/attacks";
 import { dayOf } from "@/domain/days";
-import type { Problems } from "@/domain/schemas";
+import type { Problems } from "@/domain/problems";
 import { describeDuration, describeLength, describeMomentFrom } from "@/domain/wording";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import { useNow } from "@/store/clock";

@@ -17,8 +17,8 @@ import { bleedingDays } from "@/domain/periods";
 import type { Attack } from "@/domain/records";
 import { severityByDay } from "@/domain/statistics";
 import { describeDay } from "@/domain/wording";
+import { usePeriods } from "@/hooks/diary/periods";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { useDiary } from "@/store/diary";
 import { useTypicalLengths } from "@/store/preferences";
 
 import { COLUMN_PERCENT, DayCell } from "./DayCell";
@@ -55,7 +55,7 @@ export const Calendar = memo(function Calendar({
 }: Props) {
   const { firstWeekday } = useDeviceCalendar();
   const typical = useTypicalLengths();
-  const periods = useDiary((diary) => diary.periods);
+  const periods = usePeriods();
 
   const today = dayOf(now);
   const range = rangeOfMonths(month);

@@ -9,10 +9,9 @@ import { bandOf } from "@/domain/attacks";
 import { dateOf, timestampFromWallClock, type Day } from "@/domain/days";
 import type { Attack } from "@/domain/records";
 import { describeDay, describeLength, describeMomentFrom } from "@/domain/wording";
+import { useOpenAttacks } from "@/hooks/diary/attacks";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { useOpenAttacks } from "@/hooks/useOpenAttacks";
 import { useToday } from "@/store/clock";
-import { noteTapped } from "@/store/tappedAttack";
 
 type Props = { day: Day; attacks: Attack[] };
 
@@ -22,10 +21,6 @@ export const DayList = ({ day, attacks }: Props) => {
   const { ongoing } = useOpenAttacks();
   const today = useToday();
 
-  const open = (attack: Attack) => {
-    noteTapped(attack);
-    navigate("Attack", { id: attack.id });
-  };
   const add = () =>
     navigate(
       "Attack",
@@ -45,7 +40,7 @@ export const DayList = ({ day, attacks }: Props) => {
           title={`Severity ${attack.severity}`}
           detail={`${describeMomentFrom(day, attack.startAt, uses24Hours)} · ${attack.id === ongoing?.id ? "ongoing" : describeLength(attack)}`}
           testID="day-attack"
-          onPress={() => open(attack)}
+          onPress={() => navigate("Attack", { id: attack.id })}
         />
       ))}
       {day <= today && <Button label="Add attack" kind="soft" testID="add-attack" onPress={add} />}

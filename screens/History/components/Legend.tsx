@@ -3,20 +3,18 @@ import { View } from "react-native";
 
 import { SeverityDot } from "@/components/diary/SeverityDot";
 import { AppText } from "@/components/ui/AppText";
+import { SEVERITY_BANDS, bandOf } from "@/domain/attacks";
 import { usePreferences } from "@/store/preferences";
 import { themedStyles } from "@/theme/look";
-
-const BANDS = [
-  ["light", "Light 0–3"],
-  ["medium", "Medium 4–6"],
-  ["strong", "Strong 7–10"],
-] as const;
 
 export const Legend = memo(function Legend() {
   const styles = useStyles();
   const tracksCycle = usePreferences(({ cycleTracking }) => cycleTracking);
   const entries = [
-    ...BANDS.map(([band, label]) => ({ label, mark: <SeverityDot band={band} /> })),
+    ...Object.values(SEVERITY_BANDS).map(({ name, min, max }) => ({
+      label: `${name} ${min}–${max}`,
+      mark: <SeverityDot band={bandOf(min)} />,
+    })),
     ...(tracksCycle ? [{ label: "Period", mark: <View style={styles.period} /> }] : []),
   ];
   return (

@@ -1,12 +1,8 @@
-import { useCallback } from "react";
-
 import { monthOf, monthsOf, rangeOfMonths, type Day, type Month } from "@/domain/days";
 import { attacksStarting, countAttackDays, mostLogged } from "@/domain/statistics";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
-import { readAttacksNear } from "@/services/database/diary/queries";
-import type { Sql } from "@/services/database/sql";
+import { useAttacksNear } from "@/hooks/diary/calendar";
+import { useTags } from "@/hooks/diary/tags";
 import { useNow } from "@/store/clock";
-import { useDiary } from "@/store/diary";
 
 import { TopList } from "./TopList";
 import { Trend } from "./Trend";
@@ -17,16 +13,8 @@ const TREND_MONTHS = 6;
 
 export const HalfYear = ({ lastMonth, firstDay }: Props) => {
   const now = useNow();
-  const tags = useDiary((diary) => diary.tags);
-  const shown = useDiaryQuery(
-    useCallback(
-      async (sql: Sql) => {
-        const range = rangeOfMonths(lastMonth - TREND_MONTHS + 1, lastMonth);
-        return { range, attacks: await readAttacksNear(sql, range) };
-      },
-      [lastMonth],
-    ),
-  );
+  const tags = useTags();
+  const shown = useAttacksNear(rangeOfMonths(lastMonth - TREND_MONTHS + 1, lastMonth));
   if (!shown) return null;
 
   const { range } = shown;

@@ -4,9 +4,9 @@ import { MonthBar } from "@/components/diary/MonthBar";
 import { Card } from "@/components/ui/Card";
 import { dayOf, monthOf, rangeOfMonths } from "@/domain/days";
 import { statisticsFor } from "@/domain/statistics";
+import type { ShownMonth } from "@/hooks/diary/insights";
 import { useNow } from "@/store/clock";
 
-import type { ShownMonth } from "../useMonth";
 import { Figures } from "./Figures";
 
 type Props = { shown: ShownMonth; onStep(months: number): void };

@@ -10,8 +10,8 @@ import type { AttackTimes } from "@/domain/attacks";
 import type { TypicalLengths } from "@/domain/cycle";
 import { CYCLES_NEEDED, comparePhases } from "@/domain/phaseComparison";
 import { COMPARISON_NOTE, describeGaps, describeProgress } from "@/domain/phaseWording";
+import { usePeriods } from "@/hooks/diary/periods";
 import { useNow } from "@/store/clock";
-import { useDiary } from "@/store/diary";
 
 import { PhaseRow } from "./PhaseRow";
 
@@ -24,7 +24,7 @@ const LEAST_SCALE = 2;
 export const PhaseCard = ({ attacks, typical }: Props) => {
   const { navigate } = useNavigation();
   const now = useNow();
-  const periods = useDiary((diary) => diary.periods);
+  const periods = usePeriods();
   const comparison = useMemo(
     () => comparePhases({ attacks, periods, typical, now }),
     [attacks, periods, typical, now],

@@ -1,6 +1,6 @@
 import { MomentField } from "@/components/fields/MomentField";
 import { Card } from "@/components/ui/Card";
-import type { Problems } from "@/domain/schemas";
+import type { Problems } from "@/domain/problems";
 
 import type { PeriodFormApi } from "../usePeriodForm";
 

@@ -13,7 +13,7 @@ import { TitleBar } from "@/components/ui/TitleBar";
 import { draftOf } from "@/domain/attackDraft";
 import { FIRST_SEVERITY, blankAttack, isPastLimit } from "@/domain/attacks";
 import type { Timestamp } from "@/domain/days";
-import { entryProblems } from "@/domain/schemas";
+import { entryProblems } from "@/domain/problems";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { currentTime, useNow } from "@/store/clock";

@@ -1,24 +1,15 @@
-import { useCallback } from "react";
-
 import { Note } from "@/components/ui/Note";
 import type { DayRange } from "@/domain/days";
 import { attacksTouching } from "@/domain/statistics";
 import { counted } from "@/domain/wording";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
-import { readAttacksNear } from "@/services/database/diary/queries";
-import type { Sql } from "@/services/database/sql";
-import { currentTime } from "@/store/clock";
+import { useAttacksNear } from "@/hooks/diary/calendar";
+import { useNow } from "@/store/clock";
 
-export const Contents = ({ from, to }: DayRange) => {
-  const count = useDiaryQuery(
-    useCallback(
-      async (sql: Sql) =>
-        attacksTouching(await readAttacksNear(sql, { from, to }), { from, to }, currentTime())
-          .length,
-      [from, to],
-    ),
-  );
-  if (count === undefined) return null;
+export const Contents = (range: DayRange) => {
+  const now = useNow();
+  const shown = useAttacksNear(range);
+  if (!shown) return null;
+  const count = attacksTouching(shown.attacks, shown.range, now).length;
   return (
     <Note>
       {count === 0

@@ -6,17 +6,13 @@ import { Card } from "@/components/ui/Card";
 import { OptionLine } from "@/components/ui/OptionLine";
 import { Problem } from "@/components/ui/Problem";
 import { counted } from "@/domain/wording";
+import { describeSummary, exportDiary, importIntoDiary, type OlderRows } from "@/hooks/diary/csv";
+import { hasEverSynced } from "@/hooks/diary/sync";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { exportZip } from "@/services/csv/exportZip";
-import { describeSummary, importFile } from "@/services/csv/importFile";
-import type { OlderRows } from "@/services/database/diary/importRecords";
-import { readDiary } from "@/services/database/diary/queries";
-import { readBinding } from "@/services/database/replication/binding";
 import { pickFile, shareZip } from "@/services/files/deviceFiles";
 import { currentTime } from "@/store/clock";
 import { showDialog } from "@/store/dialog";
-import { diaryDatabase } from "@/store/diary";
 
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ImportOutcome } from "./ImportOutcome";
@@ -54,7 +50,7 @@ export const DataCard = () => {
   useAnnouncement(outcome === "deleted" ? DELETED : undefined);
 
   const exportCsvFiles = async () => {
-    const zip = await exportZip(await diaryDatabase().read(readDiary));
+    const zip = await exportDiary();
     await shareZip(`migraine-diary-${currentTime().slice(0, 10)}.zip`, zip);
   };
 
@@ -65,7 +61,7 @@ export const DataCard = () => {
     setProgress(0);
     try {
       const onProgress = (share: number) => setProgress(Math.round(share * 100));
-      const summary = await importFile(diaryDatabase(), file, { askAboutOlderRows, onProgress });
+      const summary = await importIntoDiary(file, { askAboutOlderRows, onProgress });
       setOutcome(summary && describeSummary(summary));
     } finally {
       setProgress(null);
@@ -73,7 +69,7 @@ export const DataCard = () => {
   };
 
   const askToDeleteAll = async () => {
-    const hasSynced = (await diaryDatabase().read(readBinding)) !== null;
+    const hasSynced = await hasEverSynced();
     showDialog(<DeleteAllDialog hasSynced={hasSynced} onDeleted={() => setOutcome("deleted")} />);
   };
 

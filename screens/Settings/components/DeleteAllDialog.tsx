@@ -2,9 +2,8 @@ import { useState } from "react";
 
 import { Dialog } from "@/components/dialogs/Dialog";
 import { TextField } from "@/components/fields/TextField";
-import { deleteAll } from "@/services/database/diary/deleteAll";
+import { deleteAll } from "@/hooks/diary/sync";
 import { removeTemporaryFiles } from "@/services/files/deviceFiles";
-import { diaryDatabase } from "@/store/diary";
 
 type Props = { hasSynced: boolean; onDeleted(): void };
 
@@ -21,7 +20,7 @@ export const DeleteAllDialog = ({ hasSynced, onDeleted }: Props) => {
   const run = async () => {
     // First, because it frees space, and because a report is the most readable copy.
     removeTemporaryFiles();
-    await deleteAll(diaryDatabase());
+    await deleteAll();
     onDeleted();
   };
 

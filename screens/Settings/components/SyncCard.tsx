@@ -7,19 +7,12 @@ import { Card } from "@/components/ui/Card";
 import { Note } from "@/components/ui/Note";
 import { OptionLine, ToggleLine } from "@/components/ui/OptionLine";
 import { counted, describeMoment, describeMomentFrom } from "@/domain/wording";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
+import { useBacklog, useReplacedEdits } from "@/hooks/diary/sync";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { readBacklog } from "@/services/database/replication/outbox";
-import {
-  REPLACED_EDIT_KINDS,
-  readReplacedEdits,
-} from "@/services/database/replication/replacedEdits";
 import { describeStatus } from "@/services/sync/statusWording";
 import { useToday } from "@/store/clock";
 import { usePreferences } from "@/store/preferences";
 import { setSyncEnabled, syncNow, useSyncStatus } from "@/store/sync";
-
-const BACKLOG_KINDS = ["attack", "dose", "period", "tag", "queue", "setAside"];
 
 export const SyncCard = () => {
   const { navigate } = useNavigation();
@@ -28,8 +21,8 @@ export const SyncCard = () => {
   const status = useSyncStatus();
   const isEnabled = usePreferences(({ syncEnabled }) => syncEnabled);
   const lastSyncAt = usePreferences((preferences) => preferences.lastSyncAt);
-  const { waiting = 0, setAside = 0 } = useDiaryQuery(readBacklog, BACKLOG_KINDS) ?? {};
-  const replaced = useDiaryQuery(readReplacedEdits, REPLACED_EDIT_KINDS) ?? [];
+  const { waiting = 0, setAside = 0 } = useBacklog() ?? {};
+  const replaced = useReplacedEdits();
 
   const { title, detail } = describeStatus(status, waiting);
   const facts = [

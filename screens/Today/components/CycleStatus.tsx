@@ -7,7 +7,7 @@ import { cycleDayOn, type CycleDay, type TypicalLengths } from "@/domain/cycle";
 import type { Day } from "@/domain/days";
 import { PHASE_NAMES } from "@/domain/phaseWording";
 import { describeDay } from "@/domain/wording";
-import { useDiary } from "@/store/diary";
+import { usePeriods } from "@/hooks/diary/periods";
 import { useLook } from "@/theme/look";
 
 import { CycleTrack } from "./CycleTrack";
@@ -29,7 +29,7 @@ const describe = (cycle: CycleDay | null) => {
 export const CycleStatus = ({ today, typical }: Props) => {
   const { navigate } = useNavigation();
   const { isCalm } = useLook();
-  const periods = useDiary((diary) => diary.periods);
+  const periods = usePeriods();
   const cycle = cycleDayOn(today, periods, typical);
   const { status, detail } = describe(cycle);
   return (

@@ -1,34 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
 
 import { HistoryIcon } from "@/components/ui/icons";
 import { TileCard } from "@/components/ui/TileCard";
 import { monthOf, rangeOfMonths, type Day } from "@/domain/days";
-import { statisticsFor } from "@/domain/statistics";
+import { statisticsFor, type Statistics } from "@/domain/statistics";
 import { counted, describeMean, describeMonth } from "@/domain/wording";
-import { useDiaryQuery } from "@/hooks/diary/useDiaryQuery";
-import { readAttacksNear } from "@/services/database/diary/queries";
-import type { Sql } from "@/services/database/sql";
-import { currentTime } from "@/store/clock";
+import { useAttacksNear } from "@/hooks/diary/calendar";
+import { useNow } from "@/store/clock";
 
 type Props = { today: Day };
+
+const describe = ({ attacks, meanSeverity }: Statistics) =>
+  attacks === 0
+    ? "No attacks this month"
+    : `${counted(attacks, "attack")}, avg ${describeMean(meanSeverity)}`;
 
 export const MonthCard = ({ today }: Props) => {
   const { navigate } = useNavigation();
   const month = monthOf(today);
-  const line = useDiaryQuery(
-    useCallback(
-      async (sql: Sql) => {
-        const range = rangeOfMonths(month);
-        const entries = { attacks: await readAttacksNear(sql, range), doses: [] };
-        const { attacks, meanSeverity } = statisticsFor(entries, range, currentTime());
-        return attacks === 0
-          ? "No attacks this month"
-          : `${counted(attacks, "attack")}, avg ${describeMean(meanSeverity)}`;
-      },
-      [month],
-    ),
-  );
+  const now = useNow();
+  const shown = useAttacksNear(rangeOfMonths(month));
+  const line =
+    shown && describe(statisticsFor({ attacks: shown.attacks, doses: [] }, shown.range, now));
   return (
     <TileCard
       icon={HistoryIcon}

@@ -9,13 +9,11 @@ import { TileCard } from "@/components/ui/TileCard";
 import { durationMs } from "@/domain/attacks";
 import { dayOf } from "@/domain/days";
 import { counted, describeDuration, describeMoment, describeMomentFrom } from "@/domain/wording";
+import { useOpenAttacks, endAttack } from "@/hooks/diary/attacks";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { useOpenAttacks } from "@/hooks/useOpenAttacks";
-import { endAttack } from "@/services/database/diary/attackWrites";
 import { useNow } from "@/store/clock";
-import { diaryDatabase } from "@/store/diary";
 import { themedStyles } from "@/theme/look";
 
 /** An import can bring hundreds. Each one that is answered makes room for the next. */
@@ -31,7 +29,7 @@ export const OpenAttacks = () => {
 
   const end = (id: string) =>
     run(async () => {
-      await endAttack(diaryDatabase(), { id });
+      await endAttack({ id });
       feelSaved();
       navigate("Attack", { id });
     });

@@ -1,5 +1,4 @@
-import type { FieldsOf, RecordKind } from "@/domain/records";
-import { recordSchemas } from "@/domain/schemas";
+import { type FieldsOf, type RecordKind, schemaOf } from "@/domain/records";
 import { starterWithId } from "@/domain/tags";
 import type { Transaction } from "@/services/database/DiaryDatabase";
 import {
@@ -18,7 +17,7 @@ import { Refusal } from "@/utils/Refusal";
 /** A starter tag that has no live row reads as it was built in. */
 export const liveFields = (id: string, row: Row | undefined) => {
   const starter = starterWithId(id);
-  return row?.data ?? (starter ? recordSchemas.tag.parse(starter) : null);
+  return row?.data ?? (starter ? schemaOf("tag").parse(starter) : null);
 };
 
 /**
@@ -35,7 +34,7 @@ export const writeFields = async <Kind extends RecordKind>(
   const previous = (await rowsWithIds(transaction.sql, [id])).get(id);
   const current = liveFields(id, previous);
   if (!current && !whole) return;
-  const parsed = recordSchemas[kind].safeParse(current ? { ...current, ...changes } : whole);
+  const parsed = schemaOf(kind).safeParse(current ? { ...current, ...changes } : whole);
   if (!parsed.success) throw new Refusal(parsed.error.issues[0]?.message);
   // The schema drops the fields that it does not know; a newer release's are put back.
   const data = { ...current, ...parsed.data };

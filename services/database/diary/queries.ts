@@ -1,19 +1,38 @@
 import { byStart, type AttackTimes } from "@/domain/attacks";
 import { dateOf, dayOf, instantOf, type DayRange, type PlainDate } from "@/domain/days";
-import type { Diary, Dose, RecordKind, Stored } from "@/domain/records";
+import { MAX_ATTACK_DAYS } from "@/domain/limits";
+import {
+  RECORD_KINDS,
+  RECORD_TABLE,
+  type Diary,
+  type Dose,
+  type FieldsOf,
+  type RecordKind,
+  type Stored,
+} from "@/domain/records";
 import { withStarters } from "@/domain/tags";
-import { IN_LIST, selectJson, type Sql, type SqlValue } from "@/services/database/sql";
+import { IN_LIST, selectObjects, type Sql, type SqlValue } from "@/services/database/sql";
 
-/** An attack lasts 7 days at most, and a change of time zone can add two dates to that. */
-const LONGEST_REACH_DAYS = 9;
-
-const STORED_JSON = `substr(data, 1, length(data) - 1)
-  || ',"id":' || json_quote(id) || ',"updatedAt":' || updated_at || '}'`;
+/** A change of time zone can add two dates to an attack's longest span. */
+const LONGEST_REACH_DAYS = MAX_ATTACK_DAYS + 2;
 
 const live = (kind: RecordKind) => `kind = '${kind}' AND data IS NOT NULL`;
 
-const select = <Kind extends RecordKind>(sql: Sql, where: string, params: SqlValue[] = []) =>
-  selectJson<Stored<Kind>>(sql, STORED_JSON, `records WHERE ${where}`, params);
+const select = async <Kind extends RecordKind>(
+  sql: Sql,
+  where: string,
+  params: SqlValue[] = [],
+) => {
+  const rows = await selectObjects<{ id: string; updatedAt: number; data: FieldsOf[Kind] }>(
+    sql,
+    { id: "id", updatedAt: "updated_at", data: { json: "data" } },
+    `records WHERE ${where}`,
+    params,
+  );
+  return rows.map(({ id, updatedAt, data }): Stored<Kind> =>
+    Object.assign(data, { id, updatedAt }),
+  );
+};
 
 const selectAll = <Kind extends RecordKind>(sql: Sql, kind: Kind) =>
   select<Kind>(sql, `${live(kind)} ORDER BY day`);
@@ -39,10 +58,9 @@ export const readEntries = async (sql: Sql, range: DayRange) => ({
 });
 
 export const readAttackTimes = (sql: Sql) =>
-  selectJson<AttackTimes>(
+  selectObjects<AttackTimes>(
     sql,
-    `'{"startAt":"' || (data ->> 'startAt') || '","endAt":' ||
-      ifnull('"' || (data ->> 'endAt') || '"', 'null') || '}'`,
+    { startAt: "data ->> 'startAt'", endAt: "data ->> 'endAt'" },
     `records INDEXED BY attack_times WHERE ${live("attack")}`,
   );
 
@@ -58,13 +76,19 @@ export const readAttack = async (sql: Sql, id: string) => {
 
 /** The day of the earliest attack, and that of the earliest attack, dose or period. */
 export const readFirstDays = async (sql: Sql) => {
-  const firsts = (["attack", "dose", "period"] as const)
-    .map((kind) => `SELECT min(day) AS date FROM records WHERE ${live(kind)}`)
+  const firsts = RECORD_KINDS.filter((kind) => RECORD_TABLE[kind].dateField)
+    .map((kind) => `SELECT '${kind}' AS kind, min(day) AS date FROM records WHERE ${live(kind)}`)
     .join(" UNION ALL ");
-  const dates = await selectJson<PlainDate | null>(sql, "json_quote(date)", `(${firsts})`);
-  const days = dates.map((date) => (date === null ? null : dayOf(date)));
-  const known = days.filter((day) => day !== null);
-  return { attack: days[0] ?? null, any: known.length > 0 ? Math.min(...known) : null };
+  const rows = await selectObjects<{ kind: RecordKind; date: PlainDate }>(
+    sql,
+    { kind: "kind", date: "date" },
+    `(${firsts}) WHERE date IS NOT NULL ORDER BY date`,
+  );
+  const firstDayOf = (row?: { date: PlainDate }) => (row ? dayOf(row.date) : null);
+  return {
+    attack: firstDayOf(rows.find(({ kind }) => kind === "attack")),
+    any: firstDayOf(rows[0]),
+  };
 };
 
 export const readDiary = async (sql: Sql): Promise<Diary> => ({

@@ -1,5 +1,5 @@
-import type { TagFields, TagKind } from "@/domain/records";
-import { listTags, tagKey, type ListedTag } from "@/domain/tags";
+import type { TagFields } from "@/domain/records";
+import { type TagKind, listTags, tagKey, type ListedTag } from "@/domain/tags";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
 

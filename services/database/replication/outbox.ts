@@ -2,7 +2,7 @@ import { DAY_MS } from "@/domain/days";
 import type { Version } from "@/domain/records";
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 import { selectRows } from "@/services/database/rows";
-import { IN_LIST, selectCount, selectJson, type Sql } from "@/services/database/sql";
+import { IN_LIST, selectCount, selectObjects, type Sql } from "@/services/database/sql";
 
 import { noteMarker, type MarkerState } from "./binding";
 
@@ -25,14 +25,14 @@ export const readBatch = async (sql: Sql, size: number, refused: string[]): Prom
     [held, held, size],
   );
   // Both dates are the server's, so no device's clock can purge early.
-  const purge = await selectJson<string>(
+  const purge = await selectObjects<{ id: string }>(
     sql,
-    "json_quote(id)",
+    { id: "id" },
     `records WHERE data IS NULL AND +queued = 0 AND id NOT ${IN_LIST}
      AND server_date <= (SELECT marker_date FROM binding) - ? LIMIT ?`,
     [held, TOMBSTONE_LIFE_MS, size - versions.length],
   );
-  return { versions, purge };
+  return { versions, purge: purge.map(({ id }) => id) };
 };
 
 const SENT_VERSIONS =

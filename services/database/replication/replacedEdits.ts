@@ -1,20 +1,22 @@
-import type { AttackFields, OpenFields } from "@/domain/records";
-import { recordSchemas } from "@/domain/schemas";
+import {
+  editableFields,
+  type AttackFields,
+  type FieldName,
+  type OpenFields,
+  schemaOf,
+} from "@/domain/records";
 import { writeFields } from "@/services/database/diary/edits";
 import { readAttack } from "@/services/database/diary/queries";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
-import { selectJson, type Sql } from "@/services/database/sql";
+import { selectObjects, type Sql } from "@/services/database/sql";
 import { changedFields } from "@/utils/fields";
-
-const EDITABLE = ["severity", "startAt", "endAt", "symptomIds", "triggerIds", "notes"] as const;
-export type EditableField = (typeof EDITABLE)[number];
 
 /** The losing one of two concurrent edits to an attack. `changed` names what that edit had set. */
 export type ReplacedEdit = {
   serial: number;
   attackId: string;
   version: AttackFields;
-  changed: EditableField[];
+  changed: FieldName<"attack">[];
 };
 
 export type Clash = {
@@ -30,7 +32,7 @@ export const keepLosingEdit = async (
   { attackId, winner, loser, base }: Clash,
 ) => {
   const [lost, edited] = [changedFields(winner, loser), changedFields(base ?? {}, loser)];
-  const changed = EDITABLE.filter((field) => field in lost && field in edited);
+  const changed = editableFields("attack").filter((field) => field in lost && field in edited);
   if (changed.length === 0) return;
   await sql.runAsync("INSERT INTO replaced_edits (attack_id, version, changed) VALUES (?, ?, ?)", [
     attackId,
@@ -40,14 +42,15 @@ export const keepLosingEdit = async (
   touched.add("replaced");
 };
 
-/** The commits after which the list may differ: an edit also goes when its attack does. */
-export const REPLACED_EDIT_KINDS = ["replaced", "attack"];
-
 export const readReplacedEdits = (sql: Sql) =>
-  selectJson<ReplacedEdit>(
+  selectObjects<ReplacedEdit>(
     sql,
-    `'{"serial":' || serial || ',"attackId":' || json_quote(attack_id)
-     || ',"version":' || version || ',"changed":' || changed || '}'`,
+    {
+      serial: "serial",
+      attackId: "attack_id",
+      version: { json: "version" },
+      changed: { json: "changed" },
+    },
     "replaced_edits ORDER BY serial",
   );
 
@@ -66,7 +69,7 @@ export const restoreReplacedEdit = (database: DiaryDatabase, edit: ReplacedEdit)
     const changes = Object.fromEntries(changed.map((field) => [field, version[field]]));
     const current = await readAttack(transaction.sql, attackId);
     // One edit's start and the other's end may not fit together; then both times come back.
-    if (!recordSchemas.attack.safeParse({ ...current, ...changes }).success) {
+    if (!schemaOf("attack").safeParse({ ...current, ...changes }).success) {
       Object.assign(changes, { startAt: version.startAt, endAt: version.endAt });
     }
     await writeFields(transaction, "attack", attackId, changes);

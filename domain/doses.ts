@@ -1,0 +1,1 @@
+export const RELIEF_NAMES = ["None", "A little", "Good", "Complete"] as const;

@@ -1,0 +1,11 @@
+import { DAY_MS, MINUTE_MS } from "./days";
+
+export const MAX_SEVERITY = 10;
+export const MAX_RELIEF = 3;
+export const MAX_ATTACK_DAYS = 7;
+export const MAX_ATTACK_MS = MAX_ATTACK_DAYS * DAY_MS;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_DOSE_LENGTH = 200;
+/** How far ahead a time may lie, since two clocks rarely agree to the minute. */
+export const FUTURE_SLACK_MS = 5 * MINUTE_MS;

@@ -1,0 +1,41 @@
+import { useCallback } from "react";
+
+import { draftOf } from "@/domain/attackDraft";
+import { splitOpenAttacks } from "@/domain/attacks";
+import * as writes from "@/services/database/diary/attackWrites";
+import { readAttack, readDosesOf } from "@/services/database/diary/queries";
+import type { Sql } from "@/services/database/sql";
+import { useNow } from "@/store/clock";
+import { useDiary } from "@/store/diary";
+
+import { onDiary } from "./onDiary";
+import { useDiaryQuery } from "./useDiaryQuery";
+
+export { AnotherIsOpen } from "@/services/database/diary/attackWrites";
+
+const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
+
+export const useOpenAttacks = () =>
+  splitOpenAttacks(
+    useDiary(({ openAttacks }) => openAttacks),
+    useNow(),
+  );
+
+/** An attack with its doses. Undefined while it is being read, and null if there is none. */
+export const useAttack = (id: string) =>
+  useDiaryQuery(
+    useCallback(
+      async (sql: Sql) => {
+        const [attack, doses] = await Promise.all([readAttack(sql, id), readDosesOf(sql, [id])]);
+        return attack && draftOf(attack, doses);
+      },
+      [id],
+    ),
+    ATTACKS_AND_DOSES,
+  );
+
+export const newRecordId = onDiary(({ host }) => host.newId());
+export const addAttack = onDiary(writes.addAttack);
+export const updateAttack = onDiary(writes.updateAttack);
+export const endAttack = onDiary(writes.endAttack);
+export const deleteAttack = onDiary(writes.deleteAttack);

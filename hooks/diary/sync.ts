@@ -1,0 +1,23 @@
+import { RECORD_KINDS } from "@/domain/records";
+import { deleteAll as deleteAllIn } from "@/services/database/diary/deleteAll";
+import { readBinding } from "@/services/database/replication/binding";
+import { readBacklog } from "@/services/database/replication/outbox";
+import * as replaced from "@/services/database/replication/replacedEdits";
+
+import { onDiary } from "./onDiary";
+import { useDiaryQuery } from "./useDiaryQuery";
+
+const BACKLOG_TOPICS = [...RECORD_KINDS, "queue", "setAside"] as const;
+/** A replaced edit also goes when its attack does. */
+const REPLACED_TOPICS = ["replaced", "attack"] as const;
+
+export const useBacklog = () => useDiaryQuery(readBacklog, BACKLOG_TOPICS);
+export const useReplacedEdits = () =>
+  useDiaryQuery(replaced.readReplacedEdits, REPLACED_TOPICS) ?? [];
+
+export const restoreReplacedEdit = onDiary(replaced.restoreReplacedEdit);
+export const dismissReplacedEdit = onDiary(replaced.dismissReplacedEdit);
+export const hasEverSynced = onDiary(
+  async (database) => (await database.read(readBinding)) !== null,
+);
+export const deleteAll = onDiary(deleteAllIn);
