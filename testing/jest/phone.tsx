@@ -13,7 +13,9 @@ import { disk } from "./sqlite";
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 
 beforeEach(async () => {
-  Object.assign(disk, { sqlite: null, onStatement: null });
+  Object.assign(disk, { sqlite: null, onStatement: null, openings: 0 });
+  // Each test is a new run of the app.
+  delete globalThis.madeOnce;
   files.clear();
   await AsyncStorage.clear();
   jest.clearAllMocks();

@@ -2,10 +2,11 @@
 const { openSqlite } = require("../sqlJs");
 
 /** The one database file, which outlives a relaunch. `onStatement` may throw, as a full disk would. */
-const disk = { sqlite: null, onStatement: null };
+const disk = { sqlite: null, onStatement: null, openings: 0 };
 
 class NativeDatabase {
   async initAsync() {
+    disk.openings++;
     disk.sqlite ??= await openSqlite();
   }
   async execAsync(source) {
