@@ -26,7 +26,7 @@ test("Create PDF prints the report on the device and opens the share sheet with 
   await logAttack();
   await tap(/Reports/);
   await tapId("create-pdf");
-  expect(printToFileAsync.mock.calls).toMatchObject([[{ width: 595, height: 842 }]]);
+  expect(printToFileAsync.mock.calls).toMatchObject([[{ width: 595, height: 842, textZoom: 100 }]]);
   expect(shareAsync.mock.calls).toEqual([
     [
       expect.stringMatching(/Outgoing\/migraine-report-.*\.pdf$/),

@@ -19,6 +19,9 @@ const LETTER_REGIONS = ["US", "CA", "MX", "PH"];
 /** iOS takes its margins from here, and Android from the page's own style. */
 const MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
+/** In percent. Left out, Android would scale the report by the system's font size. */
+const TEXT_ZOOM = 100;
+
 const temporaryFile = (name: string) => {
   const folder = new Directory(Paths.cache, OWN_FOLDER);
   folder.create({ idempotent: true });
@@ -27,7 +30,7 @@ const temporaryFile = (name: string) => {
 
 export const sharePdf = async (name: string, html: string) => {
   const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode ?? "") ? LETTER : A4;
-  const printed = await printToFileAsync({ html, ...paper, margins: MARGINS });
+  const printed = await printToFileAsync({ html, ...paper, margins: MARGINS, textZoom: TEXT_ZOOM });
   const file = temporaryFile(name);
   await new File(printed.uri).move(file, { overwrite: true });
   await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
