@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
 import { IconButton } from "@/components/ui/IconButton";
-import { InsightsIcon, PeriodIcon, ReportIcon, SettingsIcon } from "@/components/ui/icons";
+import { PeriodIcon, ReportIcon, SettingsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TileCard } from "@/components/ui/TileCard";
 import { TitleBar } from "@/components/ui/TitleBar";
@@ -12,6 +12,7 @@ import { useTypicalLengths } from "@/store/preferences";
 import { LARGE_TEXT_SCALE, useLook } from "@/theme/look";
 
 import { CycleStatus } from "./components/CycleStatus";
+import { InsightsCard } from "./components/InsightsCard";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";
 import { OpenAttacks } from "./components/OpenAttacks";
@@ -45,11 +46,7 @@ export const Today = () => {
           onPress={() => navigate("Periods")}
         />
       )}
-      <TileCard
-        icon={InsightsIcon}
-        title="Insights"
-        onPress={() => navigate("Tabs", { screen: "Insights" })}
-      />
+      <InsightsCard />
       <TileCard
         icon={ReportIcon}
         title="Reports"

@@ -1,4 +1,5 @@
 import type { Timestamp } from "@/domain/days";
+import { identityOf } from "@/domain/identity";
 import { entryProblems } from "@/domain/problems";
 import {
   recordsOf,
@@ -80,17 +81,17 @@ export class ImportPlanner {
 
   /** Finds a row's id and fields: by its id if it has one, otherwise by what it describes. */
   private matcherFor<Kind extends RecordKind>(kind: Kind) {
-    const { read, identity } = ROW_READERS[kind];
+    const { read } = ROW_READERS[kind];
     const byId = new Map<string, FieldsOf[Kind]>(
       recordsOf(this.diary, kind).map((each) => [each.id, each]),
     );
     const idByIdentity = new Map(
-      [...byId].map(([id, each]) => [identity(each, this.tags.list), id]),
+      [...byId].map(([id, each]) => [identityOf(kind, each, this.tags.list), id]),
     );
     return (context: RowContext) => {
       const given = context.cells.id && idFrom(kind, context.cells.id);
       const fields = read(context, given ? byId.get(given) : undefined);
-      const key = identity(fields, this.tags.list);
+      const key = identityOf(kind, fields, this.tags.list);
       const id = given || (idByIdentity.get(key) ?? this.newId());
       idByIdentity.set(key, id);
       return { id, fields: !given && byId.has(id) ? read(context, byId.get(id)) : fields };

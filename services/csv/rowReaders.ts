@@ -1,9 +1,9 @@
 import { v5 as uuidFromName } from "uuid";
 
-import { instantOf, type Timestamp } from "@/domain/days";
+import { type Timestamp } from "@/domain/days";
 import type { FieldsOf, RecordKind } from "@/domain/records";
 import { recordId } from "@/domain/schemas";
-import { type TagKind, medicationName, tagKey, type TagList } from "@/domain/tags";
+import { type TagKind, medicationName } from "@/domain/tags";
 
 import { BadCell } from "./BadCell";
 import type { DateReader } from "./dates";
@@ -26,8 +26,6 @@ export type RowContext = { cells: Cells; dates: DateReader; tags: TagResolver; n
 type RowReader<Fields> = {
   /** A column that the file lacks keeps the value of `current`, the record with the row's id. */
   read(context: RowContext, current: Fields | undefined): Fields;
-  /** What a row without an id is matched by. */
-  identity(fields: Fields, tags: TagList): string;
 };
 
 const numberFrom = (text = "") =>
@@ -57,7 +55,6 @@ export const ROW_READERS: { [Kind in RecordKind]: RowReader<FieldsOf[Kind]> } = 
       name: cells.name ?? "",
       archived: optional(cells.archived, current?.archived, yesOrNo) ?? false,
     }),
-    identity: ({ kind, name }) => tagKey(kind, name),
   },
   attack: {
     read: (context, current) => {
@@ -76,7 +73,6 @@ export const ROW_READERS: { [Kind in RecordKind]: RowReader<FieldsOf[Kind]> } = 
           ).toISOString(),
       };
     },
-    identity: ({ startAt }) => String(instantOf(startAt)),
   },
   dose: {
     read: ({ cells, dates, tags }, current) => {
@@ -90,14 +86,11 @@ export const ROW_READERS: { [Kind in RecordKind]: RowReader<FieldsOf[Kind]> } = 
         relief: optional(cells.relief, current?.relief, numberFrom),
       };
     },
-    identity: ({ attackId, medicationId, takenAt }, tags) =>
-      [attackId, tags.byId.get(medicationId)?.id ?? medicationId, instantOf(takenAt)].join(),
   },
   period: {
     read: ({ cells, dates }, current) => ({
       startDate: dates.date("startDate", cells.startDate ?? ""),
       endDate: optional(cells.endDate, current?.endDate, (text) => dates.date("endDate", text)),
     }),
-    identity: ({ startDate }) => startDate,
   },
 };

@@ -60,6 +60,8 @@ export const MIGRATIONS: readonly string[] = [
   // The phase comparison reads every attack's times; this spares it their notes and their doses.
   `CREATE INDEX attack_times ON records (data ->> 'startAt', data ->> 'endAt')
     WHERE kind = 'attack' AND data IS NOT NULL`,
+  // Marks a row whose id an import made up. Until it is sent, it gives way to its match in iCloud.
+  "ALTER TABLE records ADD COLUMN provisional INTEGER NOT NULL DEFAULT 0",
 ];
 
 export const migrate = async (sql: Sql, migrations = MIGRATIONS) => {

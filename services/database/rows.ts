@@ -2,7 +2,7 @@ import { RECORD_TABLE, isRecordKind, type OpenFields, type Version } from "@/dom
 import { batches } from "@/utils/batches";
 
 import type { Transaction } from "./DiaryDatabase";
-import { IN_LIST, selectObjects, type Sql } from "./sql";
+import { IN_LIST, asBoolean, selectObjects, type Sql } from "./sql";
 
 /** A record with its sync state. The columns are explained in the migrations. */
 export type Row = Version & {
@@ -10,6 +10,7 @@ export type Row = Version & {
   base: OpenFields | null;
   sent: OpenFields | null;
   importMark: number | null;
+  isProvisional: boolean;
   serverDate: number | null;
 };
 
@@ -20,10 +21,11 @@ const ROW_FIELDS = {
   kind: "kind",
   updatedAt: "updated_at",
   data: { json: "data" },
-  queued: { json: "iif(queued, 'true', 'false')" },
+  queued: asBoolean("queued"),
   base: { json: "base" },
   sent: { json: "sent" },
   importMark: "import_mark",
+  isProvisional: asBoolean("provisional"),
   serverDate: "server_date",
 };
 
@@ -45,6 +47,7 @@ export const settled = ({ id, kind, updatedAt, data }: Version): Row => ({
   base: null,
   sent: null,
   importMark: null,
+  isProvisional: false,
   serverDate: null,
 });
 
@@ -53,6 +56,7 @@ export const queuedAfter = (previous: Row | undefined, version: Version): Row =>
   const row = { ...settled(version), queued: true };
   if (!previous || !version.data) return row;
   row.importMark = previous.importMark;
+  row.isProvisional = previous.isProvisional;
   if (version.kind === "attack") {
     row.base = previous.queued ? previous.base : previous.data;
     row.sent = previous.sent;
@@ -86,6 +90,7 @@ const columnsOf = ({ id, kind, updatedAt, data, ...state }: Row) => {
     asText(state.base),
     asText(state.sent),
     state.importMark,
+    Number(state.isProvisional),
     state.serverDate,
     typeof date === "string" ? date.slice(0, 10) : null,
     (kind === "dose" && data?.attackId) || null,
@@ -102,6 +107,7 @@ const COLUMNS = [
   "base",
   "sent",
   "import_mark",
+  "provisional",
   "server_date",
   "day",
   "attack_id",

@@ -21,6 +21,8 @@ export const selectCount = async (sql: Sql, source: string, params: SqlValue[] =
 /** An SQL expression for a plain value, or under `json` one that is JSON text already. */
 type Source = string | { json: string };
 
+export const asBoolean = (column: string): Source => ({ json: `iif(${column}, 'true', 'false')` });
+
 const asJson = (source: Source) =>
   typeof source === "string" ? `json_quote(${source})` : `ifnull(${source.json}, 'null')`;
 
