@@ -1,12 +1,15 @@
 import { useCallback, useRef, useState } from "react";
 
+import { faultCause } from "@/utils/faultCause";
 import { Refusal } from "@/utils/Refusal";
 import { reportFault } from "@/utils/reportFault";
 
-const NOT_SAVED =
-  "That could not be saved, and nothing you entered is lost. Check that the device has free space, then try again.";
+const NOT_SAVED = "That could not be saved, and nothing you entered is lost.";
 
-/** Runs one action at a time, so that a double tap acts once, and keeps its failure for display. */
+/**
+ * Runs one action at a time, so that a double tap acts once, and keeps its failure for display.
+ * `failure` says what did not happen; the cause is added to it.
+ */
 export const useAction = (failure = NOT_SAVED) => {
   const isRunning = useRef(false);
   const [problem, setProblem] = useState<string>();
@@ -20,7 +23,7 @@ export const useAction = (failure = NOT_SAVED) => {
         await action();
       } catch (error) {
         if (!(error instanceof Refusal)) reportFault("action", error);
-        setProblem(error instanceof Refusal ? error.message : failure);
+        setProblem(error instanceof Refusal ? error.message : `${failure} ${faultCause(error)}`);
       } finally {
         isRunning.current = false;
       }

@@ -33,9 +33,7 @@ export const Reports = () => {
   const [choice, setChoice] = useState<number | Dates>(1);
   const [withNotes, setWithNotes] = useState(false);
   const [isWorking, setIsWorking] = useState(false);
-  const { run, problem } = useAction(
-    "The PDF could not be made. Check that the device has free space, then try again.",
-  );
+  const { run, problem } = useAction("The PDF could not be made.");
 
   const dates: Dates =
     typeof choice === "number"

@@ -36,12 +36,8 @@ const askAboutOlderRows = (count: number) =>
   );
 
 export const DataCard = () => {
-  const housekeeping = useAction(
-    "That did not work. Check that the device has free space, then try again.",
-  );
-  const importing = useAction(
-    "The file could not be read. Copy it to this device, then try again.",
-  );
+  const housekeeping = useAction("That did not work.");
+  const importing = useAction("The file could not be read. Check that it is on this device.");
   const [progress, setProgress] = useState<number | null>(null);
   const [outcome, setOutcome] = useState<ReturnType<typeof describeSummary> | "deleted" | null>(
     null,
