@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { bandOf, daysOf, durationMs, endingNow, splitOpenAttacks } from "./attacks";
+import { bandOf, daysOf, durationMs, endingNow, isEndUnknown, splitOpenAttacks } from "./attacks";
 import { HOUR_MS } from "./days";
 import { at, attack, datesOf } from "./examples.test.support";
 import { describeLength } from "./wording";
@@ -23,11 +23,27 @@ test("a flight east over the date line leaves an attack its first day", () => {
   expect(durationMs(flown, NOW) / HOUR_MS).toBe(4);
 });
 
-test("a forgotten attack counts for 168 hours, and is given no end", () => {
+test("a forgotten attack counts its first day and no hours, and is given no end", () => {
   const forgotten = attack(at("04-01 12:00"), null);
-  expect(durationMs(forgotten, NOW) / HOUR_MS).toBe(168);
-  expect(datesOf(daysOf(forgotten, NOW))).toEqual(["04-01", "04-08"]);
+  expect(durationMs(forgotten, NOW) / HOUR_MS).toBe(0);
+  expect(datesOf(daysOf(forgotten, NOW))).toEqual(["04-01", "04-01"]);
+  expect(isEndUnknown(forgotten, NOW)).toBe(true);
   expect(describeLength(forgotten)).toBe("no end recorded");
+});
+
+test("an attack with no end counts up to now for exactly 7 days", () => {
+  const open = attack(at("04-14 12:00"), null);
+  expect(durationMs(open, NOW) / HOUR_MS).toBe(168);
+  expect(durationMs(open, at("04-21 12:01"))).toBe(0);
+});
+
+test("an attack of no length has no duration to show", () => {
+  expect(describeLength(attack(at("04-14"), at("04-14")))).toBeNull();
+});
+
+test("the end is asked for only of attacks that began in the last 30 days", () => {
+  const [recent, old] = [attack(at("03-22"), null), attack(at("03-21"), null)];
+  expect(splitOpenAttacks([old, recent], NOW).unended).toEqual([recent]);
 });
 
 test("End takes the later of now and the start", () => {

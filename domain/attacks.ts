@@ -4,12 +4,11 @@ import {
   instantOf,
   laterOf,
   offsetMsOf,
-  timestampAfter,
   type Day,
   type DayRange,
   type Timestamp,
 } from "./days";
-import { MAX_ATTACK_MS, MAX_SEVERITY } from "./limits";
+import { END_ASKED_DAYS, MAX_ATTACK_MS, MAX_SEVERITY } from "./limits";
 import type { Attack, AttackFields } from "./records";
 
 export type AttackTimes = Pick<AttackFields, "startAt" | "endAt">;
@@ -50,10 +49,13 @@ export const isPastLimit = (startAt: Timestamp, now: Timestamp) =>
 /** What the End button sets. */
 export const endingNow = (startAt: Timestamp, now: Timestamp) => laterOf(now, startAt);
 
-/** Where counting stops. An open attack counts up to now, and for 7 days at most. */
-const countedEnd = ({ startAt, endAt }: AttackTimes, now: Timestamp): Timestamp =>
-  endAt ??
-  (isPastLimit(startAt, now) ? timestampAfter(startAt, MAX_ATTACK_MS) : endingNow(startAt, now));
+/** It has no end and cannot be going on still, so it counts its first day and no hours. */
+export const isEndUnknown = ({ startAt, endAt }: AttackTimes, now: Timestamp) =>
+  endAt === null && isPastLimit(startAt, now);
+
+/** Where counting stops. An attack that may be going on still counts up to now. */
+const countedEnd = (attack: AttackTimes, now: Timestamp): Timestamp =>
+  attack.endAt ?? (isEndUnknown(attack, now) ? attack.startAt : endingNow(attack.startAt, now));
 
 export const durationMs = (attack: AttackTimes, now: Timestamp) =>
   instantOf(countedEnd(attack, now)) - instantOf(attack.startAt);
@@ -86,11 +88,14 @@ export const byStart = (a: Attack, b: Attack) =>
 
 /**
  * Sync and import can bring several open attacks together. Only the latest is ongoing, and only
- * for 7 days; the others wait to be told their end.
+ * for 7 days. `unended` are the others that are recent enough for her to remember their end.
  */
 export const splitOpenAttacks = (open: readonly Attack[], now: Timestamp) => {
   const latestFirst = [...open].sort(byStart).reverse();
   const [latest] = latestFirst;
   const ongoing = latest && !isPastLimit(latest.startAt, now) ? latest : null;
-  return { ongoing, unended: ongoing ? latestFirst.slice(1) : latestFirst };
+  const unended = latestFirst.filter(
+    (attack) => attack !== ongoing && dayOf(now) - dayOf(attack.startAt) <= END_ASKED_DAYS,
+  );
+  return { ongoing, unended };
 };

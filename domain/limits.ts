@@ -4,6 +4,8 @@ export const MAX_SEVERITY = 10;
 export const MAX_RELIEF = 3;
 export const MAX_ATTACK_DAYS = 7;
 export const MAX_ATTACK_MS = MAX_ATTACK_DAYS * DAY_MS;
+/** For how long Today asks when an attack with no end ended. */
+export const END_ASKED_DAYS = 30;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_DOSE_LENGTH = 200;

@@ -65,9 +65,9 @@ test("an attack of severity 0 and no length counts", () => {
   });
 });
 
-test("an open attack counts up to now, and one opened 20 days ago for 168 hours", () => {
+test("an open attack counts up to now, and one opened 20 days ago one day and no hours", () => {
   const attacks = [between("04-01 12:00", null), between("04-21 09:00", null)];
-  expect(figures(APRIL, attacks)).toMatchObject({ attacks: "2", attackDays: "9", hours: "171" });
+  expect(figures(APRIL, attacks)).toMatchObject({ attacks: "2", attackDays: "2", hours: "3" });
 });
 
 test("medication days follow each dose's own date", () => {

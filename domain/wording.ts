@@ -55,8 +55,12 @@ export const describeDuration = (ms: number) => {
   return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
 };
 
-export const describeLength = ({ startAt, endAt }: AttackTimes) =>
-  endAt === null ? "no end recorded" : describeDuration(Date.parse(endAt) - Date.parse(startAt));
+/** Null for an attack of no length: that is how one known only by its date is stored. */
+export const describeLength = ({ startAt, endAt }: AttackTimes) => {
+  if (endAt === null) return "no end recorded";
+  const ms = Date.parse(endAt) - Date.parse(startAt);
+  return ms === 0 ? null : describeDuration(ms);
+};
 
 const toTenths = (value: number) => Math.round(value * 10) / 10;
 

@@ -23,7 +23,7 @@ test("an attack is logged, edited and ended", async () => {
   fireEvent.changeText(screen.getByLabelText("Name"), "Sumatriptan");
   await tapId("save-name");
   await tap("End attack");
-  await see(/^Ended .* lasted [01] min$/);
+  await see(/^Ended \d/);
   expect(storedRecords("attack")).toMatchObject([
     {
       severity: 7,

@@ -70,7 +70,7 @@ const attackRows = (data: ReportData, attack: Attack, doses: readonly Dose[]) =>
     row([
       markup`${describeDate(startAt)}<br>${describeTime(startAt, uses24Hours)}${isEarlier && markup`<br>(before this range)`}`,
       endAt && at(endAt),
-      describeLength(attack),
+      describeLength(attack) ?? "",
       attack.severity,
       [listed("Symptoms", attack.symptomIds), listed("Triggers", attack.triggerIds)],
       taken,

@@ -24,7 +24,8 @@ export const Times = ({ form, problems, openState }: Props) => {
     if (problems.startAt || problems.endAt) return "When";
     if (endAt) {
       const ended = describeMomentFrom(dayOf(startAt), endAt, uses24Hours);
-      return `Ended ${ended} · lasted ${describeLength({ startAt, endAt })}`;
+      const length = describeLength({ startAt, endAt });
+      return length ? `Ended ${ended} · lasted ${length}` : `Ended ${ended}`;
     }
     if (openState === "ongoing")
       return `Ongoing for ${describeDuration(durationMs({ startAt, endAt }, now))}`;

@@ -38,7 +38,12 @@ export const DayList = ({ day, attacks }: Props) => {
           key={attack.id}
           tile={<SeverityDot band={bandOf(attack.severity)} />}
           title={`Severity ${attack.severity}`}
-          detail={`${describeMomentFrom(day, attack.startAt, uses24Hours)} · ${attack.id === ongoing?.id ? "ongoing" : describeLength(attack)}`}
+          detail={[
+            describeMomentFrom(day, attack.startAt, uses24Hours),
+            attack.id === ongoing?.id ? "ongoing" : describeLength(attack),
+          ]
+            .filter(Boolean)
+            .join(" · ")}
           testID="day-attack"
           onPress={() => navigate("Attack", { id: attack.id })}
         />

@@ -26,13 +26,18 @@ const aprilOn = async ({ database }) =>
 test.each([
   ["overnight", at("03-31 20:00"), at("04-01 06:00"), 1, 6],
   ["for all of its 7 days", at("03-25 01:00"), at("04-01 01:00"), 1, 1],
-  ["with no end", at("03-27 12:00"), null, 3, 60],
   ["east over the date line", at("03-23 23:30", "-11:00"), at("04-01 00:30", "+14:00"), 1, 0.5],
 ])("an attack that reaches into April %s gives it days and hours", async (...row) => {
   const [, startAt, endAt, attackDays, hours] = row;
   const device = await install();
   await logAttack(device, attack(startAt, endAt));
   expect(await aprilOn(device)).toMatchObject({ attacks: 0, attackDays, hours });
+});
+
+test("an old attack with no end gives the next month nothing", async () => {
+  const device = await install();
+  await logAttack(device, attack(at("03-27 12:00"), null));
+  expect(await aprilOn(device)).toMatchObject({ attacks: 0, attackDays: 0, hours: 0 });
 });
 
 test("the diary begins with its earliest record, and its times leave out deleted attacks", async () => {
