@@ -28,8 +28,12 @@ export const cycleLength = (periods: readonly PeriodSpan[], typical: TypicalLeng
   return Math.round(gaps.reduce((sum, gap) => sum + gap) / gaps.length);
 };
 
-export const periodLength = ({ start, end }: PeriodSpan, typical: TypicalLengths) =>
-  end === null ? typical.typicalPeriodLen : end - start + 1;
+/** Without an end it is the typical length, or longer if later days are logged. */
+export const periodLength = (
+  { start, end, loggedThrough = start }: PeriodSpan,
+  typical: TypicalLengths,
+) =>
+  end === null ? Math.max(typical.typicalPeriodLen, loggedThrough - start + 1) : end - start + 1;
 
 /** Null is the unknown phase. Day 1 is the day on which the period starts. */
 export const phaseOf = (cycleDay: number, periodLen: number, cycleLen: number): Phase | null => {

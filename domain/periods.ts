@@ -1,41 +1,99 @@
-import { dateOf, dayOf, type Day, type DayRange, type Timestamp } from "./days";
-import { entryProblems, type Problems } from "./problems";
-import type { Period, PeriodFields } from "./records";
+import { CYCLE_LENGTHS } from "./cycle";
+import { dateOf, dayOf, type Day, type DayRange } from "./days";
+import type { PeriodFields } from "./records";
 
-/** Bleeding that restarts this soon belongs to the same period, not to a new cycle. */
+/** Bleeding that restarts this soon after a first day is the same period, not a new cycle. */
 export const SAME_PERIOD_DAYS = 10;
+/** A period may pause for this many days and go on. */
+const MAX_CLEAR_DAYS = 1;
+/** She may enter the end that she expects. One further ahead than this is a slip. */
+export const MAX_END_AHEAD_DAYS = 10;
+
+export type PeriodDays = { start: Day; end: Day | null };
 
 /** A period as it is read: one stored row, or several that describe the same one. */
-export type PeriodSpan = { ids: string[]; start: Day; end: Day | null };
+export type PeriodSpan = PeriodDays & {
+  ids: string[];
+  /** In a period with no end, the latest day that one of its rows records. */
+  loggedThrough?: Day;
+  /** The end as it is stored, where `end` was cut because it runs into the next period. */
+  uncutEnd?: Day;
+};
 
-/** Two devices can each log the same period. They are joined on reading, never by a write. */
-export const joinPeriods = (periods: readonly Period[]): PeriodSpan[] => {
-  const rows = periods
-    .map(({ id, startDate, endDate }) => ({
-      id,
-      start: dayOf(startDate),
-      end: endDate === null ? null : dayOf(endDate),
-    }))
-    .sort((a, b) => a.start - b.start);
+export const daysOfPeriod = ({ startDate, endDate }: PeriodFields): PeriodDays => ({
+  start: dayOf(startDate),
+  end: endDate === null ? null : dayOf(endDate),
+});
+
+export const fieldsOfSpan = ({ start, end }: PeriodDays): PeriodFields => ({
+  startDate: dateOf(start),
+  endDate: end === null ? null : dateOf(end),
+});
+
+type LoggedDays = Omit<PeriodSpan, "ids">;
+
+export const lastLoggedDay = ({ start, end, loggedThrough }: LoggedDays) =>
+  end ?? loggedThrough ?? start;
+
+/** One period or two: whether bleeding from `start` on is still part of the period before it. */
+export const continuesPeriod = (period: LoggedDays, start: Day) => {
+  const sinceFirstDay = start - period.start;
+  const clearDays = start - lastLoggedDay(period) - 1;
+  return (
+    sinceFirstDay < SAME_PERIOD_DAYS ||
+    (sinceFirstDay < CYCLE_LENGTHS.min && clearDays <= MAX_CLEAR_DAYS)
+  );
+};
+
+/** The part that reaches furthest says whether the period has ended, so no end is invented. */
+const joined = (earlier: PeriodSpan, later: PeriodSpan): PeriodSpan => {
+  const lastDay = Math.max(lastLoggedDay(earlier), lastLoggedDay(later));
+  const span = { ids: [...earlier.ids, ...later.ids], start: earlier.start };
+  return earlier.end === lastDay || later.end === lastDay
+    ? { ...span, end: lastDay }
+    : { ...span, end: null, loggedThrough: lastDay };
+};
+
+/** Joins the parts that are one period. Ends are left as they are. */
+export const joinSpans = (parts: readonly PeriodSpan[]) => {
   const spans: PeriodSpan[] = [];
-  let previousStart = -Infinity;
-  for (const { id, start, end } of rows) {
-    const span = spans.at(-1);
-    if (span && (start - previousStart < SAME_PERIOD_DAYS || start <= (span.end ?? span.start))) {
-      span.ids.push(id);
-      if (end !== null || span.end !== null) span.end = Math.max(end ?? start, span.end ?? start);
+  for (const part of [...parts].sort((a, b) => a.start - b.start)) {
+    const previous = spans.at(-1);
+    if (previous && continuesPeriod(previous, part.start)) {
+      spans[spans.length - 1] = joined(previous, part);
     } else {
-      spans.push({ ids: [id], start, end });
+      spans.push(part);
     }
-    previousStart = start;
   }
   return spans;
 };
 
-export const fieldsOfSpan = ({ start, end }: Omit<PeriodSpan, "ids">): PeriodFields => ({
-  startDate: dateOf(start),
-  endDate: end === null ? null : dateOf(end),
-});
+const cutBefore = (span: PeriodSpan, next?: PeriodSpan): PeriodSpan =>
+  next && span.end !== null && span.end >= next.start
+    ? { ...span, end: next.start - 1, uncutEnd: span.end }
+    : span;
+
+/**
+ * Stored rows as periods, earliest first. Two devices can log the same period, and an end can be
+ * mistyped, so rows are joined and cut on reading, never by a write.
+ */
+export const joinPeriods = (rows: readonly (PeriodFields & { id: string })[]): PeriodSpan[] =>
+  joinSpans(rows.map((row) => ({ ids: [row.id], ...daysOfPeriod(row) }))).map(
+    (span, index, spans) => cutBefore(span, spans[index + 1]),
+  );
+
+/** The latest period, while it has no end and is recent enough to be still going. */
+export const runningPeriod = (periods: readonly PeriodSpan[], today: Day) => {
+  const latest = periods.at(-1);
+  return latest?.end === null && today - latest.start < SAME_PERIOD_DAYS ? latest : null;
+};
+
+export const endsTooFarAhead = ({ end }: PeriodDays, today: Day) =>
+  end !== null && end - today > MAX_END_AHEAD_DAYS;
+
+/** Whether a period's end reaches the start of a later one that is not part of it. */
+export const runsIntoAnother = (period: PeriodDays, others: readonly PeriodDays[]) =>
+  others.some(({ start }) => start <= lastLoggedDay(period) && !continuesPeriod(period, start));
 
 /** The days to shade. Without an end that is the typical length, cut at today and the next start. */
 export const bleedingDays = (
@@ -43,45 +101,8 @@ export const bleedingDays = (
   typicalLength: number,
   today: Day,
 ): DayRange[] =>
-  spans.map(({ start, end }, index) => {
+  spans.map((span, index) => {
     const nextStart = spans[index + 1]?.start ?? Infinity;
-    const assumedEnd = Math.min(start + typicalLength - 1, Math.max(today, start), nextStart - 1);
-    return { from: start, to: end ?? assumedEnd };
+    const assumedEnd = Math.min(span.start + typicalLength - 1, today, nextStart - 1);
+    return { from: span.start, to: span.end ?? Math.max(assumedEnd, lastLoggedDay(span)) };
   });
-
-export const periodProblems = (
-  fields: PeriodFields,
-  others: readonly PeriodSpan[],
-  now: Timestamp,
-  entered?: Partial<PeriodFields>,
-): Problems => {
-  const start = dayOf(fields.startDate);
-  const end = dayOf(fields.endDate ?? fields.startDate);
-  const overlapping = others.some(
-    (other) => other.start <= end && start <= (other.end ?? other.start),
-  );
-  return {
-    ...(overlapping && { startDate: "These days overlap a period that is already logged." }),
-    ...entryProblems("period", fields, now, entered),
-  };
-};
-
-/** The period that an entry is close enough to extend, and what that period would become. */
-export const extensionFor = (
-  fields: PeriodFields,
-  others: readonly PeriodSpan[],
-  typicalLength: number,
-) => {
-  const entry = {
-    start: dayOf(fields.startDate),
-    end: fields.endDate ? dayOf(fields.endDate) : null,
-  };
-  const near = others.find((other) => Math.abs(other.start - entry.start) <= SAME_PERIOD_DAYS);
-  if (!near) return null;
-  const [first, second] = near.start < entry.start ? [near, entry] : [entry, near];
-  // With no end known, the typical length may already cover the later start.
-  const covered = first.end === null && second.start < first.start + typicalLength;
-  const end = second.end ?? (covered ? null : second.start);
-  const latestEnd = end === null ? null : Math.max(end, first.end ?? end);
-  return { span: near, fields: fieldsOfSpan({ start: first.start, end: latestEnd }) };
-};

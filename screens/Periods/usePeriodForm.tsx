@@ -3,21 +3,15 @@ import { useEffect, useMemo, useRef } from "react";
 
 import { Dialog } from "@/components/dialogs/Dialog";
 import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
-import {
-  SAME_PERIOD_DAYS,
-  extensionFor,
-  fieldsOfSpan,
-  periodProblems,
-  type PeriodSpan,
-} from "@/domain/periods";
+import { joinedWith, periodProblems } from "@/domain/periodEntry";
+import { daysOfPeriod, fieldsOfSpan, type PeriodSpan } from "@/domain/periods";
+import { describePeriod } from "@/domain/periodWording";
 import type { PeriodFields } from "@/domain/records";
-import { describeDay } from "@/domain/wording";
 import { addPeriod, currentPeriods, updatePeriod } from "@/hooks/diary/periods";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { currentTime, useToday } from "@/store/clock";
 import { showDialog } from "@/store/dialog";
-import { usePreferences } from "@/store/preferences";
 import { changedFields, isEmpty } from "@/utils/fields";
 
 export type PeriodFormApi = ReturnType<typeof usePeriodForm>["form"];
@@ -50,23 +44,21 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
       const changes = changedFields(base, value);
       if (span && isEmpty(changes)) return leave();
 
-      const isNewStart = !span || "startDate" in changes;
-      const extension =
-        isNewStart && extensionFor(value, others(), usePreferences.getState().typicalPeriodLen);
+      const extension = joinedWith(daysOfPeriod(value), others());
       if (!extension) {
         await (span ? updatePeriod(span.ids, value, changes) : addPeriod(value));
         return onSaved();
       }
-      const ids = [...extension.span.ids, ...(span?.ids ?? [])];
+      const ids = [...extension.ids, ...(span?.ids ?? [])];
       showDialog(
         <Dialog
           title="Is this the same period?"
-          message={`One that began on ${describeDay(extension.span.start)} is within ${SAME_PERIOD_DAYS} days of it.`}
+          message={`It will be saved as one period, ${describePeriod(extension)}.`}
           choices={[
             {
               label: "Extend that period",
               kind: "main",
-              run: () => updatePeriod(ids, extension.fields).then(onSaved),
+              run: () => updatePeriod(ids, fieldsOfSpan(extension)).then(onSaved),
             },
           ]}
         />,
