@@ -14,7 +14,7 @@ const layoutFaults = () => {
   const targets =
     "button, input, select, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]";
   const small = shown(targets).filter(({ element, box }) => {
-    const sharesItsRow = /^(severity-|day-2)/.test(element.dataset.testid ?? "");
+    const sharesItsRow = /^(severity-|day-2|week-2)/.test(element.dataset.testid ?? "");
     return box.height < 47.5 || box.width < (sharesItsRow ? 24 : 47.5);
   });
   const clipped = shown("[dir=auto]").filter(

@@ -20,6 +20,7 @@ export const TYPE_SCALE = {
   small: { font: "Figtree-Regular", size: 14, maxScale: 2 },
   cell: { font: "Figtree-Medium", size: 15, maxScale: 1.25 },
   cellNote: { font: "Figtree-Medium", size: 12, maxScale: 1.25 },
+  axis: { font: "Figtree-Medium", size: 12, maxScale: 1.05 },
 } satisfies Record<string, TypeStep>;
 
 export type TypeName = keyof typeof TYPE_SCALE;

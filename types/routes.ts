@@ -2,8 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 
 export type TabRoutes = {
   Today: undefined;
-  /** New params, even empty ones, turn the calendar to the present month. */
-  History: object | undefined;
+  /** New params turn the calendar to their `date`, or without one to today. */
+  History: { date?: string } | undefined;
   Insights: undefined;
 };
 

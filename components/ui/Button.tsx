@@ -40,7 +40,9 @@ export const Button = ({ label, spokenLabel, kind = "main", style, onPress, ...r
   );
 };
 
-const useStyles = themedStyles((colors) => ({
+const outline = (borderColor: string) => ({ borderWidth: 1.5, borderColor });
+
+const useStyles = themedStyles((colors, { isCalm }) => ({
   button: {
     minWidth: TARGET_SIZE,
     justifyContent: "center",
@@ -49,7 +51,8 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 8,
   },
   main: { minHeight: 56, backgroundColor: colors.action },
-  soft: { backgroundColor: colors.accentWash },
+  // Calm Mode's fills are too alike to tell apart, so there only the main button has one.
+  soft: isCalm ? outline(colors.line) : { backgroundColor: colors.accentWash },
   plain: {},
-  caution: { backgroundColor: colors.cautionWash },
+  caution: isCalm ? outline(colors.line) : { backgroundColor: colors.cautionWash },
 }));

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { LARGE_TEXT_SCALE, TARGET_SIZE, themedStyles } from "@/theme/look";
+import { themedStyles } from "@/theme/look";
 
 import { AppText } from "./AppText";
 import { Glyph, type Icon } from "./Glyph";
 import { NextIcon } from "./icons";
 import { Tappable } from "./Tappable";
-
-const GLYPH_TONES = { accentWash: "accent", periodWash: "period", cautionWash: "caution" } as const;
+import { Tile, type Wash } from "./Tile";
 
 type Props = {
   title: string;
@@ -17,20 +16,22 @@ type Props = {
   /** An icon, or something else to put on the tile. */
   icon?: Icon;
   tile?: ReactNode;
-  wash?: keyof typeof GLYPH_TONES;
+  wash?: Wash;
   testID?: string;
   onPress(): void;
+  /** More lines, under the detail. */
+  children?: ReactNode;
 };
 
 /** A card with a tile at its left that opens another screen. */
 export const TileCard = (props: Props) => {
-  const { title, detail, detailID, icon, tile, wash = "accentWash", testID, onPress } = props;
+  const { title, detail, detailID, icon, tile, wash, testID, onPress, children } = props;
   const styles = useStyles();
   return (
     <Tappable style={styles.card} testID={testID} onPress={() => onPress()}>
-      <View style={[styles.tile, styles[wash]]}>
-        {icon ? <Glyph icon={icon} tone={GLYPH_TONES[wash]} /> : tile}
-      </View>
+      <Tile icon={icon} wash={wash}>
+        {tile}
+      </Tile>
       <View style={styles.text}>
         <AppText type="strong">{title}</AppText>
         {detail && (
@@ -38,13 +39,14 @@ export const TileCard = (props: Props) => {
             {detail}
           </AppText>
         )}
+        {children}
       </View>
       <Glyph icon={NextIcon} tone="quietInk" size={20} />
     </Tappable>
   );
 };
 
-const useStyles = themedStyles((colors, { textScale }) => ({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: "row",
     alignItems: "center",
@@ -53,16 +55,5 @@ const useStyles = themedStyles((colors, { textScale }) => ({
     borderRadius: 16,
     backgroundColor: colors.card,
   },
-  tile: {
-    display: textScale < LARGE_TEXT_SCALE ? "flex" : "none",
-    width: TARGET_SIZE,
-    height: TARGET_SIZE,
-    borderRadius: 12,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  accentWash: { backgroundColor: colors.accentWash },
-  periodWash: { backgroundColor: colors.periodWash },
-  cautionWash: { backgroundColor: colors.cautionWash },
   text: { flex: 1, gap: 2 },
 }));

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -7,7 +7,7 @@ import { MonthBar } from "@/components/diary/MonthBar";
 import { Page } from "@/components/ui/Page";
 import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "@/domain/days";
 import { attacksTouching } from "@/domain/statistics";
-import { useAttacksNear } from "@/hooks/diary/calendar";
+import { useMonthEntries } from "@/hooks/diary/calendar";
 import { useChosenMonth } from "@/hooks/useChosenMonth";
 import { useNow } from "@/store/clock";
 import type { TabRoutes } from "@/types/routes";
@@ -20,31 +20,34 @@ const SWIPE_DISTANCE = 48;
 
 type Props = BottomTabScreenProps<TabRoutes, "History">;
 
+/** In the preview the date comes from the address, where anything can be typed. */
+const dayAskedFor = (params: TabRoutes["History"]) => {
+  const day = dayOf(params?.date ?? "");
+  return Number.isInteger(day) ? day : null;
+};
+
 export const History = ({ route }: Props) => {
   const now = useNow();
   const today = dayOf(now);
-  const { month, step } = useChosenMonth(route.params);
-  const [tappedDay, setTappedDay] = useState<Day | null>(null);
-  const shown = useAttacksNear(rangeOfMonths(month));
+  const visit = route.params;
+  const askedDay = dayAskedFor(visit);
+  const { month, step } = useChosenMonth(visit, monthOf(askedDay ?? today));
+  const [tap, setTap] = useState<{ day: Day; visit: typeof visit }>();
+  const shown = useMonthEntries(month);
 
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-20, 20])
-        .failOffsetY([-20, 20])
-        .onEnd(({ translationX }, isComplete) => {
-          if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
-            step(translationX < 0 ? 1 : -1);
-        }),
-    [step],
-  );
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-20, 20])
+    .onEnd(({ translationX }, isComplete) => {
+      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE) step(translationX < 0 ? 1 : -1);
+    });
 
   // The month turns with its attacks, so a grid never shows another month's dots.
-  const shownMonth = shown ? monthOf(shown.range.from) : month;
+  const shownMonth = shown?.month ?? month;
   const range = rangeOfMonths(shownMonth);
-  const chosenDay =
-    [tappedDay, today].find((day) => day !== null && includesDay(range, day)) ?? range.from;
+  const wantedDay = tap && tap.visit === visit ? tap.day : (askedDay ?? today);
+  const chosenDay = [wantedDay, today].find((day) => includesDay(range, day)) ?? range.from;
 
   return (
     <Page
@@ -54,11 +57,10 @@ export const History = ({ route }: Props) => {
           <View collapsable={false}>
             {shown && (
               <Calendar
-                month={shownMonth}
+                month={range}
                 attacks={shown.attacks}
-                now={now}
                 chosenDay={chosenDay}
-                onChoose={setTappedDay}
+                onChoose={(day) => setTap({ day, visit })}
               />
             )}
             <Legend />
@@ -70,6 +72,7 @@ export const History = ({ route }: Props) => {
         <DayList
           day={chosenDay}
           attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
+          doses={shown.doses}
         />
       )}
     </Page>

@@ -4,13 +4,13 @@ import { CycleQuestions } from "@/components/diary/CycleQuestions";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { CalmIcon } from "@/components/ui/icons";
 import { Note } from "@/components/ui/Note";
 import { Page } from "@/components/ui/Page";
 import { TitleBar } from "@/components/ui/TitleBar";
 import { DISCLAIMER } from "@/domain/wording";
 import { setPreferences } from "@/store/preferences";
+
+import { Greeting } from "./components/Greeting";
 
 export const Onboarding = () => {
   const [hasRead, setHasRead] = useState(false);
@@ -24,11 +24,7 @@ export const Onboarding = () => {
           <Button label="Continue" testID="onboarding-continue" onPress={() => setHasRead(true)} />
         }
       >
-        <EmptyState
-          icon={CalmIcon}
-          title="A quiet migraine diary"
-          detail="Log an attack in two taps. What you write stays on this device, and in your own iCloud if you sync or back up."
-        />
+        <Greeting />
         <Card title="Not medical advice">
           <AppText>{DISCLAIMER}</AppText>
         </Card>

@@ -2,17 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 
 import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
 import { IconButton } from "@/components/ui/IconButton";
-import { PeriodIcon, ReportIcon, SettingsIcon } from "@/components/ui/icons";
+import { ReportIcon, SettingsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TileCard } from "@/components/ui/TileCard";
 import { TitleBar } from "@/components/ui/TitleBar";
+import { monthOf, rangeOfMonths } from "@/domain/days";
 import { describeDay } from "@/domain/wording";
+import { useAttacksNear } from "@/hooks/diary/calendar";
 import { useToday } from "@/store/clock";
 import { useTypicalLengths } from "@/store/preferences";
 import { LARGE_TEXT_SCALE, useLook } from "@/theme/look";
 
-import { CycleStatus } from "./components/CycleStatus";
+import { CycleCard } from "./components/CycleCard";
 import { InsightsCard } from "./components/InsightsCard";
+import { LastWeek } from "./components/LastWeek";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";
 import { OpenAttacks } from "./components/OpenAttacks";
@@ -20,32 +23,31 @@ import { OpenAttacks } from "./components/OpenAttacks";
 export const Today = () => {
   const { navigate } = useNavigation();
   const today = useToday();
-  const hasLargeText = useLook().textScale >= LARGE_TEXT_SCALE;
+  const { textScale, isCalm } = useLook();
   const typical = useTypicalLengths();
+
+  const week = { from: today - 6, to: today };
+  const month = rangeOfMonths(monthOf(today));
+  // One query serves the week and the month, since launch waits for it.
+  const attacks = useAttacksNear({ from: Math.min(week.from, month.from), to: month.to })?.attacks;
+
   return (
     <Page
       header={
         <TitleBar
-          title={describeDay(today, hasLargeText ? "ddd D MMM" : "ddd D MMMM")}
+          title={describeDay(today, textScale >= LARGE_TEXT_SCALE ? "ddd D MMM" : "ddd D MMMM")}
           right={
             <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigate("Settings")} />
           }
         />
       }
-      lead={typical && <CycleStatus today={today} typical={typical} />}
+      lead={!isCalm && <LastWeek week={week} attacks={attacks} />}
       footer={<LogButton />}
     >
       <OpenAttacks />
       <SyncQuestionCard />
-      <MonthCard today={today} />
-      {typical && (
-        <TileCard
-          icon={PeriodIcon}
-          wash="periodWash"
-          title="Log period"
-          onPress={() => navigate("Periods")}
-        />
-      )}
+      {typical && <CycleCard today={today} typical={typical} />}
+      <MonthCard month={month} attacks={attacks} />
       <InsightsCard />
       <TileCard
         icon={ReportIcon}

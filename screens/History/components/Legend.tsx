@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import { SeverityDot } from "@/components/diary/SeverityDot";
@@ -7,7 +6,7 @@ import { SEVERITY_BANDS, bandOf } from "@/domain/attacks";
 import { usePreferences } from "@/store/preferences";
 import { themedStyles } from "@/theme/look";
 
-export const Legend = memo(function Legend() {
+export const Legend = () => {
   const styles = useStyles();
   const tracksCycle = usePreferences(({ cycleTracking }) => cycleTracking);
   const entries = [
@@ -29,7 +28,7 @@ export const Legend = memo(function Legend() {
       ))}
     </View>
   );
-});
+};
 
 const useStyles = themedStyles((colors) => ({
   legend: {
@@ -38,7 +37,9 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     columnGap: 14,
     rowGap: 4,
-    padding: 12,
+    paddingHorizontal: 12,
+    paddingTop: 4,
+    paddingBottom: 12,
   },
   entry: { flexDirection: "row", alignItems: "center", gap: 5 },
   period: { width: 16, height: 16, borderRadius: 8, backgroundColor: colors.periodWash },

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { DayCell } from "@/components/diary/DayCell";
+import { WeekdayNames } from "@/components/diary/WeekdayNames";
+import { calendarOf, dateOf, type Day, type DayRange } from "@/domain/days";
+import type { Attack } from "@/domain/records";
+import { useDayMarks } from "@/hooks/useDayMarks";
+
+type Props = { week: DayRange; attacks?: Attack[] };
+
+/** The seven days up to today. Each opens that day in History. */
+export const LastWeek = ({ week, attacks }: Props) => {
+  const { navigate } = useNavigation();
+  const days = useDayMarks(week, attacks ?? []);
+  const open = (day: Day) => navigate("Tabs", { screen: "History", params: { date: dateOf(day) } });
+  return (
+    <View style={styles.strip} testID="week-strip">
+      <WeekdayNames firstWeekday={calendarOf(week.from).day()} />
+      {days.map((marks) => (
+        <DayCell key={marks.day} {...marks} handle="week" onChoose={open} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: 8, marginBottom: 6 },
+});
