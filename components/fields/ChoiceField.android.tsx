@@ -21,7 +21,7 @@ export const ChoiceField = ({ label, options, value, problem, onChange }: Choice
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
           dropdownIconColor={colors.quietInk}
-          style={{ color: colors.ink }}
+          style={{ color: value ? colors.ink : colors.quietInk }}
         >
           {options.map((option) => (
             <Picker.Item key={option.value} {...option} style={{ fontSize }} />

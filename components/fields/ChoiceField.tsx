@@ -12,7 +12,13 @@ export const ChoiceField = ({ label, options, value, problem, onChange }: Choice
   const text = options.find((option) => option.value === value)?.label ?? "";
   return (
     <FieldFrame label={label} problem={problem}>
-      <PickerButton label={label} text={text} isOpen={isOpen} onPress={() => setIsOpen(!isOpen)} />
+      <PickerButton
+        label={label}
+        text={text}
+        isUnset={!value}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
       {isOpen && (
         <Picker
           selectedValue={value}

@@ -15,7 +15,7 @@ export const ChoiceField = ({ label, options, value, problem, onChange }: Choice
         selectedValue={value}
         onValueChange={(chosen) => onChange(chosen)}
         dropdownIconColor={colors.quietInk}
-        style={[styles.box, styles.text]}
+        style={[styles.box, styles.text, !value && styles.unset]}
       >
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />

@@ -7,7 +7,8 @@ import type { DateInputProps } from "./types";
 import { fromPickerDate, toPickerDate } from "./wallClock";
 
 /** Android has one dialog for the date and another for the time. */
-export const DateInput = ({ label, withTime, value, text, suggest, onChange }: DateInputProps) => {
+export const DateInput = (props: DateInputProps) => {
+  const { label, withTime, value, text, suggest, beside, onChange } = props;
   const { uses24Hours } = useDeviceCalendar();
 
   const open = (mode: "date" | "time", from: Date) =>
@@ -23,6 +24,8 @@ export const DateInput = ({ label, withTime, value, text, suggest, onChange }: D
     <PickerButton
       label={label}
       text={text}
+      isUnset={value === null}
+      beside={beside}
       onPress={() => open("date", toPickerDate(value ?? suggest()))}
     />
   );

@@ -1,14 +1,17 @@
 import { useState, type SyntheticEvent } from "react";
+import { View } from "react-native";
 
 import { TARGET_SIZE, useLook } from "@/theme/look";
 import { typeStyle } from "@/theme/typeScale";
 
+import { useInputStyles } from "./FieldFrame";
 import type { DateInputProps } from "./types";
 
 /** The browser's input cannot wrap its text, so it grows less than other text does. */
 const MAX_TEXT_SCALE = 1.1;
 
-export const DateInput = ({ label, withTime, value, onChange }: DateInputProps) => {
+export const DateInput = ({ label, withTime, value, beside, onChange }: DateInputProps) => {
+  const styles = useInputStyles();
   const { colors, textScale } = useLook();
   const { fontFamily, fontSize } = typeStyle("body", Math.min(textScale, MAX_TEXT_SCALE));
   // A year passes through 0002 and 0020 while it is typed; the form is only told "not yet".
@@ -22,26 +25,30 @@ export const DateInput = ({ label, withTime, value, onChange }: DateInputProps) 
 
   const time = withTime ? "T00:00" : "";
   return (
-    <input
-      type={withTime ? "datetime-local" : "date"}
-      aria-label={label}
-      min={`1900-01-01${time}`}
-      max={`9999-12-31${time}`}
-      value={value === "" ? unfinished : (value ?? "")}
-      onChange={report}
-      onBlur={report}
-      style={{
-        boxSizing: "border-box",
-        width: "100%",
-        minHeight: TARGET_SIZE,
-        padding: "8px 10px",
-        border: `1px solid ${colors.line}`,
-        borderRadius: 12,
-        background: colors.page,
-        color: value === null ? colors.quietInk : colors.ink,
-        fontFamily,
-        fontSize,
-      }}
-    />
+    <View style={styles.row}>
+      <input
+        type={withTime ? "datetime-local" : "date"}
+        aria-label={label}
+        min={`1900-01-01${time}`}
+        max={`9999-12-31${time}`}
+        value={value === "" ? unfinished : (value ?? "")}
+        onChange={report}
+        onBlur={report}
+        style={{
+          boxSizing: "border-box",
+          flex: 1,
+          minWidth: 0,
+          minHeight: TARGET_SIZE,
+          padding: "8px 10px",
+          border: `1px solid ${colors.line}`,
+          borderRadius: 12,
+          background: colors.page,
+          color: value === null ? colors.quietInk : colors.ink,
+          fontFamily,
+          fontSize,
+        }}
+      />
+      {beside}
+    </View>
   );
 };

@@ -6,12 +6,13 @@ import { Problem } from "@/components/ui/Problem";
 import { TARGET_SIZE, themedStyles } from "@/theme/look";
 import { typeStyle } from "@/theme/typeScale";
 
-type Props = { label: string; problem?: string; children: ReactNode };
+type Props = { label: string; note?: string; problem?: string; children: ReactNode };
 
-export const FieldFrame = ({ label, problem, children }: Props) => (
+export const FieldFrame = ({ label, note, problem, children }: Props) => (
   <View style={layout.frame}>
     <Note>{label}</Note>
     {children}
+    {note && <Note>{note}</Note>}
     <Problem message={problem} />
   </View>
 );
@@ -20,6 +21,8 @@ const layout = StyleSheet.create({ frame: { gap: 6 } });
 
 /** The look that every kind of input shares. */
 export const useInputStyles = themedStyles((colors, { textScale }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: 4 },
+  fill: { flex: 1 },
   box: {
     minHeight: TARGET_SIZE,
     justifyContent: "center",
@@ -31,5 +34,6 @@ export const useInputStyles = themedStyles((colors, { textScale }) => ({
     backgroundColor: colors.page,
   },
   text: { ...typeStyle("body", textScale), color: colors.ink },
+  unset: { color: colors.quietInk },
   tall: { minHeight: 120, maxHeight: 220, textAlignVertical: "top" },
 }));

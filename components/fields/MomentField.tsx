@@ -1,8 +1,12 @@
-import { Button } from "@/components/ui/Button";
-import { timestampFromWallClock } from "@/domain/days";
+import { useState } from "react";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { ClearIcon } from "@/components/ui/icons";
+import { describeClock, isOnOtherClock, readOnClockOf } from "@/domain/clocks";
+import type { Timestamp } from "@/domain/days";
 import { describeDate, describeMoment } from "@/domain/wording";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
-import { currentTime } from "@/store/clock";
+import { useNow } from "@/store/clock";
 
 import { DateInput } from "./DateInput";
 import { FieldFrame } from "./FieldFrame";
@@ -14,35 +18,57 @@ type Props = {
   dateOnly?: boolean;
   /** Makes the field optional. It gives the value at which its picker starts. */
   suggest?(): string;
+  /** Settles which of the two is meant in the hour that autumn repeats. */
+  notBefore?: Timestamp;
   problem?: string;
   onChange(value: string | null): void;
 };
 
-/** Shows a time as it was written, and reads a changed one in the device's zone on that date. */
-export const MomentField = ({ label, value, dateOnly, suggest, problem, onChange }: Props) => {
+/** Shows a time as it was written, and reads a changed one on that same clock. */
+export const MomentField = (props: Props) => {
+  const { label, value, dateOnly, suggest, notBefore, problem, onChange } = props;
   const { uses24Hours } = useDeviceCalendar();
+  const now = useNow();
+  // A value passes through blanks and other dates while it is typed, and must keep its clock.
+  const [edit, setEdit] = useState<{ from: string; to: string | null }>();
+  const suggestion = () => suggest?.() || now;
+  const original = edit?.to === value ? edit.from : value || suggestion();
+
   const digitsOf = (text: string) => text.slice(0, dateOnly ? 10 : 16);
   const describe = dateOnly ? describeDate : describeMoment;
+
+  const change = (digits: string | null) => {
+    if (digits === (value && digitsOf(value))) return;
+    const to = digits && !dateOnly ? readOnClockOf(original, digits, notBefore) : digits;
+    setEdit({ from: original, to });
+    onChange(to);
+  };
+
+  const clock = !dateOnly && isOnOtherClock(original) && describeClock(original);
   return (
-    <FieldFrame label={suggest ? `${label} (optional)` : label} problem={problem}>
+    <FieldFrame
+      label={suggest ? `${label} (optional)` : label}
+      note={clock ? `On the clock where it was recorded, ${clock}` : undefined}
+      problem={problem}
+    >
       <DateInput
         label={label}
         withTime={!dateOnly}
         value={value && digitsOf(value)}
         text={value ? describe(value, uses24Hours) : "Not set"}
-        suggest={() => digitsOf((suggest ?? currentTime)())}
-        onChange={(digits) =>
-          onChange(digits && !dateOnly ? timestampFromWallClock(digits) : digits)
+        suggest={() => digitsOf(suggestion())}
+        beside={
+          suggest &&
+          value !== null && (
+            <IconButton
+              icon={ClearIcon}
+              label={`Remove ${label.toLowerCase()}`}
+              onPress={() => change(null)}
+            />
+          )
         }
+        onChange={change}
       />
-      {suggest && value !== null && (
-        <Button
-          label={`Remove ${label.toLowerCase()}`}
-          kind="plain"
-          style={{ alignSelf: "flex-start", marginLeft: -16 }}
-          onPress={() => onChange(null)}
-        />
-      )}
     </FieldFrame>
   );
 };

@@ -1,23 +1,38 @@
-import { Keyboard } from "react-native";
+import type { ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Tappable } from "@/components/ui/Tappable";
 
 import { useInputStyles } from "./FieldFrame";
 
-type Props = { label: string; text: string; isOpen?: boolean; onPress(): void };
+type Props = {
+  label: string;
+  text: string;
+  /** The text stands in for a value, and must not look like one. */
+  isUnset: boolean;
+  isOpen?: boolean;
+  beside?: ReactNode;
+  onPress(): void;
+};
 
 /** Shows a field's value, and opens the system's picker for it. */
-export const PickerButton = ({ label, text, isOpen, onPress }: Props) => (
-  <Tappable
-    aria-label={`${label}: ${text}`}
-    aria-expanded={isOpen}
-    style={useInputStyles().box}
-    onPress={() => {
-      Keyboard.dismiss();
-      onPress();
-    }}
-  >
-    <AppText tone={isOpen ? "accent" : "ink"}>{text}</AppText>
-  </Tappable>
-);
+export const PickerButton = ({ label, text, isUnset, isOpen, beside, onPress }: Props) => {
+  const styles = useInputStyles();
+  return (
+    <View style={styles.row}>
+      <Tappable
+        aria-label={`${label}: ${text}`}
+        aria-expanded={isOpen}
+        style={[styles.box, styles.fill]}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+      >
+        <AppText tone={isUnset ? "quietInk" : isOpen ? "accent" : "ink"}>{text}</AppText>
+      </Tappable>
+      {beside}
+    </View>
+  );
+};

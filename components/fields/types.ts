@@ -1,6 +1,9 @@
+import type { ReactNode } from "react";
+
 export type ChoiceProps = {
   label: string;
   options: { value: string; label: string }[];
+  /** "" is the option that asks for a choice. */
   value: string;
   problem?: string;
   onChange(value: string): void;
@@ -15,6 +18,8 @@ export type DateInputProps = {
   text: string;
   /** Where a picker starts when there is no value. */
   suggest(): string;
+  /** A button at the right of the value. */
+  beside: ReactNode;
   /** "" is an entry that is not a whole date yet; null is none. */
   onChange(value: string | null): void;
 };
