@@ -1,7 +1,14 @@
 import { dayOf, instantOf, type Day, type PlainDate, type Timestamp } from "./days";
 import { FUTURE_SLACK_MS } from "./limits";
-import { schemaOf, type FieldsOf, type PeriodFields, type RecordKind } from "./records";
-import { END_BEFORE_START, plainDate } from "./schemas";
+import {
+  schemaOf,
+  type FieldsOf,
+  type PeriodFields,
+  type RecordKind,
+  type TagFields,
+} from "./records";
+import { END_BEFORE_START, NAME_MISSING, plainDate } from "./schemas";
+import { visibleName } from "./tags";
 
 /** A message for each field that has a fault. */
 export type Problems = Record<string, string>;
@@ -33,6 +40,9 @@ const futureProblems = (entered: Times, now: Timestamp): Problems => {
   return problems;
 };
 
+export const nameProblems = ({ name }: { name?: string }): Problems =>
+  typeof name === "string" && !visibleName(name) ? { name: NAME_MISSING } : {};
+
 /**
  * The faults of a record that is being entered, by form or by file. Only the `entered` fields are
  * held against the clock: a time that another device stored must not block an edit to the notes.
@@ -43,7 +53,10 @@ export const entryProblems = <Kind extends RecordKind>(
   now: Timestamp,
   entered: Partial<FieldsOf[Kind]> = fields,
 ): Problems => {
-  const problems = futureProblems(entered as Times, now);
+  const problems =
+    kind === "tag"
+      ? nameProblems(entered as Partial<TagFields>)
+      : futureProblems(entered as Times, now);
   for (const issue of schemaOf(kind).safeParse(fields).error?.issues ?? []) {
     problems[String(issue.path[0])] ??= issue.message;
   }

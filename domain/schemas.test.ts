@@ -2,6 +2,7 @@ import { expect, test } from "@jest/globals";
 
 import { at, attack, day } from "./examples.test.support";
 import { entryProblems, rangeProblems } from "./problems";
+import { tagSchema } from "./schemas";
 
 const NOW = at("04-21 12:00");
 const problemsOf = (fields) =>
@@ -59,4 +60,10 @@ test.each([
   ["", "2026-04-01", { from: "Choose a date." }],
 ])("a report from %j to %j has the faults %j", (from, to, problems) => {
   expect(rangeProblems({ from, to }, day("04-21"))).toEqual(problems);
+});
+
+test("a name that shows nothing is refused on entry, though a stored one is still read", () => {
+  const unseen = { kind: "symptom", name: "\u200b", archived: false };
+  expect(entryProblems("tag", unseen, NOW)).toEqual({ name: "Type a name." });
+  expect(tagSchema.safeParse(unseen).success).toBe(true);
 });

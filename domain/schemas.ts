@@ -20,6 +20,7 @@ import { describeCount } from "./wording";
 const isPlausibleYear = (value: string) => value >= "1900";
 const YEAR_MESSAGE = "Check the year.";
 export const END_BEFORE_START = "The end can’t be before the start.";
+export const NAME_MISSING = "Type a name.";
 const TIME_MESSAGE = "Choose a date and a time.";
 
 const timestamp = z.iso
@@ -81,7 +82,7 @@ export const periodSchema = z
 export const tagSchema = z.object({
   kind: z.enum(TAG_KINDS, "The kind is symptom, trigger or medication."),
   name: text("A name", MAX_NAME_LENGTH)
-    .min(1, "Type a name.")
+    .min(1, NAME_MISSING)
     .refine((name) => !name.includes(";"), "A name can’t hold a semicolon."),
   archived: z.boolean(),
 });

@@ -33,9 +33,15 @@ export const withStarters = (stored: readonly Tag[]): Tag[] => [
   ...stored,
 ];
 
+/** Characters that take no room: zero-width spaces and joiners, direction marks and fillers. */
+const UNSEEN =
+  /[\u00ad\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufeff\uffa0]/g;
+
+export const visibleName = (name: string) => name.replace(UNSEEN, "").trim();
+
 /** Going through upper case makes "ß" and "SS", or the two Greek sigmas, compare equal. */
 export const tagKey = (kind: string, name: string) =>
-  `${kind}:${name.trim().normalize("NFKC").toUpperCase().toLowerCase()}`;
+  `${kind}:${visibleName(name).normalize("NFKC").toUpperCase().toLowerCase()}`;
 
 /** A tag as it is read. Two devices can each add the same name; those rows read as one. */
 export type ListedTag = Omit<Tag, "updatedAt"> & { ids: string[] };

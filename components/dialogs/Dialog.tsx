@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -25,6 +25,8 @@ type Props = {
   title: string;
   message?: string;
   choices: Choice[];
+  /** What has been entered in the dialog. When it changes, the last failure no longer applies. */
+  entry?: string;
   cancelLabel?: string;
   onCancel?(): void;
   children?: ReactNode;
@@ -32,10 +34,11 @@ type Props = {
 
 /** Every question that the app asks. Pass it to `showDialog`. */
 export const Dialog = (props: Props) => {
-  const { title, message, choices, cancelLabel = "Cancel", onCancel, children } = props;
+  const { title, message, choices, entry, cancelLabel = "Cancel", onCancel, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const action = useAction();
+  const [triedEntry, setTriedEntry] = useState(entry);
 
   const cancel = useCallback(() => {
     closeDialog();
@@ -45,6 +48,7 @@ export const Dialog = (props: Props) => {
 
   const choose = (run: Choice["run"]) =>
     action.run(async () => {
+      setTriedEntry(entry);
       const { serial } = useDialog.getState();
       await run();
       // The choice may have put up the next question.
@@ -67,7 +71,7 @@ export const Dialog = (props: Props) => {
           </AppText>
           {message && <AppText tone="quietInk">{message}</AppText>}
           {children}
-          <Problem message={action.problem} />
+          <Problem message={entry === triedEntry ? action.problem : undefined} />
           <View style={styles.choices}>
             {choices.map(({ run, kind = "soft", ...button }) => (
               <Button key={button.label} kind={kind} onPress={() => choose(run)} {...button} />

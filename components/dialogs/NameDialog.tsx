@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { TextField } from "@/components/fields/TextField";
+import { MAX_NAME_LENGTH } from "@/domain/limits";
 import type { TagKind } from "@/domain/tags";
 import { addTag } from "@/hooks/diary/tags";
 import { showDialog } from "@/store/dialog";
@@ -11,17 +12,11 @@ type Props = {
   title: string;
   initial?: string;
   saveLabel: string;
-  otherChoices?: Choice[];
+  otherChoices?(name: string): Choice[];
   onSave(name: string): Promise<unknown>;
 };
 
-export const NameDialog = ({
-  title,
-  initial = "",
-  saveLabel,
-  otherChoices = [],
-  onSave,
-}: Props) => {
+export const NameDialog = ({ title, initial = "", saveLabel, otherChoices, onSave }: Props) => {
   const [name, setName] = useState(initial);
   const save: Choice = {
     label: saveLabel,
@@ -30,9 +25,10 @@ export const NameDialog = ({
     run: () => onSave(name),
   };
   return (
-    <Dialog title={title} choices={[save, ...otherChoices]}>
+    <Dialog title={title} entry={name} choices={[save, ...(otherChoices?.(name) ?? [])]}>
       <TextField
         label="Name"
+        limit={MAX_NAME_LENGTH}
         value={name}
         onChangeText={setName}
         autoFocus={!initial}

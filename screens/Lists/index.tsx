@@ -23,10 +23,10 @@ const edit = (tag: ListedTag) =>
       initial={tag.name}
       saveLabel="Rename"
       onSave={(name) => renameTag(tag, name)}
-      otherChoices={[
+      otherChoices={(name) => [
         {
           label: tag.archived ? "Restore" : "Archive",
-          run: () => setTagArchived(tag, !tag.archived),
+          run: () => setTagArchived(tag, !tag.archived, name),
         },
       ]}
     />,

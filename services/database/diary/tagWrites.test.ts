@@ -24,7 +24,20 @@ test.each([
   ["Stress", "already"],
   ["a;b", "semicolon"],
   [" ", "Type a name"],
+  ["\u200b \u2060", "Type a name"],
+  ["stre\u200bss", "already"],
 ])("the name %j is refused", async (name, cause) => {
   const { database, wine } = await withWine();
   await expect(renameTag(database, wine, name)).rejects.toThrow(cause);
+});
+
+test("a name that shows nothing cannot be added", async () => {
+  const { database } = await withWine();
+  await expect(addTag(database, "symptom", "\u200b")).rejects.toThrow("Type a name");
+});
+
+test("archiving keeps a name that was typed", async () => {
+  const { database, wine, read } = await withWine();
+  await setTagArchived(database, wine, true, "Red wine");
+  expect(await read()).toMatchObject({ name: "Red wine", archived: true });
 });

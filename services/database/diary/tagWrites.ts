@@ -1,3 +1,4 @@
+import { nameProblems } from "@/domain/problems";
 import type { TagFields } from "@/domain/records";
 import { type TagKind, listTags, tagKey, type ListedTag } from "@/domain/tags";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
@@ -6,8 +7,12 @@ import { Refusal } from "@/utils/Refusal";
 import { createRecord, writeFields } from "./edits";
 import { readTags } from "./queries";
 
-const findTag = async ({ sql }: Transaction, kind: TagKind, name: string) =>
-  listTags(await readTags(sql)).byKey.get(tagKey(kind, name));
+/** The tag that has this name already. A name that shows nothing is refused. */
+const findEnteredName = async ({ sql }: Transaction, kind: TagKind, name: string) => {
+  const problem = nameProblems({ name }).name;
+  if (problem) throw new Refusal(problem);
+  return listTags(await readTags(sql)).byKey.get(tagKey(kind, name));
+};
 
 const writeToAll = async (
   transaction: Transaction,
@@ -20,20 +25,31 @@ const writeToAll = async (
 /** Returns the tag's id. A name that is on the list already is used, and restored if archived. */
 export const addTag = (database: DiaryDatabase, kind: TagKind, name: string) =>
   database.write(async (transaction) => {
-    const existing = await findTag(transaction, kind, name);
+    const existing = await findEnteredName(transaction, kind, name);
     if (!existing) return createRecord(transaction, "tag", { kind, name, archived: false });
     await writeToAll(transaction, existing, { archived: false });
     return existing.id;
   });
 
-export const renameTag = (database: DiaryDatabase, tag: ListedTag, name: string) =>
+/** Both the name and `archived` are written, or neither. */
+const editTag = (database: DiaryDatabase, tag: ListedTag, name: string, archived?: boolean) =>
   database.write(async (transaction) => {
-    const existing = await findTag(transaction, tag.kind, name);
-    if (existing && !existing.ids.includes(tag.id)) {
-      throw new Refusal("That name is on this list already.");
+    if (name !== tag.name) {
+      const existing = await findEnteredName(transaction, tag.kind, name);
+      if (existing && !existing.ids.includes(tag.id)) {
+        throw new Refusal("That name is on this list already.");
+      }
+      await writeToAll(transaction, tag, { name });
     }
-    await writeToAll(transaction, tag, { name });
+    if (archived !== undefined) await writeToAll(transaction, tag, { archived });
   });
 
-export const setTagArchived = (database: DiaryDatabase, tag: ListedTag, archived: boolean) =>
-  database.write((transaction) => writeToAll(transaction, tag, { archived }));
+export const renameTag = (database: DiaryDatabase, tag: ListedTag, name: string) =>
+  editTag(database, tag, name);
+
+export const setTagArchived = (
+  database: DiaryDatabase,
+  tag: ListedTag,
+  archived: boolean,
+  name = tag.name,
+) => editTag(database, tag, name, archived);
