@@ -1,32 +1,48 @@
-import { useRef, type RefAttributes } from "react";
+import { useRef } from "react";
 import { TextInput, type ScrollView, type ScrollViewProps, type View } from "react-native";
 
 const MARGIN = 16;
+/** Room above a fault for the field that it is about. */
+const FIELD_HEIGHT = 96;
 
 /**
- * Props for a scroll view that the keyboard shrinks. React Native's own adjustment lifts the input
- * only to the keyboard's edge, which is where the page's footer then lies.
+ * Keeps the focused input in a scroll view that the keyboard shrinks, and scrolls to a fault.
+ * React Native's own adjustment lifts an input only to the keyboard's edge, where the footer lies.
  */
-export const useInputKeptInView = (): ScrollViewProps & RefAttributes<ScrollView> => {
+export const useKeptInView = () => {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
   const frame = useRef({ top: 0, height: 0 });
 
-  const reveal = (evenIfOutOfSight: boolean) =>
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
+  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
+
+  const locate = (view: Pick<View, "measureLayout">, found: (top: number, below: number) => void) =>
+    view.measureLayout(
       content.current,
-      (_x, top, _width, height) => {
-        const bottomEdge = frame.current.top + frame.current.height;
-        const hidden = top + height + MARGIN - bottomEdge;
-        if (hidden <= 0 || (top > bottomEdge && !evenIfOutOfSight)) return;
-        scroller.current?.scrollTo({ y: frame.current.top + hidden, animated: false });
-      },
-      // The input is on another page, or in a dialog.
+      (_x, top, _width, height) =>
+        found(top, top + height + MARGIN - frame.current.top - frame.current.height),
+      // The view is on another page, or in a dialog.
       () => undefined,
     );
 
-  return {
-    ref: scroller,
+  const revealInput = (evenIfOutOfSight: boolean) => {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input) return;
+    locate(input, (top, below) => {
+      const isInSight = top <= frame.current.top + frame.current.height;
+      if (below > 0 && (isInSight || evenIfOutOfSight)) scrollTo(frame.current.top + below);
+    });
+  };
+
+  const reveal = (view: View) =>
+    locate(view, (top, below) => {
+      // Before its first layout, the page cannot tell what is out of sight.
+      if (frame.current.height === 0) return;
+      if (below > 0) scrollTo(frame.current.top + below);
+      else if (top < frame.current.top) scrollTo(Math.max(0, top - FIELD_HEIGHT));
+    });
+
+  const scrollProps: ScrollViewProps = {
     innerViewRef: content,
     // Otherwise iOS cuts the offset to the frame as it was before the keyboard came.
     scrollToOverflowEnabled: true,
@@ -34,9 +50,11 @@ export const useInputKeptInView = (): ScrollViewProps & RefAttributes<ScrollView
     onLayout: ({ nativeEvent }) => {
       const hasShrunk = nativeEvent.layout.height < frame.current.height;
       frame.current.height = nativeEvent.layout.height;
-      reveal(hasShrunk);
+      revealInput(hasShrunk);
     },
     // The notes grow as they are typed.
-    onContentSizeChange: () => reveal(false),
+    onContentSizeChange: () => revealInput(false),
   };
+
+  return { scroller, scrollProps, reveal };
 };

@@ -1,4 +1,17 @@
-import type * as Phone from "./useInputKeptInView";
+import { useRef } from "react";
 
-/** A browser does this itself. */
-export const useInputKeptInView: typeof Phone.useInputKeptInView = () => ({});
+import type * as Phone from "./useKeptInView";
+
+/** The margin above leaves room for the field that a fault is about. */
+const reveal = (view: unknown) => {
+  const element = view as HTMLElement;
+  element.style.scrollMargin = "96px 0 16px";
+  element.scrollIntoView({ block: "nearest" });
+};
+
+/** A browser keeps the focused input in view itself. */
+export const useKeptInView: typeof Phone.useKeptInView = () => ({
+  scroller: useRef(null),
+  scrollProps: {},
+  reveal,
+});

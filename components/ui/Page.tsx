@@ -1,12 +1,19 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactNode } from "react";
+import { useContext, useImperativeHandle, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useInputKeptInView } from "@/hooks/useInputKeptInView";
+import { useKeptInView } from "@/hooks/useKeptInView";
 import { CONTENT_WIDTH, themedStyles } from "@/theme/look";
 
+import { ProblemViewContext } from "./Problem";
+
+export type PageHandle = { scrollToTop(): void };
+
 type Props = {
+  ref?: Ref<PageHandle>;
+  /** Each further attempt to save brings the faults on the page into view again. */
+  saveAttempts?: number;
   /** Stays in place above the panel. */
   header: ReactNode;
   /** Belongs to the header area, but scrolls away on a short screen. */
@@ -18,10 +25,13 @@ type Props = {
   children?: ReactNode;
 };
 
-export const Page = ({ header, lead, footer, list, children }: Props) => {
+export const Page = ({ ref, saveAttempts, header, lead, footer, list, children }: Props) => {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const inputKeptInView = useInputKeptInView();
+  const { scroller, scrollProps, reveal } = useKeptInView();
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
+  }));
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <KeyboardAvoidingView
@@ -37,13 +47,16 @@ export const Page = ({ header, lead, footer, list, children }: Props) => {
           contentContainerStyle={styles.grow}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
-          {...inputKeptInView}
+          ref={scroller}
+          {...scrollProps}
           bounces={false}
           tabIndex={0}
         >
           {lead && <View style={panelLayout.column}>{lead}</View>}
           <View style={[styles.panel, styles.grow]}>
-            <View style={[panelLayout.column, panelLayout.cards]}>{children}</View>
+            <View style={[panelLayout.column, panelLayout.cards]}>
+              <ProblemViewContext value={{ reveal, saveAttempts }}>{children}</ProblemViewContext>
+            </View>
           </View>
         </ScrollView>
       )}
