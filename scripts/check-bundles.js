@@ -2,7 +2,7 @@
 const assert = require("node:assert");
 const { readFileSync, readdirSync } = require("node:fs");
 
-// Property names survive minification.
+// Property names survive minification, and stand as text in Hermes bytecode.
 const OF_THE_STORE = "expectAccount";
 const OF_THE_STAND_IN = ["believesOldTokens", "neverSettles"];
 
