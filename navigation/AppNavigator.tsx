@@ -43,13 +43,13 @@ export const AppNavigator = () => {
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={options}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Attack" component={AttackDetail} />
-        <Stack.Screen name="Reports" component={Reports} />
-        <Stack.Screen name="Settings" component={SettingsStack} />
+        <Stack.Screen name="Attack" getComponent={() => AttackDetail} />
+        <Stack.Screen name="Reports" getComponent={() => Reports} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsStack} />
         {tracksCycle && (
           <>
-            <Stack.Screen name="Periods" component={Periods} />
-            <Stack.Screen name="Period" component={PeriodDetail} />
+            <Stack.Screen name="Periods" getComponent={() => Periods} />
+            <Stack.Screen name="Period" getComponent={() => PeriodDetail} />
           </>
         )}
       </Stack.Navigator>

@@ -11,8 +11,8 @@ const Stack = createNativeStackNavigator<SettingsRoutes>();
 
 export const SettingsStack = () => (
   <Stack.Navigator screenOptions={useStackOptions()}>
-    <Stack.Screen name="Overview" component={Settings} />
-    <Stack.Screen name="Lists" component={Lists} />
-    <Stack.Screen name="About" component={About} />
+    <Stack.Screen name="Overview" getComponent={() => Settings} />
+    <Stack.Screen name="Lists" getComponent={() => Lists} />
+    <Stack.Screen name="About" getComponent={() => About} />
   </Stack.Navigator>
 );

@@ -42,8 +42,8 @@ export const TabNavigator = () => {
         })}
       >
         <Tabs.Screen name="Today" component={Today} />
-        <Tabs.Screen name="History" component={History} />
-        <Tabs.Screen name="Insights" component={Insights} />
+        <Tabs.Screen name="History" getComponent={() => History} />
+        <Tabs.Screen name="Insights" getComponent={() => Insights} />
       </Tabs.Navigator>
     ),
     [styles, bottom],

@@ -1,32 +1,45 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { useShallow } from "zustand/react/shallow";
 
 import { CYCLE_LENGTHS, PERIOD_LENGTHS, type TypicalLengths } from "@/domain/cycle";
 
-const length = ({ min, max, usual }: { min: number; max: number; usual: number }) =>
-  z.int().min(min).max(max).catch(usual);
+export type Preferences = TypicalLengths & {
+  onboarded: boolean;
+  calmMode: boolean;
+  cycleTracking: boolean;
+  syncEnabled: boolean;
+  lastSyncAt: string | null;
+};
 
-/** A missing or damaged value falls back alone, and takes no other with it. */
-const preferencesSchema = z.object({
-  onboarded: z.boolean().catch(false),
-  calmMode: z.boolean().catch(false),
-  cycleTracking: z.boolean().catch(true),
-  typicalCycleLen: length(CYCLE_LENGTHS),
-  typicalPeriodLen: length(PERIOD_LENGTHS),
-  syncEnabled: z.boolean().catch(false),
-  lastSyncAt: z.string().nullable().catch(null),
+const flag = (value: unknown, fallback: boolean) => (typeof value === "boolean" ? value : fallback);
+
+const length = (
+  value: unknown,
+  { min, max, usual }: { min: number; max: number; usual: number },
+) =>
+  Number.isInteger(value) && Number(value) >= min && Number(value) <= max ? Number(value) : usual;
+
+/**
+ * A missing or damaged value falls back alone, and takes no other with it. zod is not used here,
+ * because it would then have to load before the first screen.
+ */
+const preferencesFrom = (stored: Record<string, unknown>): Preferences => ({
+  onboarded: flag(stored.onboarded, false),
+  calmMode: flag(stored.calmMode, false),
+  cycleTracking: flag(stored.cycleTracking, true),
+  typicalCycleLen: length(stored.typicalCycleLen, CYCLE_LENGTHS),
+  typicalPeriodLen: length(stored.typicalPeriodLen, PERIOD_LENGTHS),
+  syncEnabled: flag(stored.syncEnabled, false),
+  lastSyncAt: typeof stored.lastSyncAt === "string" ? stored.lastSyncAt : null,
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
-
 export const usePreferences = create<Preferences>()(
-  persist(() => preferencesSchema.parse({}), {
+  persist(() => preferencesFrom({}), {
     name: "preferences",
     storage: createJSONStorage(() => AsyncStorage),
-    merge: (stored) => preferencesSchema.parse(stored ?? {}),
+    merge: (stored) => preferencesFrom(Object(stored)),
     skipHydration: true,
   }),
 );

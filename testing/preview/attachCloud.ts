@@ -20,10 +20,13 @@ export const attachCloud = async (page: Page, connection: FakeConnection) => {
       addListener: (name, listener) => addEventListener(name, listener),
       ...Object.fromEntries(${JSON.stringify(PIPE_CALLS)}.map((call) => [call, (json) => callCloud(call, json)])),
     };
-    // After the bundle has loaded, or expo-sqlite would look for its own module there too.
-    addEventListener("DOMContentLoaded", () => {
-      globalThis.ExpoDomWebView = {};
-      if (globalThis.expo) expo.modules.DiaryCloud = DiaryCloud;
-    });
+    // Only once expo-sqlite starts its worker, or it would look for its own module there too.
+    globalThis.Worker = class extends Worker {
+      constructor(...args) {
+        super(...args);
+        globalThis.ExpoDomWebView = {};
+        expo.modules.DiaryCloud = DiaryCloud;
+      }
+    };
   }`);
 };
