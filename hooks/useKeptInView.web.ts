@@ -10,8 +10,7 @@ const reveal = (view: unknown) => {
 };
 
 /** A browser keeps the focused input in view itself. */
-export const useKeptInView: typeof Phone.useKeptInView = () => ({
-  scroller: useRef(null),
-  scrollProps: {},
-  reveal,
-});
+export const useKeptInView: typeof Phone.useKeptInView = () => {
+  const scroller = useRef(null);
+  return { scroller, scrollProps: {}, reveal };
+};
