@@ -4,6 +4,7 @@ import JSZip from "jszip";
 import { Refusal } from "@/utils/Refusal";
 
 import { MAX_BYTES, SAVE_AS_CSV } from "./format";
+import { paceZipStream } from "./paceZipStream";
 
 export type PickedFile = { name: string; size: number; bytes(): Promise<Uint8Array> };
 export type TextFile = { name: string; text: string };
@@ -14,16 +15,21 @@ type ZipEntry = JSZip.JSZipObject & {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
 };
 
+const UNPACKED_BYTES_PER_STEP = 256 * 1024;
+
 const tooLarge = () =>
   new Refusal("This file holds more than 50 MB. Split it, and import the parts one by one.");
 const damaged = () => new Refusal("This zip is damaged or has a password. Export or zip it again.");
 
 const decode = (name: string, bytes: Uint8Array): TextFile => {
+  const notText = () => new Refusal(`${name} is not UTF-8 text. ${SAVE_AS_CSV}`);
+  // No header holds a null, but UTF-16 without its mark does, and would pass for UTF-8.
+  const encoding = getBOMEncoding(bytes);
+  if (!encoding && bytes.subarray(0, 2).includes(0)) throw notText();
   try {
-    const decoder = new TextDecoder(getBOMEncoding(bytes) ?? "utf-8", { fatal: true });
-    return { name, text: decoder.decode(bytes) };
+    return { name, text: new TextDecoder(encoding ?? "utf-8", { fatal: true }).decode(bytes) };
   } catch {
-    throw new Refusal(`${name} is not UTF-8 text. ${SAVE_AS_CSV}`);
+    throw notText();
   }
 };
 
@@ -35,12 +41,13 @@ const inflate = (entry: ZipEntry) =>
     const bytes = new Uint8Array(sizeOf(entry));
     let filled = 0;
     const stream = entry.internalStream("uint8array");
+    const stop = paceZipStream(stream, UNPACKED_BYTES_PER_STEP);
     stream
       .on("data", (chunk) => {
         if (filled + chunk.length <= bytes.length) {
           bytes.set(chunk, filled);
         } else {
-          stream.pause();
+          stop();
           reject(damaged());
         }
         filled += chunk.length;
