@@ -142,7 +142,9 @@ const importFile: Step = async ({ actor, random, exports }) => {
       const isHandEdited = kind === "attack" && random.chance(0.1);
       return { id, kind, updatedAt, data: isHandEdited ? { ...data, severity: 1 } : data };
     });
-    actor.file = new Map(records.map(({ id, updatedAt }) => [id, updatedAt]));
+    // A stamp in the future is read as now.
+    const now = actor.device.now();
+    actor.file = new Map(rows.map(({ id, updatedAt }) => [id, Math.min(updatedAt, now)]));
     await importRecords(actor.device.database, records, olderRows);
     actor.noteImported([...actor.file.keys()]);
   }

@@ -12,5 +12,5 @@ export const storeDiary = (database: DiaryDatabase, diary: Partial<Diary>) => {
       data,
     })),
   );
-  return importRecords(database, records, "keep");
+  return importRecords(database, records, "refill");
 };

@@ -1,10 +1,11 @@
 const QUOTED_LENGTH = 40;
 
+export const shortened = (text: string) =>
+  text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
+
 /** Why one row is skipped. The rest of its file is still imported. */
 export class BadCell extends Error {
   constructor(column: string, value: string | undefined, reason: string) {
-    const shown =
-      value && value.length > QUOTED_LENGTH ? `${value.slice(0, QUOTED_LENGTH)}…` : value;
-    super(`${column} ${shown || "is blank"}. ${reason}`);
+    super(`${column} ${value ? shortened(value) : "is blank"}. ${reason}`);
   }
 }

@@ -1,134 +1,220 @@
-import type { Timestamp } from "@/domain/days";
-import { identityOf } from "@/domain/identity";
+import { dateOf, dayOf, laterOf, type Day, type Timestamp } from "@/domain/days";
 import { entryProblems } from "@/domain/problems";
 import {
+  RECORD_KINDS,
+  RECORD_TABLE,
   recordsOf,
   type Diary,
   type FieldsOf,
   type RecordKind,
-  RECORD_KINDS,
 } from "@/domain/records";
+import type { Aliases } from "@/services/database/diary/aliases";
 import type { Imported } from "@/services/database/diary/importRecords";
 import { batches } from "@/utils/batches";
 import { yieldToScreen } from "@/utils/yieldToScreen";
 
+import { AttackLinks } from "./AttackLinks";
 import { BadCell } from "./BadCell";
-import { dateReaderFor } from "./dates";
-import { type Column } from "./format";
+import { dateReaderFor, instantFrom, timestampFrom, type DateReader } from "./dates";
+import type { Column } from "./format";
+import { checkPeriodEnd, joinBleedingDays } from "./periodRows";
 import type { Table, TableRow } from "./readTables";
-import { ROW_READERS, idFrom, type RowContext } from "./rowReaders";
+import { RecordFinder, aliasFor, type Draft } from "./RecordFinder";
+import { ROW_READERS } from "./rowReaders";
+import { numberIn, uuidIn } from "./sheetIds";
 import { TagResolver } from "./TagResolver";
 
 export type SkippedRow = { file: string; row: number; cause: string };
 
-/** What one file will write: its valid rows, and the tags that they name for the first time. */
-export type FilePlan = { rows: Imported[]; newTags: Imported[] };
+/** `isUntimed` marks an attack whose start or end came as a date alone. */
+export type PlannedRow = Imported & { isUntimed: boolean };
+
+/** One file's valid rows, and the others. `joinedRows` went into the period of an earlier day. */
+export type FilePlan = { rows: PlannedRow[]; skipped: SkippedRow[]; joinedRows: number };
+
+type FileInHand<Kind extends RecordKind> = FilePlan & {
+  name: string;
+  kind: Kind;
+  readDate: DateReader;
+  finder: RecordFinder<Kind>;
+};
 
 const ROWS_PER_STEP = 500;
 
 /** Checks each row and finds the record that it stands for. It writes nothing. */
 export class ImportPlanner {
-  readonly skipped: SkippedRow[] = [];
+  readonly tags: TagResolver;
+  private readonly attacks: AttackLinks;
   private readonly kindOf = new Map<string, RecordKind>();
-  private readonly rowOf = new Map<string, number>();
-  private readonly skippedAttacks = new Set<string>();
-  private readonly tags: TagResolver;
+  /** The row that stands for each record. */
+  private readonly claims = new Map<string, { file: string; row: number }>();
+  private readonly periodStarts: Set<Day>;
+  private readonly today: Day;
+  /** A date alone is read as noon, which must do for today's date in the morning too. */
+  private readonly noonOrLater: Timestamp;
 
   constructor(
     private readonly diary: Diary,
+    private readonly aliases: Aliases,
     private readonly now: Timestamp,
     private readonly newId: () => string,
+    private readonly onProgress: (rows: number) => void,
   ) {
     for (const kind of RECORD_KINDS)
       for (const { id } of recordsOf(diary, kind)) this.kindOf.set(id, kind);
-    this.tags = new TagResolver(diary.tags, newId);
+    this.tags = new TagResolver(diary.tags, aliases, now, newId);
+    this.attacks = new AttackLinks(diary.attacks, aliases);
+    this.periodStarts = new Set(diary.periods.map(({ startDate }) => dayOf(startDate)));
+    this.today = dayOf(now);
+    this.noonOrLater = laterOf(now, timestampFrom({ date: dateOf(this.today), milliseconds: 0 }));
   }
 
-  async plan(tables: readonly Table[], onProgress: (rows: number) => void) {
+  async plan(tables: readonly Table[]) {
     const plans: FilePlan[] = [];
     for (const kind of RECORD_KINDS) {
-      for (const table of tables.filter((each) => each.kind === kind)) {
-        plans.push(await this.planTable(kind, table, onProgress));
+      const records = recordsOf(this.diary, kind);
+      const finder = new RecordFinder(kind, records, this.aliases, this.tags.list);
+      for (const { name, rows } of tables.filter((table) => table.kind === kind)) {
+        const readDate = dateReaderFor(rows);
+        const file = { name, kind, readDate, finder, rows: [], skipped: [], joinedRows: 0 };
+        plans.push(await this.planFile(file, rows));
       }
       if (kind === "tag") this.tags.learn(plans.flatMap(({ rows }) => rows));
     }
     return plans;
   }
 
-  private async planTable(kind: RecordKind, table: Table, onProgress: (rows: number) => void) {
-    const plan: FilePlan = { rows: [], newTags: [] };
-    const dates = dateReaderFor(table.rows);
-    const match = this.matcherFor(kind);
-    for (const batch of batches(table.rows, ROWS_PER_STEP)) {
-      for (const row of batch) {
-        try {
-          const context = { cells: row.cells, dates, tags: this.tags, now: this.now };
-          plan.rows.push(this.accept(kind, row, context, match));
-          plan.newTags.push(...this.tags.finishRow(true));
-        } catch (error) {
-          if (!(error instanceof BadCell)) throw error;
-          this.tags.finishRow(false);
-          this.skipped.push({ file: table.name, row: row.number, cause: error.message });
-          if (kind === "attack" && row.cells.id)
-            this.skippedAttacks.add(idFrom(kind, row.cells.id));
-        }
+  /**
+   * Rows claim their records in the order of how sure the match is: by UUID, by what the record is
+   * now, and last by what it once was.
+   */
+  private async planFile<Kind extends RecordKind>(file: FileInHand<Kind>, all: TableRow[]) {
+    const rows = file.kind === "period" ? joinBleedingDays(all, file.readDate, this.today) : all;
+    file.joinedRows = all.length - rows.length;
+    const drafts = new Map<TableRow, Draft<Kind>>();
+    const matched: TableRow[] = [];
+    const unmatched: TableRow[] = [];
+    await this.forEachRow(file, rows, (row) => {
+      if (row.overflows) {
+        throw new BadCell(
+          "it has",
+          "more cells than the header",
+          "Put text with commas in quotes.",
+        );
       }
-      onProgress(batch.length);
-      await yieldToScreen();
-    }
-    return plan;
+      const id = uuidIn(row.cells.id);
+      if (id) return this.accept(file, row, id, this.read(file, row, id));
+      const draft = this.draftOf(file, row);
+      drafts.set(row, draft);
+      (file.finder.present(draft) ? matched : unmatched).push(row);
+    });
+    await this.forEachRow(file, [...matched, ...unmatched], (row) => {
+      const draft = drafts.get(row)!;
+      const id = this.idFor(file, draft);
+      const fields = file.finder.live.has(id) ? this.read(file, row, id) : draft.fields;
+      this.accept(file, row, id, fields, draft);
+    });
+    file.skipped.sort((a, b) => a.row - b.row);
+    return file;
   }
 
-  /** Finds a row's id and fields: by its id if it has one, otherwise by what it describes. */
-  private matcherFor<Kind extends RecordKind>(kind: Kind) {
-    const { read } = ROW_READERS[kind];
-    const byId = new Map<string, FieldsOf[Kind]>(
-      recordsOf(this.diary, kind).map((each) => [each.id, each]),
-    );
-    const idByIdentity = new Map(
-      [...byId].map(([id, each]) => [identityOf(kind, each, this.tags.list), id]),
-    );
-    return (context: RowContext) => {
-      const given = context.cells.id && idFrom(kind, context.cells.id);
-      const fields = read(context, given ? byId.get(given) : undefined);
-      const key = identityOf(kind, fields, this.tags.list);
-      const id = given || (idByIdentity.get(key) ?? this.newId());
-      idByIdentity.set(key, id);
-      return { id, fields: !given && byId.has(id) ? read(context, byId.get(id)) : fields };
+  private async forEachRow<Kind extends RecordKind>(
+    file: FileInHand<Kind>,
+    rows: TableRow[],
+    work: (row: TableRow) => void,
+  ) {
+    for (const batch of batches(rows, ROWS_PER_STEP)) {
+      const settled = file.rows.length + file.skipped.length;
+      for (const row of batch) {
+        try {
+          work(row);
+        } catch (error) {
+          if (!(error instanceof BadCell)) throw error;
+          file.skipped.push({ file: file.name, row: row.number, cause: error.message });
+          if (file.kind === "attack" && row.cells.id) this.attacks.skip(row.cells.id);
+        }
+      }
+      this.onProgress(file.rows.length + file.skipped.length - settled);
+      await yieldToScreen();
+    }
+  }
+
+  /** The row's fields, on top of those of the record with that id. */
+  private read<Kind extends RecordKind>(file: FileInHand<Kind>, { cells }: TableRow, id?: string) {
+    const { tags, attacks, now } = this;
+    const context = { cells, readDate: file.readDate, tags, attacks, now };
+    const fields = ROW_READERS[file.kind](context, id ? file.finder.live.get(id) : undefined);
+    if ("startDate" in fields) this.periodStarts.add(dayOf(fields.startDate));
+    return fields;
+  }
+
+  private draftOf<Kind extends RecordKind>(file: FileInHand<Kind>, row: TableRow): Draft<Kind> {
+    const { cells } = row;
+    const column = RECORD_TABLE[file.kind].dateField;
+    return {
+      fields: this.read(file, row),
+      isZoned: !!column && !!file.readDate(column as Column, cells[column as Column] ?? "").zone,
+      number: cells.id ? numberIn(cells.id) : null,
     };
   }
 
-  private accept<Kind extends RecordKind>(
-    kind: Kind,
-    { number, cells, overflows }: TableRow,
-    context: RowContext,
-    match: (context: RowContext) => { id: string; fields: FieldsOf[Kind] },
-  ): Imported {
-    if (overflows) {
-      throw new BadCell("it has", "more cells than the header", "Put text with commas in quotes.");
+  private idFor<Kind extends RecordKind>({ finder }: FileInHand<Kind>, draft: Draft<Kind>) {
+    const { fields } = draft;
+    const present = finder.present(draft);
+    if (present) return present;
+    const former =
+      "name" in fields
+        ? this.tags.formerlyNamed(fields.kind, fields.name)?.id
+        : finder.former(draft);
+    if (former) {
+      const claim = this.claims.get(former);
+      if (!claim) return former;
+      throw new BadCell("it was", "changed in the app", `Row ${claim.row} is what it is now.`);
     }
-    const { id, fields } = match(context);
-    const [problem] = Object.entries(entryProblems(kind, fields, this.now));
-    if (problem) throw new BadCell(problem[0], cells[problem[0] as Column], problem[1]);
-    if ("attackId" in fields) this.requireAttack(fields.attackId, cells.attackId);
-    if (this.rowOf.has(id)) {
-      throw new BadCell("it repeats", `row ${this.rowOf.get(id)}`, "Only the first is imported.");
+    const numbered = finder.numbered(draft);
+    return numbered && !this.claims.has(numbered) ? numbered : this.newId();
+  }
+
+  /** `draft` is given for a row without a UUID. */
+  private accept<Kind extends RecordKind>(
+    file: FileInHand<Kind>,
+    { number, cells }: TableRow,
+    id: string,
+    fields: FieldsOf[Kind],
+    draft?: Draft<Kind>,
+  ) {
+    const { kind, readDate } = file;
+    const isUntimed = (["startAt", "endAt"] as const).some(
+      (column) => cells[column] && !readDate(column, cells[column]).time,
+    );
+    // An export must come back whole, also with a name that the app would no longer accept.
+    const entered = kind === "tag" && !draft ? {} : fields;
+    const [problem] = Object.entries(
+      entryProblems(kind, fields, isUntimed ? this.noonOrLater : this.now, entered),
+    );
+    if (problem) {
+      const [field, message] = problem;
+      throw new BadCell(field, cells[field as Column] ?? "as it is in the app", message);
+    }
+    if (draft && cells.endDate && "endDate" in fields) {
+      checkPeriodEnd(fields, this.periodStarts, this.today);
+    }
+    const claim = this.claims.get(id);
+    if (claim) {
+      const where = `row ${claim.row}${claim.file === file.name ? "" : ` of ${claim.file}`}`;
+      const remedy = isUntimed ? "For two attacks on one day, give their times." : "";
+      throw new BadCell("it repeats", where, remedy || "Only one of them is imported.");
     }
     if ((this.kindOf.get(id) ?? kind) !== kind) {
       throw new BadCell("id", cells.id, "A record of another kind has this id.");
     }
-    const updatedAt = cells.updatedAt ? context.dates.instant("updatedAt", cells.updatedAt) : null;
-    this.rowOf.set(id, number);
-    this.kindOf.set(id, kind);
-    return { id, kind, updatedAt, data: fields };
-  }
+    const updatedAt = cells.updatedAt ? instantFrom(readDate("updatedAt", cells.updatedAt)) : null;
+    const alias = draft && aliasFor(kind, draft);
 
-  private requireAttack(id: string, written: string | undefined) {
-    if (this.skippedAttacks.has(id) && !this.rowOf.has(id)) {
-      throw new BadCell("attackId", written, "Its attack was skipped.");
-    }
-    if (this.kindOf.get(id) !== "attack") {
-      throw new BadCell("attackId", written, "No attack has this id. Import attacks.csv first.");
-    }
+    this.claims.set(id, { file: file.name, row: number });
+    this.kindOf.set(id, kind);
+    file.finder.add(id, fields);
+    if ("severity" in fields) this.attacks.add(id, fields, alias);
+    file.rows.push({ id, kind, updatedAt, data: fields, isProvisional: !!draft, alias, isUntimed });
   }
 }

@@ -1,9 +1,7 @@
-import { z } from "zod";
-
 import { timestampFromWallClock, type PlainDate, type Timestamp } from "@/domain/days";
 
 import { BadCell } from "./BadCell";
-import type { Column } from "./format";
+import { plainDigits, type Column } from "./format";
 import type { TableRow } from "./readTables";
 
 const DATE_COLUMNS = [
@@ -28,11 +26,22 @@ const NAME_THEN_DAY = /^([a-z]{3,9})\.? (\d\d?),? (\d{4})/i;
 const TIME =
   /^(?:T|,?\s+)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(?:(Z|UTC)|([+-])(\d\d)(?::?(\d\d))?)?$/i;
 
-const realDate = z.iso.date();
+const SHORTEST_MONTH_DAYS = 28;
+/** No zone lies further from UTC. The phone's `Date.parse` would take any two digits. */
+const MAX_OFFSET_MINUTES = 14 * 60;
+const UTC = "Z";
+const NOON = "12:00:00";
+
 const two = (digits: string | number = 0) => String(digits).padStart(2, "0");
 
 const monthNamed = (name: string) =>
   MONTHS.findIndex((month) => month.startsWith(name.toLowerCase())) + 1;
+
+const isRealDate = (year: number, month: number, day: number) =>
+  month >= 1 &&
+  month <= MONTHS.length &&
+  day >= 1 &&
+  (day <= SHORTEST_MONTH_DAYS || new Date(Date.UTC(year, month - 1, day)).getUTCDate() === day);
 
 type Order = "dayFirst" | "monthFirst";
 
@@ -46,7 +55,7 @@ const orderOfFile = (rows: readonly TableRow[]) => {
   const orders = new Set<Order | null>();
   for (const { cells } of rows) {
     for (const column of DATE_COLUMNS) {
-      const match = YEAR_LAST.exec(cells[column] ?? "");
+      const match = YEAR_LAST.exec(plainDigits(cells[column] ?? ""));
       const isPossible = match && Math.min(Number(match[1]), Number(match[3])) <= 12;
       if (isPossible && match[2] !== ".") orders.add(orderShownBy(match));
     }
@@ -55,11 +64,42 @@ const orderOfFile = (rows: readonly TableRow[]) => {
   return orders.size === 1 ? [...orders][0]! : null;
 };
 
-export type DateReader = ReturnType<typeof dateReaderFor>;
+/** What a cell says, and no more: a part that it leaves out is undefined. */
+export type Written = { date: PlainDate; time?: string; zone?: string; milliseconds: number };
+
+const timeIn = (column: Column, text: string, rest: string) => {
+  const [
+    ,
+    hours,
+    minutes,
+    seconds,
+    fraction = "0",
+    half,
+    utc,
+    sign,
+    zoneHours,
+    zoneMinutes = "00",
+  ] = TIME.exec(rest) ?? [];
+  if (!(Number(hours) <= (half ? 12 : 23) && Number(minutes) < 60 && Number(seconds ?? 0) < 60)) {
+    throw new BadCell(column, text, "Write it as 2026-03-14, or as 2026-03-14 21:30.");
+  }
+  const offsetMinutes = Number(zoneHours) * 60 + Number(zoneMinutes);
+  if (Number(zoneMinutes) >= 60 || offsetMinutes > MAX_OFFSET_MINUTES) {
+    throw new BadCell(column, text, "There is no such time zone.");
+  }
+  const hour = half ? (Number(hours) % 12) + (half.toLowerCase() === "p" ? 12 : 0) : hours;
+  return {
+    time: `${two(hour)}:${minutes}:${two(seconds)}`,
+    zone: utc ? UTC : sign && `${sign}${zoneHours}:${zoneMinutes}`,
+    milliseconds: Number(fraction.padEnd(3, "0").slice(0, 3)),
+  };
+};
+
+export type DateReader = (column: Column, text: string) => Written;
 
 /** Reads the dates of one file, in which any one value can settle day against month for all. */
-export const dateReaderFor = (rows: readonly TableRow[]) => {
-  const fileOrder = orderOfFile(rows);
+export const dateReaderFor = (rows: readonly TableRow[]): DateReader => {
+  let fileOrder: Order | null | undefined;
 
   const partsOf = (column: Column, text: string) => {
     let match = YEAR_FIRST.exec(text);
@@ -70,6 +110,7 @@ export const dateReaderFor = (rows: readonly TableRow[]) => {
       return [match[0], match[3], two(monthNamed(match[1]!)), match[2]];
     if (!(match = YEAR_LAST.exec(text)))
       throw new BadCell(column, text, "Write the date as 2026-03-14.");
+    if (fileOrder === undefined) fileOrder = orderOfFile(rows);
     const [whole, first, , second, year] = match;
     const order = orderShownBy(match) ?? (two(first) === two(second) ? "dayFirst" : fileOrder);
     if (!order) {
@@ -82,44 +123,39 @@ export const dateReaderFor = (rows: readonly TableRow[]) => {
     return order === "dayFirst" ? [whole, year, second, first] : [whole, year, first, second];
   };
 
-  const split = (column: Column, text: string) => {
-    const [written = "", year = "", month, day] = partsOf(column, text);
-    const date = `${year.padStart(4, "20")}-${two(month)}-${two(day)}`;
-    if (!realDate.safeParse(date).success)
+  return (column, cell) => {
+    const text = plainDigits(cell);
+    const [written = "", shortYear = "", month, day] = partsOf(column, text);
+    const year = shortYear.padStart(4, "20");
+    if (!isRealDate(Number(year), Number(month), Number(day))) {
       throw new BadCell(column, text, "There is no such date.");
-    return { date, rest: text.slice(written.length) };
-  };
-
-  const moment = (column: Column, text: string) => {
-    const { date, rest } = split(column, text);
-    const [, hours, minutes, seconds, fraction = "0", half, utc, sign, zoneHours, zoneMinutes] =
-      TIME.exec(rest) ?? [];
-    const hour = half
-      ? (Number(hours) % 12) + (half.toLowerCase() === "p" ? 12 : 0)
-      : Number(hours);
-    if (!(Number(hours) <= (half ? 12 : 23) && Number(minutes) < 60 && Number(seconds ?? 0) < 60)) {
-      throw new BadCell(column, text, "Write a date and a time, as in 2026-03-14 21:30.");
     }
-    const wallClock = `${date}T${two(hour)}:${minutes}:${two(seconds)}`;
-    const offset = utc ? "+00:00" : sign && `${sign}${zoneHours}:${two(zoneMinutes)}`;
-    const timestamp = offset ? wallClock + offset : timestampFromWallClock(wallClock);
-    if (Number.isNaN(Date.parse(timestamp)))
-      throw new BadCell(column, text, "There is no such time zone.");
-    return { timestamp, milliseconds: Number(fraction.padEnd(3, "0").slice(0, 3)) };
+    const date = `${year}-${two(month)}-${two(day)}`;
+    const rest = text.slice(written.length);
+    return rest ? { date, ...timeIn(column, text, rest) } : { date, milliseconds: 0 };
   };
+};
 
-  return {
-    /** A spreadsheet may have added a time of day; the date as written is what counts. */
-    date: (column: Column, text: string): PlainDate => {
-      const { date, rest } = split(column, text);
-      if (rest && !TIME.test(rest))
-        throw new BadCell(column, text, "Write one date, as 2026-03-14.");
-      return date;
-    },
-    timestamp: (column: Column, text: string): Timestamp => moment(column, text).timestamp,
-    instant: (column: Column, text: string) => {
-      const { timestamp, milliseconds } = moment(column, text);
-      return Date.parse(timestamp) + milliseconds;
-    },
-  };
+/**
+ * A date alone is at noon, a time without an offset is in the device's zone, and so is an instant
+ * in UTC. A `current` value that agrees with all that the cell says is kept, since it says more.
+ */
+export const timestampFrom = ({ date, time, zone }: Written, current?: Timestamp | null) => {
+  const wallClock = `${date}T${time ?? NOON}`;
+  if (!zone) {
+    const agrees = current?.startsWith(time ? wallClock : date);
+    return current && agrees ? current : timestampFromWallClock(wallClock);
+  }
+  if (zone !== UTC) return wallClock + zone;
+  // An earlier import may have left the time on UTC's own clock, which says no more than the cell.
+  const agrees =
+    current && !current.endsWith("+00:00") && Date.parse(current) === Date.parse(wallClock + UTC);
+  return agrees ? current : timestampFromWallClock(wallClock + UTC);
+};
+
+/** For stamps. An export writes them in UTC, so a date alone is the start of that day there. */
+export const instantFrom = (written: Written) => {
+  const { date, time, zone, milliseconds } = written;
+  if (!time) return Date.parse(date);
+  return Date.parse(zone ? `${date}T${time}${zone}` : timestampFrom(written)) + milliseconds;
 };

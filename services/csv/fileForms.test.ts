@@ -43,6 +43,9 @@ test.each([
   ["spaces around values", written(ROWS.map((cells) => cells.map((cell) => ` ${cell}  `)))],
   ["quotes around values", written(ROWS.map((cells) => cells.map((cell) => `"${cell}"`)))],
   ["7.0", CLEAN.replace(",7,", ",7.0,")],
+  ["full-width digits", CLEAN.replace(/\d/g, (digit) => "０１２３４５６７８９"[digit])],
+  ["everyday headers", withHeader("Started", "Ended", "Pain (0-10)", "Note")],
+  ["the headers of a period's dates", withHeader("Start Date", "End Date", "Intensity", "Notes")],
   ["a space for the T", withDates("2026-03-14", "2026-03-15", "2026-04-02")],
   ["no seconds", CLEAN.replaceAll(":00+", "+")],
   ["a 12-hour clock", CLEAN.replace("T21:30:00+01:00", " 9:30 PM +0100")],
@@ -101,14 +104,24 @@ test("slash dates in both orders settle nothing", async () => {
 
 test.each([
   ["an unclosed quote", 'startDate\n2026-01-05\n"2026-02-02\n', /never closed, in row 3.*close it/],
-  ["no severity", "startAt,notes\n2026-03-14 08:00,a", /no severity column\. Add it/],
-  ["no start", "severity,notes\n5,a", /no startAt column\. Add it/],
-  ["no period start", "id,endDate\n1,2026-01-05", /no startDate column\. Add it/],
-  ["no medicine or time", "attackId,dose\n1,a", /no medication or takenAt column\. Add it/],
-  ["no tag kind", "name,archived\na,false", /no kind column\. Add it/],
+  ["no severity", "startAt,notes\n2026-03-14 08:00,a", /no severity column.*“startAt”, “notes”/],
+  ["no start", "severity,notes\n5,a", /no startAt column.*need startAt and severity/],
+  [
+    "no period start",
+    "id,endDate\n1,2026-01-05",
+    /no startAt or severity column.*periods need startDate/,
+  ],
+  [
+    "no medicine or time",
+    "attackId,dose\n1,a",
+    /no medication or takenAt column.*needs attackId, medication, takenAt/,
+  ],
+  ["no tag kind", "name,archived\na,false", /no kind column.*needs kind, name/],
   ["a doubled column", "startDate,Start date\n2026-01-05,2026-01-06", /two startDate columns/],
-  ["no header", "2026-01-05,2026-01-09", /no header row.*save it as CSV UTF-8/],
-  ["nothing in it", "", /no header row.*save it as CSV UTF-8/],
+  ["no header", "2026-01-05,2026-01-09", /Its headers are “2026-01-05”, “2026-01-09”/],
+  ["nothing in it", "", /\.csv is empty\.$/],
+  ["only blank rows", "\ufeff\n,,\n ", /\.csv is empty\.$/],
+  ["UTF-16 with no mark", Buffer.from("startDate", "utf16le"), /not UTF-8.*save it as CSV UTF-8/],
   ["Latin-1 text", Buffer.from("startDate,é", "latin1"), /not UTF-8.*save it as CSV UTF-8/],
 ])("a file with %s is refused whole, alone or in a zip", async (_, content, message) => {
   const { device } = await imported("startDate");

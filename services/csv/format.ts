@@ -49,3 +49,6 @@ export const SAVE_AS_CSV = "Open it in your spreadsheet app and save it as CSV U
  */
 export const guardFormulas = (text: string) => text.replace(/(^|;)(?='*[=+\-@])/g, "$1'");
 export const unguardFormulas = (text: string) => text.replace(/(^|;)'(?='*[=+\-@])/g, "$1");
+
+/** Japanese and Chinese keyboards type full-width digits and signs. */
+export const plainDigits = (text: string) => (/[^ -~]/.test(text) ? text.normalize("NFKC") : text);

@@ -1,38 +1,43 @@
 import { timestampAt } from "@/domain/days";
 import { counted } from "@/domain/wording";
+import { isDiaryEmpty, readAliases } from "@/services/database/diary/aliases";
 import {
-  countOlderRows,
   importRecords,
-  type OlderRows,
+  readStandings,
+  type Imported,
+  type Overtaken,
+  type Standing,
 } from "@/services/database/diary/importRecords";
 import { readDiary } from "@/services/database/diary/queries";
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { faultCause } from "@/utils/faultCause";
 import { Refusal } from "@/utils/Refusal";
 import { reportFault } from "@/utils/reportFault";
 
-import { ImportPlanner, type SkippedRow } from "./ImportPlanner";
+import { ImportPlanner } from "./ImportPlanner";
 import { readTables } from "./readTables";
+import { countKinds, type ImportSummary, type OvertakenRows } from "./summary";
 import { unpack, type PickedFile } from "./unpack";
 
-export type ImportSummary = {
-  imported: number;
-  skipped: SkippedRow[];
-  /** Rows for which the app's newer version was kept. */
-  keptNewer: number;
-  withoutEnd: number;
-};
+export type Answer = Exclude<Overtaken, "refill">;
 
 export type ImportDialogue = {
   /** Asked at most once, before anything is written. Null calls the import off. */
-  askAboutOlderRows(count: number): Promise<OlderRows | null>;
+  askAboutOvertaken(rows: OvertakenRows): Promise<Answer | null>;
   onProgress?(share: number): void;
 };
+
+/** An import that failed after some of its files were stored. */
+export class ImportStopped extends Refusal {}
+
+const tagIdsOf = ({ data }: Imported) =>
+  [data.symptomIds, data.triggerIds, data.medicationId].flat().filter(Boolean) as string[];
 
 /** Rejects with a `Refusal` that names the cause. Null means that the user called it off. */
 export const importFile = async (
   database: DiaryDatabase,
   file: PickedFile,
-  { askAboutOlderRows, onProgress }: ImportDialogue,
+  { askAboutOvertaken, onProgress }: ImportDialogue,
 ): Promise<ImportSummary | null> => {
   const tables = await readTables(await unpack(file));
   // Each row is passed twice: to check it, and to write it.
@@ -41,42 +46,66 @@ export const importFile = async (
   const advance = (rows: number) => onProgress?.(Math.min(1, (stepsDone += rows) / steps));
 
   const { now, newId } = database.host;
-  const planner = new ImportPlanner(await database.read(readDiary), timestampAt(now()), newId);
-  const plans = await planner.plan(tables, advance);
+  const [diary, aliases] = await database.read(
+    async (sql) => [await readDiary(sql), await readAliases(sql)] as const,
+  );
+  const planner = new ImportPlanner(diary, aliases, timestampAt(now()), newId, advance);
+  const plans = await planner.plan(tables);
   const rows = plans.flatMap((plan) => plan.rows);
 
-  const older = await database.read((sql) => countOlderRows(sql, rows));
-  const olderRows = older > 0 ? await askAboutOlderRows(older) : "keep";
-  if (olderRows === null) return null;
+  const standings = await database.read((sql) => readStandings(sql, rows, now()));
+  const standingOf = ({ id, data }: Imported) =>
+    // A dose shares the fate of a deleted attack, even one that the diary never had.
+    standings.get(data.attackId as string) === "deleted" ? "deleted" : standings.get(id);
+  const having = (standing: Standing) => rows.filter((row) => standingOf(row) === standing);
+  const [older, deleted] = [having("older"), having("deleted")];
+  const overtaken = { older: countKinds(older), deleted: countKinds(deleted) };
 
+  let choice: Overtaken | null = "keep";
+  if (await database.read(isDiaryEmpty)) choice = "refill";
+  else if (older.length + deleted.length > 0) choice = await askAboutOvertaken(overtaken);
+  if (choice === null) return null;
+  const kept = new Set<Imported>(choice === "keep" ? [...older, ...deleted] : []);
+  const imported = rows.filter((row) => !kept.has(row));
+
+  // A tag that is new, or left deleted, is stored only along with a record that needs it.
+  const waitingTags = new Map(planner.tags.made);
+  for (const row of deleted) {
+    if (row.kind === "tag" && kept.has(row)) waitingTags.set(row.id, { ...row, updatedAt: now() });
+  }
   let written = 0;
   for (const plan of plans) {
+    const taken = plan.rows.filter((row) => !kept.has(row));
+    const tags = [...new Set(waitingTags.size > 0 ? taken.flatMap(tagIdsOf) : [])].flatMap(
+      (id) => waitingTags.get(id) ?? [],
+    );
+    for (const { id } of tags) waitingTags.delete(id);
+    const records = plan.rows.filter((row) => !kept.has(row) || standingOf(row) === "older");
     try {
-      await importRecords(database, [...plan.newTags, ...plan.rows], olderRows, advance);
+      await importRecords(database, [...tags, ...records], choice, advance);
     } catch (error) {
+      if (written === 0) throw error;
       reportFault("import", error);
-      throw new Refusal(
-        `The import stopped after ${counted(written, "row")}, because this device could not store more. Free some space and import the file again; nothing will be added twice.`,
+      throw new ImportStopped(
+        `The import stopped after ${counted(written, "row")}. ${faultCause(error)} Importing the file again adds nothing twice.`,
       );
     }
-    written += plan.rows.length;
+    written += taken.length;
   }
-  const keptNewer = olderRows === "keep" ? older : 0;
+  onProgress?.(1);
+
   return {
-    imported: written - keptNewer,
-    skipped: planner.skipped,
-    keptNewer,
-    withoutEnd: rows.filter(({ kind, data }) => kind === "attack" && data.endAt === null).length,
+    imported: imported.length,
+    kinds: countKinds(imported),
+    alreadyThere: having("same").length,
+    skipped: plans.flatMap(({ skipped }) => skipped),
+    kept: choice === "keep" ? overtaken : { older: countKinds([]), deleted: countKinds([]) },
+    unread: tables
+      .filter(({ unreadColumns }) => unreadColumns.length > 0)
+      .map(({ name, unreadColumns }) => ({ file: name, columns: unreadColumns })),
+    renamed: [...planner.tags.renamed],
+    withoutEnd: imported.filter(({ data }) => data.endAt === null).length,
+    withoutTime: imported.filter(({ isUntimed }) => isUntimed).length,
+    joinedRows: plans.reduce((sum, { joinedRows }) => sum + joinedRows, 0),
   };
 };
-
-export const describeSummary = ({ imported, skipped, keptNewer, withoutEnd }: ImportSummary) => ({
-  headline: `${imported} imported, ${skipped.length} skipped`,
-  lines: [
-    ...(keptNewer > 0
-      ? [`The app’s newer version was kept for ${counted(keptNewer, "row")}.`]
-      : []),
-    ...(withoutEnd > 0 ? [`${counted(withoutEnd, "attack")} with no end: see Today.`] : []),
-    ...skipped.map(({ file, row, cause }) => `${file}, row ${row}: ${cause}`),
-  ],
-});

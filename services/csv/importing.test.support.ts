@@ -13,7 +13,7 @@ export const picked = (content, name = "a.csv") => {
 };
 
 export const load = (device, content, answer = "keep") =>
-  importFile(device.database, picked(content), { askAboutOlderRows: async () => answer });
+  importFile(device.database, picked(content), { askAboutOvertaken: async () => answer });
 
 /** `files` holds each file's content under its path. */
 export const zipOf = (files) =>

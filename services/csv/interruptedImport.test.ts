@@ -1,5 +1,7 @@
 import { expect, test } from "@jest/globals";
 
+import { dateOf } from "@/domain/days";
+
 import { install, load, zipOf } from "./importing.test.support";
 
 // More rows than one statement writes, so that a kill can fall inside a file.
@@ -7,11 +9,19 @@ const ROWS = 210;
 const lines = (header, line) =>
   [header, ...Array.from({ length: ROWS }, (_, index) => line(index))].join("\n");
 
+const dayFor = (index) => dateOf(10_000 + index * 28);
+
 const FILES = {
   "tags.csv": "kind,name\nsymptom,Yawning\nsymptom,Thirst",
-  "attacks.csv": lines("id,startAt,severity,triggers", (id) => `${id},2026-03-14 08:00,5,Weather`),
-  "medications.csv": lines("attackId,medication,takenAt", (id) => `${id},Aspirin,2026-03-14 09:00`),
-  "periods.csv": lines("id,startDate", (id) => `${id},2026-01-05`),
+  "attacks.csv": lines(
+    "id,startAt,severity,triggers",
+    (id) => `${id},${dayFor(id)} 08:00,5,Weather`,
+  ),
+  "medications.csv": lines(
+    "attackId,medication,takenAt",
+    (id) => `${id},Aspirin,${dayFor(id)} 09:00`,
+  ),
+  "periods.csv": lines("id,startDate", (id) => `${id},${dayFor(id)}`),
 };
 
 /** Tags, attacks, doses and periods after each whole file. A file brings the tags that it names. */

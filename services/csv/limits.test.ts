@@ -47,7 +47,7 @@ describe("50 MB", () => {
     [0xfffffff0, "more than 50 MB"],
     [2 * MEGABYTE, "damaged"],
     [100, "damaged"],
-    [0, /damaged|no header row/],
+    [0, /damaged|is empty/],
   ])("a megabyte that is declared as %d bytes is refused", async (size, cause) => {
     const zip = await zipOf({ "a.csv": PERIOD + "\n".repeat(MEGABYTE) });
     await expectRefusal(declaring(zip, size), cause);

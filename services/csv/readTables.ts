@@ -1,6 +1,7 @@
 import type { RecordKind } from "@/domain/records";
 
-import { findHeader } from "./findHeader";
+import { shortened } from "./BadCell";
+import { couldBeEither, findHeader, isSpeltAsPeriods } from "./findHeader";
 import { MAX_ROWS, unguardFormulas, type Column } from "./format";
 import { isBlank, scanRows, tooManyRows, type Sheet } from "./scanRows";
 import type { TextFile } from "./unpack";
@@ -9,7 +10,10 @@ import type { TextFile } from "./unpack";
 export type Cells = Partial<Record<Column, string>>;
 /** `number` is the row's number in a spreadsheet. */
 export type TableRow = { number: number; cells: Cells; overflows: boolean };
-export type Table = { name: string; kind: RecordKind; rows: TableRow[] };
+export type Table = { name: string; kind: RecordKind; rows: TableRow[]; unreadColumns: string[] };
+
+/** Any time but midnight, which a spreadsheet may add to a date by itself. */
+const TIME_OF_DAY = /[ T](?!0?0:00|12:00(:00)?\s*am)\d\d?:\d\d/i;
 
 const sheetOf = ({ name, text: raw }: TextFile): Sheet => {
   // A spreadsheet obeys a `sep=` line and does not show it as a row.
@@ -35,16 +39,33 @@ const refuseTooManyRows = async (sheets: readonly Sheet[]) => {
 };
 
 const readTable = async (sheet: Sheet): Promise<Table> => {
-  const { kind, positions, width } = sheet.header;
+  const { name, header } = sheet;
+  const { kind, titles } = header;
+  const positions = [...header.positions];
   const rows: TableRow[] = [];
+  // A column with no title is worth naming only if it holds something.
+  const emptyColumns = new Set(titles.flatMap((title, position) => (title ? [] : position)));
   await scanRows(sheet, (values, number) => {
     const cells: Cells = {};
     for (const [column, position] of positions) {
       cells[column] = unguardFormulas(values[position]?.trim() ?? "");
     }
-    rows.push({ number, cells, overflows: !values.slice(width).every(isBlank) });
+    for (const position of emptyColumns) {
+      if (!isBlank(values[position] ?? "")) emptyColumns.delete(position);
+    }
+    rows.push({ number, cells, overflows: !values.slice(titles.length).every(isBlank) });
   });
-  return { name: sheet.name, kind, rows };
+
+  const isTimed = ({ cells }: TableRow) => TIME_OF_DAY.test(cells.startDate ?? "");
+  if (kind === "period" && !isSpeltAsPeriods(header) && rows.some(isTimed)) {
+    throw couldBeEither(name, header);
+  }
+  const unreadColumns = titles.flatMap((title, position) =>
+    emptyColumns.has(position) || positions.some(([, read]) => read === position)
+      ? []
+      : shortened(title) || `column ${position + 1}`,
+  );
+  return { name, kind, rows, unreadColumns };
 };
 
 /** Reads every file before anything is written, so that a bad one changes nothing. */

@@ -62,6 +62,14 @@ export const MIGRATIONS: readonly string[] = [
     WHERE kind = 'attack' AND data IS NOT NULL`,
   // Marks a row whose id an import made up. Until it is sent, it gives way to its match in iCloud.
   "ALTER TABLE records ADD COLUMN provisional INTEGER NOT NULL DEFAULT 0",
+  `
+  -- Digests of the keys by which a sheet without UUIDs may know a record. They stay on the device.
+  CREATE TABLE aliases (digest TEXT PRIMARY KEY NOT NULL, record_id TEXT NOT NULL) WITHOUT ROWID;
+  CREATE INDEX aliases_by_record ON aliases (record_id);
+  CREATE TRIGGER drop_aliases AFTER DELETE ON records BEGIN
+    DELETE FROM aliases WHERE record_id = old.id;
+  END
+  `,
 ];
 
 export const migrate = async (sql: Sql, migrations = MIGRATIONS) => {

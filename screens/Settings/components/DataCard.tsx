@@ -1,103 +1,74 @@
 import { useState } from "react";
 
-import { Dialog } from "@/components/dialogs/Dialog";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { OptionLine } from "@/components/ui/OptionLine";
 import { Problem } from "@/components/ui/Problem";
-import { counted } from "@/domain/wording";
-import { describeSummary, exportDiary, importIntoDiary, type OlderRows } from "@/hooks/diary/csv";
+import { exportDiary, importIntoDiary } from "@/hooks/diary/csv";
 import { hasEverSynced } from "@/hooks/diary/sync";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { pickFile, shareZip } from "@/services/files/deviceFiles";
-import { currentTime } from "@/store/clock";
 import { showDialog } from "@/store/dialog";
+import { setOutcome, useTransfer } from "@/store/transfer";
 
+import { askAboutOvertaken } from "./askAboutOvertaken";
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ImportOutcome } from "./ImportOutcome";
 
 const DELETED = "Your diary has been deleted.";
-
-const askAboutOlderRows = (count: number) =>
-  new Promise<OlderRows | null>((answer) =>
-    showDialog(
-      <Dialog
-        title="The app has newer versions"
-        message={`Changed in the app since this file was made: ${counted(count, "row")}.`}
-        choices={[
-          { label: "Keep the newer", kind: "main", run: () => answer("keep") },
-          { label: "Replace them with the file’s", run: () => answer("replace") },
-        ]}
-        cancelLabel="Cancel import"
-        onCancel={() => answer(null)}
-      />,
-    ),
-  );
+const EXPORT_DETAIL = "Your whole diary, as a zip of four files";
+const IMPORT_DETAIL =
+  "An exported zip, or a sheet with the columns start and severity (for periods, startDate)";
 
 export const DataCard = () => {
-  const housekeeping = useAction("That did not work.");
-  const importing = useAction("The file could not be read. Check that it is on this device.");
-  const [progress, setProgress] = useState<number | null>(null);
-  const [outcome, setOutcome] = useState<ReturnType<typeof describeSummary> | "deleted" | null>(
-    null,
-  );
+  const action = useAction("That did not work.");
+  const running = useTransfer((state) => state.running);
+  const outcome = useTransfer((state) => state.outcome);
+  const [isDeleted, setDeleted] = useState(false);
 
-  useAnnouncement(outcome === "deleted" ? DELETED : undefined);
+  useAnnouncement(isDeleted ? DELETED : undefined);
 
-  const exportCsvFiles = async () => {
-    const zip = await exportDiary();
-    await shareZip(`migraine-diary-${currentTime().slice(0, 10)}.zip`, zip);
-  };
-
-  const importCsvFiles = async () => {
-    const file = await pickFile();
-    if (!file) return;
+  const onDeleted = () => {
     setOutcome(null);
-    setProgress(0);
-    try {
-      const onProgress = (share: number) => setProgress(Math.round(share * 100));
-      const summary = await importIntoDiary(file, { askAboutOlderRows, onProgress });
-      setOutcome(summary && describeSummary(summary));
-    } finally {
-      setProgress(null);
-    }
+    setDeleted(true);
   };
 
   const askToDeleteAll = async () => {
     const hasSynced = await hasEverSynced();
-    showDialog(<DeleteAllDialog hasSynced={hasSynced} onDeleted={() => setOutcome("deleted")} />);
+    showDialog(<DeleteAllDialog hasSynced={hasSynced} onDeleted={onDeleted} />);
   };
 
-  const summary = importing.problem
-    ? { headline: "Not imported", lines: [importing.problem] }
-    : outcome;
+  const start = (work: () => Promise<void>) => {
+    setDeleted(false);
+    return action.run(work);
+  };
+
   return (
     <Card>
       <OptionLine
         label="Export CSV"
-        detail="Your whole diary, as a zip of four files"
+        detail={running?.job === "export" ? `Exporting… ${running.percent}%` : EXPORT_DETAIL}
         testID="export-csv"
-        onPress={() => housekeeping.run(exportCsvFiles)}
+        disabled={running?.job === "import"}
+        onPress={() => running || start(exportDiary)}
       />
       <OptionLine
         label="Import CSV"
-        detail={
-          progress === null ? "An exported zip, or a single CSV file" : `Importing… ${progress}%`
-        }
+        detail={running?.job === "import" ? `Importing… ${running.percent}%` : IMPORT_DETAIL}
         testID="import-csv"
-        onPress={() => importing.run(importCsvFiles)}
+        disabled={running?.job === "export"}
+        onPress={() => running || start(() => importIntoDiary(askAboutOvertaken))}
       />
-      {summary && summary !== "deleted" && <ImportOutcome {...summary} />}
+      {outcome && <ImportOutcome {...outcome} />}
       <OptionLine
         label="Delete all data"
         tone="caution"
         testID="delete-all"
-        disabled={progress !== null}
-        onPress={() => housekeeping.run(askToDeleteAll)}
+        disabled={running !== null}
+        onPress={() => start(askToDeleteAll)}
       />
-      {outcome === "deleted" && <AppText role="alert">{DELETED}</AppText>}
-      <Problem message={housekeeping.problem} />
+      {isDeleted && <AppText role="alert">{DELETED}</AppText>}
+      <Problem message={action.problem} />
     </Card>
   );
 };

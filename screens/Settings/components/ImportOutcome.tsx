@@ -4,14 +4,13 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { Outcome } from "@/store/transfer";
 import { themedStyles } from "@/theme/look";
-
-type Props = { headline: string; lines: string[] };
 
 /** A file can have 200,000 bad rows, and drawing them all at once would freeze the screen. */
 const LINES_PER_STEP = 100;
 
-export const ImportOutcome = ({ headline, lines }: Props) => {
+export const ImportOutcome = ({ headline, lines }: Outcome) => {
   const styles = useStyles();
   const [shown, setShown] = useState(LINES_PER_STEP);
   useAnnouncement(headline);
