@@ -9,7 +9,7 @@ import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { UnopenedDiary } from "./screens/Fault";
 import { CrashGuard } from "./screens/Fault/CrashGuard";
-import { launch, type Launch } from "./store/launch";
+import { launch, launchAgain, useLaunchAttempt, type Launch } from "./store/launch";
 import { LookProvider } from "./theme/LookProvider";
 import { FONT_FILES } from "./theme/typeScale";
 import { reportFault } from "./utils/reportFault";
@@ -17,13 +17,13 @@ import { reportFault } from "./utils/reportFault";
 void preventAutoHideAsync();
 
 export const App = () => {
-  const [outcome, setOutcome] = useState<Launch | null>(null);
-  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState<(Launch & { attempt: number }) | null>(null);
+  const attempt = useLaunchAttempt();
 
   useEffect(() => {
     const fonts = loadFonts(FONT_FILES).catch((error: unknown) => reportFault("fonts", error));
     const launching = launch();
-    void Promise.all([launching, fonts]).then(([launched]) => setOutcome(launched));
+    void Promise.all([launching, fonts]).then(([launched]) => setOutcome({ ...launched, attempt }));
     return () => void launching.then(({ stop }) => stop());
   }, [attempt]);
 
@@ -33,9 +33,10 @@ export const App = () => {
     <GestureHandlerRootView style={styles.root} onLayout={() => void hideSplash()}>
       <SafeAreaProvider>
         <LookProvider>
-          <CrashGuard>
+          {/* Keyed, so that no screen keeps what it read from a file that was set aside. */}
+          <CrashGuard key={outcome.attempt}>
             {outcome.fault ? (
-              <UnopenedDiary cause={outcome.fault} onRetry={() => setAttempt(attempt + 1)} />
+              <UnopenedDiary cause={outcome.fault} onRetry={launchAgain} />
             ) : (
               <DialogHost>
                 <AppNavigator />

@@ -95,7 +95,7 @@ const removeAttack: Step = async ({ actor, diary, random }) => {
 const removeAll: Step = ({ actor }) =>
   actor.delete(
     () => true,
-    () => deleteAll(actor.device.database),
+    () => deleteAll(actor.device.database, "everywhere"),
   );
 
 const changePeriod: Step = ({ actor, diary, random }) => {

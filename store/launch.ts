@@ -1,16 +1,34 @@
-import { openOnDevice } from "@/services/database/openOnDevice";
+import { create } from "zustand";
+
+import { openOnDevice, setFileAside } from "@/services/database/openOnDevice";
 import { purgeIfNeverSynced } from "@/services/database/replication/outbox";
 import { removeTemporaryFiles } from "@/services/files/deviceFiles";
-import { Refusal } from "@/utils/Refusal";
+import { faultCause, faultKind } from "@/utils/faultCause";
 import { reportFault } from "@/utils/reportFault";
 
 import { startClock } from "./clock";
 import { followDiary } from "./diary";
-import { usePreferences } from "./preferences";
+import { setPreferences, usePreferences } from "./preferences";
 import { startSync } from "./sync";
 
 /** `fault` says why the diary did not open. */
 export type Launch = { fault?: string; stop(): void };
+
+const useLaunches = create(() => ({ attempt: 0, isDamaged: false }));
+
+/** Rises each time that the diary is to be opened anew. */
+export const useLaunchAttempt = () => useLaunches(({ attempt }) => attempt);
+export const useIsDiaryDamaged = () => useLaunches(({ isDamaged }) => isDamaged);
+
+const noteDamage = () => useLaunches.setState({ isDamaged: true });
+
+export const launchAgain = () => useLaunches.setState(({ attempt }) => ({ attempt: attempt + 1 }));
+
+export const startNewDiaryFile = async () => {
+  await setFileAside();
+  setPreferences({ lastSyncAt: null });
+  launchAgain();
+};
 
 /** Long enough for the first screen to have its data. */
 const PURGE_DELAY_MS = 1000;
@@ -21,6 +39,8 @@ export const launch = async (): Promise<Launch> => {
   try {
     const database = await openOnDevice();
     const stopFollowing = await followDiary(database);
+    useLaunches.setState({ isDamaged: false });
+    database.onDamage = noteDamage;
     await preferences;
     // At once, before a new report or export can exist. A leftover is no reason not to open.
     try {
@@ -37,9 +57,7 @@ export const launch = async (): Promise<Launch> => {
   } catch (error) {
     reportFault("launch", error);
     await preferences;
-    // SQLite's message on opening names the file's state and holds none of its content.
-    const cause = error instanceof Error ? error.message : "unknown cause";
-    const fault = error instanceof Refusal ? cause : `Its file could not be read (${cause}).`;
-    return { fault, stop: () => undefined };
+    if (faultKind(error) === "damaged") noteDamage();
+    return { fault: faultCause(error), stop: () => undefined };
   }
 };

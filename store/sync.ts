@@ -55,7 +55,7 @@ export const startSync = (database: DiaryDatabase) => {
   if (syncEnabled) started.resume();
   return () => {
     subscriptions.forEach((subscription) => subscription.remove());
-    started.turnOff();
+    started.disconnect();
     schedule = null;
   };
 };

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from "react";
 
+import { closeDialog } from "@/store/dialog";
 import { reportFault } from "@/utils/reportFault";
 
 import { Fault } from ".";
@@ -10,6 +11,8 @@ export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
+    // The dialog may be what failed, and it would be shown again over the fault.
+    closeDialog();
     return { hasCrashed: true };
   }
 
@@ -22,7 +25,7 @@ export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
     return (
       <Fault
         title="This screen could not be shown"
-        detail="Everything that you saved is still on this device."
+        detail="Nothing has been deleted."
         onRetry={() => this.setState({ hasCrashed: false })}
       />
     );

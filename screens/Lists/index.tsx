@@ -2,6 +2,7 @@ import { useState } from "react";
 import { FlatList } from "react-native";
 
 import { NameDialog, askForNewTag } from "@/components/dialogs/NameDialog";
+import { ReplacedEdits } from "@/components/diary/ReplacedEdits";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Chip, ChipRow } from "@/components/ui/Chip";
@@ -48,18 +49,22 @@ export const Lists = () => {
           keyExtractor={({ id }) => id}
           windowSize={3}
           contentContainerStyle={[panelLayout.column, panelLayout.cards]}
+          ListHeaderComponentStyle={{ gap: panelLayout.cards.gap }}
           ListHeaderComponent={
-            <ChipRow role="radiogroup" aria-label="List">
-              {TAG_KINDS.map((each) => (
-                <Chip
-                  key={each}
-                  role="radio"
-                  label={LIST_NAMES[each]}
-                  isChosen={each === kind}
-                  onPress={() => setKind(each)}
-                />
-              ))}
-            </ChipRow>
+            <>
+              <ChipRow role="radiogroup" aria-label="List">
+                {TAG_KINDS.map((each) => (
+                  <Chip
+                    key={each}
+                    role="radio"
+                    label={LIST_NAMES[each]}
+                    isChosen={each === kind}
+                    onPress={() => setKind(each)}
+                  />
+                ))}
+              </ChipRow>
+              <ReplacedEdits ids={tags.flatMap(({ ids }) => ids)} />
+            </>
           }
           ListEmptyComponent={<EmptyState icon={CalmIcon} title="Nothing on this list yet" />}
           renderItem={({ item }) => (

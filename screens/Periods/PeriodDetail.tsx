@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useState } from "react";
 
 import { Dialog } from "@/components/dialogs/Dialog";
+import { ReplacedEdits } from "@/components/diary/ReplacedEdits";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { NoticeIcon } from "@/components/ui/icons";
@@ -46,6 +47,7 @@ const Editor = ({ span }: { span: PeriodSpan }) => {
         </>
       }
     >
+      <ReplacedEdits ids={span.ids} />
       <PeriodDates form={form} problems={problems} />
       <Button label="Delete period" kind="caution" onPress={askToDelete} />
     </Page>

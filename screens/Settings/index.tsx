@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { CycleQuestions } from "@/components/diary/CycleQuestions";
+import { DamagedDiaryCard } from "@/components/diary/DamagedDiaryCard";
 import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
 import { Card } from "@/components/ui/Card";
 import { OptionLine, ToggleLine } from "@/components/ui/OptionLine";
@@ -43,6 +44,7 @@ export const Settings = () => {
         />
       </Card>
       <DataCard />
+      <DamagedDiaryCard />
     </Page>
   );
 };

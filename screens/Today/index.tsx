@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { DamagedDiaryCard } from "@/components/diary/DamagedDiaryCard";
+import { ReplacedEdits } from "@/components/diary/ReplacedEdits";
 import { SyncQuestionCard } from "@/components/diary/SyncQuestionCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { ReportIcon, SettingsIcon } from "@/components/ui/icons";
@@ -45,7 +47,9 @@ export const Today = () => {
       footer={<LogButton />}
     >
       <OpenAttacks />
+      <DamagedDiaryCard />
       <SyncQuestionCard />
+      <ReplacedEdits />
       {typical && <CycleCard today={today} typical={typical} />}
       <MonthCard month={month} attacks={attacks} />
       <InsightsCard />

@@ -111,7 +111,7 @@ const expectRoundTrip = async (diary) => {
 
   expect(recordsIn(await imported(zip))).toEqual(recordsIn(before));
 
-  await deleteAll(device.database);
+  await deleteAll(device.database, "device");
   expect((await load(device, zip)).skipped).toEqual([]);
   // Over its tombstone a row is a new edit, so here the stamps move on.
   expect(unstamped(await device.diary())).toEqual(unstamped(before));

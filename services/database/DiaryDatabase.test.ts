@@ -71,6 +71,6 @@ test("Delete all leaves no text in the file", async () => {
   const device = await install();
   await addAttack(device.database, OPEN);
   expect(Buffer.from(device.backup()).includes("private words")).toBe(true);
-  await deleteAll(device.database);
+  await deleteAll(device.database, "everywhere");
   expect(Buffer.from(device.backup()).includes("private words")).toBe(false);
 });

@@ -1,4 +1,5 @@
 import type { RecordKind } from "@/domain/records";
+import { faultKind } from "@/utils/faultCause";
 
 import { migrate } from "./migrations";
 import type { Sql } from "./sql";
@@ -36,6 +37,8 @@ export class DiaryDatabase {
   private waiting = 0;
   /** Runs in the commit's own turn, so memory is current by the time that a write resolves. */
   mirror: Mirror | null = null;
+  /** Told whenever any work finds the file damaged. */
+  onDamage: (() => void) | null = null;
   private readonly listeners = new Set<(commit: Commit) => void>();
 
   private constructor(
@@ -61,7 +64,9 @@ export class DiaryDatabase {
       this.waiting--;
       return work(this.sql);
     });
-    this.tail = result.catch(() => undefined);
+    this.tail = result.catch((error: unknown) => {
+      if (faultKind(error) === "damaged") this.onDamage?.();
+    });
     return result;
   }
 

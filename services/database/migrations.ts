@@ -70,6 +70,39 @@ export const MIGRATIONS: readonly string[] = [
     DELETE FROM aliases WHERE record_id = old.id;
   END
   `,
+  `
+  -- Every kind of record is merged field by field. A base now holds its stamp beside its fields.
+  UPDATE records SET base = '{"updatedAt":0,"data":' || base || '}' WHERE base IS NOT NULL;
+  -- In a dose's unsent tombstone: the attack that took the dose with it.
+  ALTER TABLE records ADD COLUMN deleted_with TEXT;
+  CREATE INDEX provisional_rows ON records (id) WHERE provisional = 1;
+
+  -- What was handed to iCloud in each push whose outcome is not yet known.
+  CREATE TABLE sent_versions (
+    receipt TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updated_at INTEGER NOT NULL,
+    data TEXT
+  );
+  CREATE INDEX sent_by_record ON sent_versions (id);
+  INSERT INTO sent_versions SELECT '', id, 0, sent FROM records WHERE sent IS NOT NULL;
+  ALTER TABLE records DROP COLUMN sent;
+
+  -- The pages of a pull that is not yet complete, each with the token that follows it.
+  CREATE TABLE inbox (serial INTEGER PRIMARY KEY, token TEXT NOT NULL, page TEXT NOT NULL);
+
+  ALTER TABLE binding ADD COLUMN receipt TEXT;       -- of this device's latest stored push
+  ALTER TABLE binding ADD COLUMN erased_at INTEGER;  -- Delete all, until the next complete pull
+
+  ALTER TABLE set_aside ADD COLUMN cause TEXT NOT NULL DEFAULT 'unfetched';
+
+  ALTER TABLE replaced_edits RENAME COLUMN attack_id TO record_id;
+  -- A replaced edit goes with its record, or once the record holds those values again.
+  CREATE TRIGGER forget_replaced AFTER INSERT ON records BEGIN
+    DELETE FROM replaced_edits WHERE record_id = new.id AND (new.data IS NULL OR NOT EXISTS (
+      SELECT 1 FROM json_each(changed) WHERE version -> value IS NOT new.data -> value));
+  END
+  `,
 ];
 
 export const migrate = async (sql: Sql, migrations = MIGRATIONS) => {

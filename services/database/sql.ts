@@ -41,5 +41,11 @@ export const selectObjects = async <Row>(
     ([name, source]) => `"${name}":' || ${asJson(source)} || '`,
   );
   const query = `SELECT group_concat(item) FROM (SELECT '{${members.join()}}' AS item FROM ${from})`;
-  return JSON.parse(`[${(await selectValue<string>(sql, query, params)) ?? ""}]`) as Row[];
+  const items = (await selectValue<string>(sql, query, params)) ?? "";
+  try {
+    return JSON.parse(`[${items}]`) as Row[];
+  } catch {
+    // SQLite does not notice damage inside a stored text. These are its words for such a text.
+    throw new Error("malformed JSON");
+  }
 };

@@ -1,16 +1,20 @@
-import type { Version } from "@/domain/records";
-import type { WireRecord } from "@/modules/diary-cloud/pipe";
-import type { Pull, Unreadable } from "@/services/database/replication/applyPull";
-import type { Pulled } from "@/services/database/replication/merge";
+import type { WireRecord, WireRequest } from "@/modules/diary-cloud/pipe";
+import type { Push } from "@/services/database/replication/outbox";
+import { unfetched, type Change, type Page } from "@/services/database/replication/pull";
 import { batches } from "@/utils/batches";
 
 import type { CloudCall } from "./cloudCalls";
 import { SyncFault, isFault } from "./faults";
 import { MARKER_ID, decodeMarker, decodeVersion, encodeMarker, encodeVersion } from "./payload";
-import type { Account, CloudDiary, SyncStore } from "./SyncStore";
+import { Strikes, blamedIds } from "./Strikes";
+import type { Account, CloudDiary, PullOptions, SyncStore } from "./SyncStore";
 
 const PAGE_SIZE = 200;
+const IDS_PER_FETCH = 100;
 const RECORDS_PER_STEP = 40;
+
+const mayHalve = (error: unknown, size: number) =>
+  isFault(error, "tooLarge") && size > 1 && !error.details.retryAfterMs;
 
 const markerIn = (records: readonly WireRecord[]) => records.find(({ id }) => id === MARKER_ID);
 
@@ -22,6 +26,8 @@ const ownMarker = (record: WireRecord | undefined, { diaryId }: CloudDiary) => {
 };
 
 export class CloudKitStore implements SyncStore {
+  private readonly strikes = new Strikes();
+
   constructor(
     private readonly call: CloudCall,
     private readonly newId: () => string,
@@ -49,83 +55,102 @@ export class CloudKitStore implements SyncStore {
     return marker.diaryId;
   }
 
-  async pull(sinceToken: string | null, from: CloudDiary, confirm = false): Promise<Pull> {
-    try {
-      return await this.readPages(sinceToken, from, confirm);
-    } catch (error) {
-      if (!isFault(error, "tokenExpired") || error.details.retryAfterMs) throw error;
-      return this.readPages(null, from, confirm);
+  async pull(since: string | null, from: CloudDiary, { mustProve, onPage }: PullOptions) {
+    let token = since ?? undefined;
+    let limit = PAGE_SIZE;
+    let isFirst = true;
+    for (;;) {
+      let answer;
+      try {
+        answer = await this.fetchChanges({ token, limit });
+      } catch (error) {
+        if (!mayHalve(error, limit)) throw error;
+        limit = Math.floor(limit / 2);
+        continue;
+      }
+      const { records, deletedIds, failures, moreComing } = answer;
+      if (!answer.token || moreComing === undefined) throw new SyncFault("unreachable");
+      const isOnlyPage = isFirst && !moreComing;
+      // Any page may come from another account, and even an empty one can end a pull or leave its
+      // token behind. A poll that finds nothing new changes nothing, so it skips the checks.
+      const isIdle = isOnlyPage && records.length + deletedIds.length + failures.length === 0;
+      if (isIdle && !mustProve) return { changes: [], marker: null, token: answer.token };
+      await this.expectAccount(from.account);
+
+      const markerRecord = markerIn(records);
+      const changes = [
+        ...deletedIds.map((id) => ({ id })),
+        ...failures.flatMap(({ id }) => (id ? unfetched(id) : [])),
+        ...(await this.decode(records)),
+      ];
+      const marker = markerRecord ? ownMarker(markerRecord, from) : null;
+      const page: Page = { changes, marker, token: answer.token };
+      if (!moreComing) {
+        // A marker on the last page vouches for the pull: a zone that was replaced never returns.
+        if (!marker) ownMarker(await this.fetchMarker(), from);
+        return page;
+      }
+      await onPage(page);
+      [token, isFirst] = [page.token, false];
     }
   }
 
-  async push(
-    records: readonly Version[],
-    onto: CloudDiary & { nonce: string | null },
-    purge: readonly string[] = [],
-  ) {
-    const ids = [MARKER_ID, ...records.map(({ id }) => id)];
+  async fetch(ids: readonly string[], from: CloudDiary, size = IDS_PER_FETCH): Promise<Change[]> {
+    const changes: Change[] = [];
+    for (const batch of batches(ids, size)) {
+      let answer;
+      try {
+        answer = await this.call("fetchRecords", { ids: [MARKER_ID, ...batch] });
+      } catch (error) {
+        if (mayHalve(error, batch.length))
+          return this.fetch(ids, from, Math.ceil(batch.length / 2));
+        answer = blamedIds(error).length > 0 && (error as SyncFault).details.answer;
+        if (!answer) throw error;
+      }
+      // Another account's marker is no sign that this diary has gone.
+      await this.expectAccount(from.account);
+      ownMarker(markerIn(answer.records), from);
+      const absent = answer.failures.filter(({ code }) => code === "unknownItem");
+      changes.push(...absent.flatMap(({ id }) => (id ? { id } : [])));
+      changes.push(...(await this.decode(answer.records)));
+    }
+    return changes;
+  }
+
+  async push({ versions, purge, lastNonce, nonce }: Omit<Push, "receipt">, onto: CloudDiary) {
+    const ids = [MARKER_ID, ...versions.map(({ id }) => id)];
     const fetched = (await this.call("fetchRecords", { ids })).records;
-    if (ownMarker(markerIn(fetched), onto).nonce !== onto.nonce) throw new SyncFault("stale");
+    if (ownMarker(markerIn(fetched), onto).nonce !== lastNonce) throw new SyncFault("stale");
 
     const systemFields = new Map(fetched.map((record) => [record.id, record.systemFields]));
-    const nonce = this.newId();
     const save = [
       { id: MARKER_ID, payload: encodeMarker({ diaryId: onto.diaryId, nonce }) },
-      ...records.map((record) => ({ id: record.id, payload: encodeVersion(record) })),
+      ...versions.map((version) => ({ id: version.id, payload: encodeVersion(version) })),
     ].map((record) => ({ ...record, systemFields: systemFields.get(record.id) }));
-    const saved = (await this.call("modifyRecords", { save, delete: [...purge] })).records;
+    const saved = (await this.call("modifyRecords", { save, delete: purge })).records;
     // Silence about a record is no acknowledgement.
     if (saved.length !== save.length) throw new SyncFault("unreachable");
     return { nonce, date: markerIn(saved)?.modifiedAt ?? null };
   }
 
-  private async readPages(since: string | null, from: CloudDiary, confirm: boolean): Promise<Pull> {
-    // A later page may bring a later state of the same record. Null is a hard delete.
-    const changes = new Map<string, Pulled | Unreadable | null>();
-    let marker: Pull["marker"] = null;
-    let token = since ?? undefined;
-    let limit = PAGE_SIZE;
-    let pages = 0;
-    for (let more = true; more;) {
-      let page;
-      try {
-        page = await this.call("fetchChanges", { token, limit });
-      } catch (error) {
-        if (!isFault(error, "tooLarge") || limit === 1 || error.details.retryAfterMs) throw error;
-        limit = Math.floor(limit / 2);
-        continue;
-      }
-      if (!page.token || page.moreComing === undefined) throw new SyncFault("unreachable");
-      // Any page may come from another account, and even an empty one can end a pull or leave its
-      // token behind. A poll that finds nothing new changes nothing, so it skips the check.
-      const isEmpty = page.records.length + page.deletedIds.length === 0;
-      const isIdle = isEmpty && pages === 0 && !page.moreComing && since !== null && !confirm;
-      if (!isIdle) await this.expectAccount(from.account);
-      for (const id of page.deletedIds) changes.set(id, null);
-      for (const records of batches(page.records, RECORDS_PER_STEP)) {
-        await this.waitForQuiet();
-        for (const record of records) {
-          if (record.id === MARKER_ID) marker = ownMarker(record, from);
-          else changes.set(record.id, decodeVersion(record));
-        }
-      }
-      [token, more] = [page.token, page.moreComing];
-      pages++;
+  /** A page with a failed record is read again, until that record has proved to fail for good. */
+  private async fetchChanges(request: WireRequest) {
+    try {
+      return await this.call("fetchChanges", request);
+    } catch (error) {
+      const answer = this.strikes.isLasting(error) && (error as SyncFault).details.answer;
+      if (!answer || answer.failures.some(({ id }) => !id || id === MARKER_ID)) throw error;
+      return answer;
     }
+  }
 
-    // A marker on the only page vouches for it. Otherwise the zone may have been replaced meanwhile.
-    const isUnproved = marker ? pages > 1 : changes.size > 0 || since === null || confirm;
-    if (isUnproved) ownMarker(await this.fetchMarker(), from);
-
-    const found = [...changes.values()].filter((change) => change !== null);
-    return {
-      versions: found.filter((change): change is Pulled => "data" in change),
-      unreadable: found.filter((change) => !("data" in change)),
-      hardDeleted: [...changes].filter(([, change]) => !change).map(([id]) => id),
-      isWhole: since === null,
-      marker,
-      token: token!,
-    };
+  private async decode(records: readonly WireRecord[]) {
+    const versions: Change[] = [];
+    for (const batch of batches(records, RECORDS_PER_STEP)) {
+      await this.waitForQuiet();
+      versions.push(...batch.filter(({ id }) => id !== MARKER_ID).map(decodeVersion));
+    }
+    return versions;
   }
 
   /** Of two devices that race to make the marker, the second is refused and joins on its retry. */

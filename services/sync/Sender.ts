@@ -1,27 +1,22 @@
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
-import type { Binding } from "@/services/database/replication/binding";
-import {
-  acknowledge,
-  noteSending,
-  readBatch,
-  type Batch,
-} from "@/services/database/replication/outbox";
+import { acknowledge, beginPush, idsOf, type Push } from "@/services/database/replication/outbox";
+import { forgetSending } from "@/services/database/replication/receipts";
 import { rowsWithIds } from "@/services/database/rows";
 
 import { SyncFault, isFault } from "./faults";
 import { MARKER_ID } from "./payload";
-import type { SyncStore } from "./SyncStore";
+import { Strikes, blamedIds } from "./Strikes";
+import type { CloudDiary, SyncStore } from "./SyncStore";
 
 const BATCH_SIZE = 100;
 /** So many lone records refused in a row means that the fault is not theirs. */
 const MAX_BLIND_REFUSALS = 3;
 
-const idsOf = ({ versions, purge }: Batch) => [...versions.map(({ id }) => id), ...purge];
-
 /** Empties the queue, batch by batch. A record that iCloud refuses stays queued and blocks no other. */
 export class Sender {
   /** The stamp at which each was refused. An edit earns it another try. */
   private readonly refused = new Map<string, number | undefined>();
+  private readonly strikes = new Strikes();
 
   constructor(
     private readonly database: DiaryDatabase,
@@ -36,32 +31,32 @@ export class Sender {
     this.refused.clear();
   }
 
-  async send(binding: Binding, isWanted: () => boolean) {
+  async send(diary: CloudDiary, isWanted: () => boolean) {
     await this.releaseEdited();
-    let { nonce } = binding;
     let size = BATCH_SIZE;
     let blindRefusals = 0;
     while (isWanted()) {
-      const batch = await this.database.read((sql) =>
-        readBatch(sql, size, [...this.refused.keys()]),
-      );
-      const ids = idsOf(batch);
-      if (ids.length === 0) return;
-      await noteSending(this.database, batch);
+      const push = await beginPush(this.database, size, [...this.refused.keys()]);
+      if (!push) return;
+      const ids = idsOf(push);
       try {
-        const marker = await this.store.push(batch.versions, { ...binding, nonce }, batch.purge);
-        await acknowledge(this.database, batch, marker);
-        [nonce, blindRefusals] = [marker.nonce, 0];
+        await acknowledge(this.database, push, await this.store.push(push, diary));
+        blindRefusals = 0;
       } catch (error) {
+        if (!(error instanceof SyncFault)) throw error;
+        // Only without an answer can the push have been stored all the same.
+        if (error.meaning !== "unreachable") await forgetSending(this.database, push.receipt);
+        const blamed = blamedIds(error).filter((id) => ids.includes(id));
+        if (blamed.length > 0 && (error.meaning === "rejected" || this.strikes.isLasting(error))) {
+          this.refuse(push, blamed);
+          continue;
+        }
         if (!isFault(error, "tooLarge", "rejected") || error.details.retryAfterMs) throw error;
         if (error.meaning === "rejected" && error.details.ids?.includes(MARKER_ID)) throw error;
-        const named = ids.filter((id) => error.details.ids?.includes(id));
-        if (error.meaning === "rejected" && named.length > 0) {
-          this.refuse(batch, named);
-        } else if (ids.length > 1) {
+        if (ids.length > 1) {
           size = Math.ceil(ids.length / 2);
         } else if (++blindRefusals < MAX_BLIND_REFUSALS) {
-          this.refuse(batch, ids);
+          this.refuse(push, ids);
           size = BATCH_SIZE;
         } else {
           throw new SyncFault("rejected", error.details);
@@ -70,7 +65,7 @@ export class Sender {
     }
   }
 
-  private refuse({ versions }: Batch, ids: readonly string[]) {
+  private refuse({ versions }: Push, ids: readonly string[]) {
     for (const id of ids) {
       this.refused.set(id, versions.find((version) => version.id === id)?.updatedAt);
     }

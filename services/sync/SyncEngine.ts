@@ -1,9 +1,11 @@
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
-import { applyPull, readImportMark } from "@/services/database/replication/applyPull";
+import { Overtaken } from "@/services/database/replication/binding";
+import { faultKind } from "@/utils/faultCause";
 import { reportFault } from "@/utils/reportFault";
 
 import { Consent } from "./Consent";
 import { SyncFault, isFault } from "./faults";
+import { Receiver } from "./Receiver";
 import { Sender } from "./Sender";
 import type { PauseCause, SyncStatus } from "./status";
 import type { SyncStore } from "./SyncStore";
@@ -43,7 +45,9 @@ const statusOf = ({ meaning, details }: SyncFault): SyncStatus => {
       return { state: "paused", cause: "full" };
     case "setup":
     case "rejected":
-      return { state: "fault", code: details.code ?? meaning };
+      return { state: "fault", cause: meaning, code: details.code ?? meaning };
+    case "unwanted":
+      return { state: "off" };
     default:
       return { state: "waiting" };
   }
@@ -53,32 +57,47 @@ const statusOf = ({ meaning, details }: SyncFault): SyncStatus => {
 export class SyncEngine {
   readonly consent: Consent;
   readonly sender: Sender;
+  private readonly receiver: Receiver;
+  /** An old token can be answered by a zone that was replaced, and only the marker shows that. */
+  private isMarkerInDoubt = true;
 
   constructor(
-    private readonly database: DiaryDatabase,
+    database: DiaryDatabase,
     private readonly store: SyncStore,
+    waitForQuiet: () => Promise<unknown>,
   ) {
     this.consent = new Consent(database, store);
     this.sender = new Sender(database, store);
+    this.receiver = new Receiver(database, store, waitForQuiet);
+  }
+
+  /** Makes the next pull prove that the zone still holds this diary. */
+  doubtMarker() {
+    this.isMarkerInDoubt = true;
   }
 
   /** Never rejects: every failure is a status. */
   async pass(options: PassOptions): Promise<PassResult> {
-    for (let round = 1; ; round++) {
+    for (let round = 1; round <= MAX_ROUNDS; round++) {
       try {
-        return { status: await this.round(options) };
+        const status = await this.round(options);
+        if (status) return { status };
       } catch (error) {
-        if (isFault(error, "stale") && !error.details.retryAfterMs && round < MAX_ROUNDS) continue;
+        const isStale = isFault(error, "stale") && !error.details.retryAfterMs;
+        if (isStale || error instanceof Overtaken) continue;
+        if (isFault(error, "diaryGone")) this.doubtMarker();
         if (error instanceof SyncFault) {
           return { status: statusOf(error), retryAfterMs: error.details.retryAfterMs };
         }
         reportFault("sync", error);
-        return { status: { state: "fault", code: "deviceStorage" } };
+        return { status: { state: "deviceFault", cause: faultKind(error) } };
       }
     }
+    return { status: { state: "waiting" } };
   }
 
-  private async round({ maySend, isWanted }: PassOptions): Promise<SyncStatus> {
+  /** Null when it takes another round. */
+  private async round({ maySend, isWanted }: PassOptions): Promise<SyncStatus | null> {
     const account = await this.store.accountStatus();
     if (!isWanted()) return { state: "off" };
     if (account.status === "couldNotDetermine") return { state: "waiting" };
@@ -89,13 +108,17 @@ export class SyncEngine {
     const binding = await this.consent.bindingFor(account.id);
     if (typeof binding === "string") return { state: "question", question: binding };
 
-    const importMark = await this.database.read(readImportMark);
-    const pull = await this.store.pull(binding.token, binding, importMark !== null);
-    if (!isWanted()) return { state: "off" };
-    await applyPull(this.database, pull, importMark);
+    const mustProve = this.isMarkerInDoubt;
+    this.isMarkerInDoubt = false;
+    try {
+      if (await this.receiver.receive(binding, { mustProve, isWanted })) return null;
+    } catch (error) {
+      this.isMarkerInDoubt ||= mustProve;
+      throw error;
+    }
 
     if (!maySend) return { state: "paused", cause: "full" };
-    await this.sender.send({ ...binding, nonce: pull.marker?.nonce ?? binding.nonce }, isWanted);
+    await this.sender.send(binding, isWanted);
     return { state: "upToDate", refused: this.sender.refusedCount };
   }
 }

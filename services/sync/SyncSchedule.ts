@@ -5,6 +5,8 @@ import type { Cancel, Timers } from "./timers";
 const POLL_MS = 30_000;
 const FIRST_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 60_000;
+/** How long a refused record, a fault in iCloud or an open question rests before it is tried again. */
+const REST_MS = 2 * 60_000;
 const FULL_PAUSE_MS = 5 * 60_000;
 
 /** Decides when the engine runs: one pass at a time, and never inside a delay that iCloud set. */
@@ -17,6 +19,7 @@ export class SyncSchedule {
   private isHeld = false;
   private failures = 0;
   private cancelNext: Cancel | null = null;
+  private cancelRefusedRest: Cancel | null = null;
   private fullPause: { cancel: Cancel; setByServer: boolean } | null = null;
 
   constructor(
@@ -28,6 +31,7 @@ export class SyncSchedule {
   /** At launch, where sync was left on. */
   resume() {
     this.isEnabled = true;
+    this.engine.doubtMarker();
     this.report({ state: "syncing" });
     this.request();
   }
@@ -57,12 +61,14 @@ export class SyncSchedule {
 
   setInFront(isInFront: boolean) {
     this.isInFront = isInFront;
-    if (isInFront) this.request();
-    else this.cancelNext?.();
+    if (!isInFront) return this.cancelNext?.();
+    this.engine.doubtMarker();
+    this.request();
   }
 
   syncNow() {
-    this.engine.sender.retryRefused();
+    this.engine.doubtMarker();
+    this.retryRefused();
     if (this.fullPause?.setByServer === false) {
       this.fullPause.cancel();
       this.fullPause = null;
@@ -97,17 +103,27 @@ export class SyncSchedule {
     else if (retryAfterMs) this.hold(retryAfterMs);
     if (!this.isEnabled) return;
 
-    this.failures = status.state === "waiting" ? this.failures + 1 : 0;
+    const hasFailed = status.state === "waiting" || status.state === "deviceFault";
+    this.failures = hasFailed ? this.failures + 1 : 0;
+    if (this.engine.sender.refusedCount > 0) {
+      this.cancelRefusedRest ??= this.timers.after(REST_MS, () => this.retryRefused());
+    }
     const isOutdated = this.isRequested && (status.state === "upToDate" || status.state === "off");
     if (!isOutdated) this.report(status);
 
-    const needsTheUser = status.state === "question" || status.state === "fault";
-    if (needsTheUser || !this.isInFront) return;
+    if (!this.isInFront) return;
     // A poll shows no "Syncing", so the status line does not blink twice a minute.
-    this.cancelNext = this.timers.after(this.nextDelay(), () => void this.run());
+    this.cancelNext = this.timers.after(this.nextDelay(status), () => void this.run());
   }
 
-  private nextDelay() {
+  private retryRefused() {
+    this.cancelRefusedRest?.();
+    this.cancelRefusedRest = null;
+    this.engine.sender.retryRefused();
+  }
+
+  private nextDelay({ state }: SyncStatus) {
+    if (state === "question" || state === "fault") return REST_MS;
     if (this.failures === 0) return POLL_MS;
     const ceiling = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** (this.failures - 1));
     return ceiling * (0.5 + this.timers.random() / 2);

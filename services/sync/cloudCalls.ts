@@ -33,6 +33,6 @@ export const cloudCalls =
     const failures = answer.failures.filter(
       ({ code, id }) => !(name === "fetchRecords" && code === "unknownItem" && id),
     );
-    if (failures.length > 0) throw faultOf(failures);
+    if (failures.length > 0) throw faultOf(failures, answer);
     return answer;
   };

@@ -29,12 +29,21 @@ export const connectSync = (
     database.host.newId,
     waitForQuiet,
   );
-  const schedule = new SyncSchedule(new SyncEngine(database, store), timers, onStatus);
-  database.onCommit(({ origin }) => {
+  const schedule = new SyncSchedule(
+    new SyncEngine(database, store, waitForQuiet),
+    timers,
+    onStatus,
+  );
+  const stopWatchingSaves = database.onCommit(({ origin }) => {
     if (origin !== "user") return;
     saveShown = timers.yieldToScreen(SHOWING_A_SAVE_MS);
     schedule.request();
   });
-  pipe.addListener("onAccountChanged", () => schedule.accountChanged());
-  return schedule;
+  const accountEvents = pipe.addListener("onAccountChanged", () => schedule.accountChanged());
+  const disconnect = () => {
+    stopWatchingSaves();
+    accountEvents.remove();
+    schedule.turnOff();
+  };
+  return Object.assign(schedule, { disconnect });
 };

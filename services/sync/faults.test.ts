@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { HOUR_MS, MINUTE_MS } from "@/domain/days";
+import { MINUTE_MS } from "@/domain/days";
 import {
   DOSE,
   backlogOf,
@@ -168,7 +168,7 @@ test("a user id that cannot be read is not taken for another account", async () 
 });
 
 test.each(["invalidArguments", "serverRejectedRequest"])(
-  "%s for one record is shown, blocks no other, and is retried only on request",
+  "%s for one record is shown, blocks no other, and rests before it is tried again",
   async (code) => {
     const { world, clock, phone } = await phoneAndTablet();
     goOffline(phone);
@@ -178,7 +178,7 @@ test.each(["invalidArguments", "serverRejectedRequest"])(
     await sync(phone);
     expect(Object.keys(inCloud(world))).toEqual([good]);
     expect(describeStatus(phone.status, 1).title).toBe("iCloud refused 1 change");
-    expect(pushesIn(await callsDuring(phone, () => clock.advance(10 * MINUTE_MS)))).toEqual([]);
+    expect(pushesIn(await callsDuring(phone, () => clock.advance(MINUTE_MS)))).toEqual([]);
 
     phone.connection.mishap = () => undefined;
     phone.sync.syncNow();
@@ -203,16 +203,23 @@ test("a server that refuses every record is reported as a fault", async () => {
   const { world, phone } = await failingPush({ code: "serverRejectedRequest" });
   await storeDiary(phone.database, manyRecords(world, 20));
   await drain();
-  expect(phone.status).toEqual({ state: "fault", code: "serverRejectedRequest" });
+  expect(phone.status).toEqual({
+    state: "fault",
+    cause: "rejected",
+    code: "serverRejectedRequest",
+  });
   expect((await backlogOf(phone)).waiting).toBe(21);
 });
 
 test.each(["badContainer", "badDatabase", "missingEntitlement", "incompatibleVersion"])(
-  "%s stops the polling and is named",
+  "%s is named, rests for two minutes, and ends by itself",
   async (code) => {
-    const { clock, phone } = await failingPush({ code });
+    const { world, clock, phone, id, mend } = await failingPush({ code });
     expect(describeStatus(phone.status, 1).detail).toContain(code);
-    expect(await callsDuring(phone, () => clock.advance(HOUR_MS))).toEqual([]);
+    mend();
+    expect(await callsDuring(phone, () => clock.advance(2 * MINUTE_MS - 1))).toEqual([]);
+    await clock.advance(1);
+    expect(inCloud(world)).toHaveProperty(id);
   },
 );
 

@@ -1,4 +1,4 @@
-import type { WireFailure } from "@/modules/diary-cloud/pipe";
+import type { WireAnswer, WireFailure } from "@/modules/diary-cloud/pipe";
 
 /** What each CloudKit code means to sync. Of several in one answer, the first listed here counts. */
 export const CODES_BY_MEANING = {
@@ -27,9 +27,17 @@ export const CODES_BY_MEANING = {
   ],
 } as const;
 
-export type Meaning = keyof typeof CODES_BY_MEANING | "otherAccount";
+/** A pass is "unwanted" once sync has been turned off under it. */
+export type Meaning = keyof typeof CODES_BY_MEANING | "otherAccount" | "unwanted";
 
-type Details = { code?: string; ids?: string[]; retryAfterMs?: number; keyReset?: boolean };
+type Details = {
+  code?: string;
+  ids?: string[];
+  retryAfterMs?: number;
+  keyReset?: boolean;
+  /** What came together with the failures. */
+  answer?: WireAnswer;
+};
 
 export class SyncFault extends Error {
   override name = "SyncFault";
@@ -46,7 +54,7 @@ export const isFault = (error: unknown, ...meanings: Meaning[]): error is SyncFa
   error instanceof SyncFault && meanings.includes(error.meaning);
 
 /** `batchRequestFailed` marks the innocent records of a batch, so it explains nothing itself. */
-export const faultOf = (failures: readonly WireFailure[]) => {
+export const faultOf = (failures: readonly WireFailure[], answer: WireAnswer) => {
   const delay = Math.max(0, ...failures.map(({ retryAfterSeconds }) => retryAfterSeconds ?? 0));
   const retryAfterMs = delay > 0 ? delay * 1000 : undefined;
   if (failures.some(({ keyReset }) => keyReset)) {
@@ -56,8 +64,14 @@ export const faultOf = (failures: readonly WireFailure[]) => {
     const matching = failures.filter(({ code }) => codes.includes(code));
     if (matching[0]) {
       const ids = matching.flatMap(({ id }) => id ?? []);
-      return new SyncFault(meaning as Meaning, { code: matching[0].code, ids, retryAfterMs });
+      return new SyncFault(meaning as Meaning, {
+        code: matching[0].code,
+        ids,
+        retryAfterMs,
+        answer,
+      });
     }
   }
-  return new SyncFault("unreachable", { retryAfterMs });
+  const ids = failures.flatMap(({ code, id }) => (code !== "batchRequestFailed" && id) || []);
+  return new SyncFault("unreachable", { ids, retryAfterMs, answer });
 };

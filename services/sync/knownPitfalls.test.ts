@@ -5,10 +5,7 @@ import { STARTER_TAGS } from "@/domain/tags";
 import { deleteAttack, endAttack } from "@/services/database/diary/attackWrites";
 import { deleteAll } from "@/services/database/diary/deleteAll";
 import { renameTag } from "@/services/database/diary/tagWrites";
-import {
-  readReplacedEdits,
-  restoreReplacedEdit,
-} from "@/services/database/replication/replacedEdits";
+import { readReplacedEdits } from "@/services/database/replication/replacedEdits";
 import { ZONE_LOSSES } from "@/testing/cloudKit/FakeCloudKit";
 import {
   ATTACK,
@@ -92,7 +89,7 @@ test.each(["on", "off", "offline"])(
     if (mode === "off") phone.sync.turnOff();
     if (mode === "offline") goOffline(phone);
 
-    await deleteAll(phone.database);
+    await deleteAll(phone.database, mode === "off" ? "device" : "everywhere");
     await clock.advance(MINUTE_MS);
     expect(await notesOn(tablet)).toHaveLength(mode === "on" ? 0 : 5);
     await storeDiary(phone.database, file);
@@ -340,22 +337,17 @@ describe("missing answers", () => {
   });
 });
 
-test("an end time on the phone and a note on a stale tablet can both be had", async () => {
+test("an end time on the phone and a note on a stale tablet both reach both, with no notice", async () => {
   const { clock, phone, tablet, id } = await sharedAttack({ endAt: null });
   goOffline(tablet);
   await endAttack(phone.database, { id, endAt: ATTACK.endAt });
   await clock.advance(MINUTE_MS);
   await editAttack(tablet, id, { notes: "worse in daylight" });
   await sync(tablet, phone);
-  expect(await attackOn(phone, id)).toMatchObject({ endAt: null, notes: "worse in daylight" });
 
-  const [lost] = await tablet.database.read(readReplacedEdits);
-  expect(lost).toMatchObject({ attackId: id, changed: ["endAt"] });
-  await restoreReplacedEdit(tablet.database, lost);
-  await sync(tablet, phone);
-
-  expect(await attackOn(phone, id)).toMatchObject({
-    endAt: ATTACK.endAt,
-    notes: "worse in daylight",
-  });
+  for (const device of [phone, tablet]) {
+    const both = { endAt: ATTACK.endAt, notes: "worse in daylight" };
+    expect(await attackOn(device, id)).toMatchObject(both);
+    expect(await device.database.read(readReplacedEdits)).toEqual([]);
+  }
 });

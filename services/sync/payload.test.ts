@@ -95,7 +95,7 @@ test("delete all reaches the records that were set aside", async () => {
   const id = random.uuid();
   putNewer(world, id, { kind: "sleep", data: { hours: 7 } });
   await sync(phone);
-  await deleteAll(phone.database);
+  await deleteAll(phone.database, "everywhere");
   await drain();
   expect(inCloud(world)[id]).toMatchObject({ kind: "sleep", deleted: true });
 });
@@ -120,7 +120,7 @@ test("delete all never lowers the stamp of a waiting delete of such an attack", 
   phone.clockSkewMs = 60_000;
   await deleteAttack(phone.database, id);
   phone.clockSkewMs = 0;
-  await deleteAll(phone.database);
+  await deleteAll(phone.database, "everywhere");
   await sync(phone);
   expect(inCloud(world)[id].updatedAt).toBeGreaterThanOrEqual(clock.now + 60_000);
 });

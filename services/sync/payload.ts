@@ -3,8 +3,7 @@ import { z } from "zod";
 import { type Version, isRecordKind, schemaOf } from "@/domain/records";
 import { recordId } from "@/domain/schemas";
 import type { WireRecord } from "@/modules/diary-cloud/pipe";
-import type { Unreadable } from "@/services/database/replication/applyPull";
-import type { Pulled } from "@/services/database/replication/merge";
+import type { Pulled, Unreadable } from "@/services/database/replication/pull";
 
 /** Rises only when older releases would misread a record. New fields go into `data` without it. */
 const FORMAT = 1;
@@ -24,6 +23,8 @@ const envelopeSchema = z.object({
   data: z.unknown().optional(),
 });
 
+const laterFormatSchema = z.object({ format: z.int().gt(FORMAT) });
+
 const parseJson = (payload = ""): unknown => {
   try {
     return JSON.parse(payload);
@@ -41,20 +42,34 @@ export const decodeMarker = (record: WireRecord | undefined) =>
 export const encodeVersion = ({ kind, updatedAt, data }: Version) =>
   JSON.stringify({ kind, format: FORMAT, updatedAt, deleted: !data, data: data ?? undefined });
 
+/** Far beyond any real record. SQLite refuses to store JSON that is nested 1,000 deep. */
+const MAX_DEPTH = 32;
+
+const isDeeperThan = (depth: number, value: unknown): boolean =>
+  typeof value === "object" &&
+  value !== null &&
+  (depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner)));
+
 /** A record without `data` could not be read, and is to be set aside. */
 export const decodeVersion = ({ id, payload, modifiedAt }: WireRecord): Pulled | Unreadable => {
-  const envelope = envelopeSchema.safeParse(parseJson(payload)).data;
-  if (!envelope) return { id, kind: "unknown", updatedAt: 0 };
-  const { kind, format, updatedAt, deleted, data } = envelope;
   const serverDate = modifiedAt ?? null;
-  if (deleted) return { id, kind, updatedAt, data: null, serverDate };
-  const isReadable =
-    format <= FORMAT &&
-    isRecordKind(kind) &&
+  const json = parseJson(payload);
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) {
+    const cause = laterFormatSchema.safeParse(json).success ? "newer" : "damaged";
+    return { id, kind: "unknown", updatedAt: 0, serverDate, cause };
+  }
+  const { kind, format, updatedAt, deleted, data } = envelope;
+  if (deleted) return { id, kind, updatedAt, serverDate, data: null };
+  if (format > FORMAT || !isRecordKind(kind)) {
+    return { id, kind, updatedAt, serverDate, cause: "newer" };
+  }
+  const isValid =
     recordId.safeParse(id).success &&
-    schemaOf(kind).safeParse(data).success;
+    schemaOf(kind).safeParse(data).success &&
+    !isDeeperThan(MAX_DEPTH, data);
   // The data is kept as it came, with any fields that this release does not know.
-  return isReadable
-    ? { id, kind, updatedAt, data: data as Pulled["data"], serverDate }
-    : { id, kind, updatedAt };
+  return isValid
+    ? { id, kind, updatedAt, serverDate, data: data as Pulled["data"] }
+    : { id, kind, updatedAt, serverDate, cause: "damaged" };
 };

@@ -1,3 +1,5 @@
+import type { FaultKind } from "@/utils/faultCause";
+
 export type Question = "firstAccount" | "otherAccount" | "diaryGone";
 
 export type PauseCause = "noModule" | "signedOut" | "restricted" | "unavailable" | "full";
@@ -8,4 +10,5 @@ export type SyncStatus =
   | { state: "upToDate"; refused: number }
   | { state: "paused"; cause: PauseCause }
   | { state: "question"; question: Question }
-  | { state: "fault"; code: string };
+  | { state: "fault"; cause: "setup" | "rejected"; code: string }
+  | { state: "deviceFault"; cause: FaultKind };

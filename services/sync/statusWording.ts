@@ -1,4 +1,5 @@
 import { counted } from "@/domain/wording";
+import { describeFaultKind } from "@/utils/faultCause";
 
 import type { PauseCause, Question, SyncStatus } from "./status";
 
@@ -9,6 +10,13 @@ const PAUSE_DETAILS: Record<PauseCause, string> = {
   unavailable: "Your iCloud account needs attention. Open the Settings app to confirm it.",
   full: "Your iCloud storage is full. Free some space and your changes will be sent.",
 };
+
+const CLOUD_FAULTS = {
+  setup: "iCloud is not set up correctly for this app",
+  rejected: "iCloud refused the request",
+};
+
+const TRIES_AGAIN = "Your diary is safe on this device, and sync will try again.";
 
 export const QUESTIONS: Record<Question, { title: string; detail: string; agree: string }> = {
   firstAccount: {
@@ -43,23 +51,19 @@ export const describeStatus = (
     case "paused":
       return { title: "Sync paused: not signed in to iCloud", detail: PAUSE_DETAILS[status.cause] };
     case "question":
-      return {
-        title: QUESTIONS[status.question].title,
-        detail: "Sync waits for your answer below.",
-      };
+      return { title: "Sync waits for your answer" };
     case "fault":
       return {
         title: "Sync stopped",
-        detail:
-          status.code === "deviceStorage"
-            ? "This device could not store the changes. Free some space, then tap Sync now."
-            : `iCloud is not set up correctly for this app (${status.code}). Your diary is safe on this device.`,
+        detail: `${CLOUD_FAULTS[status.cause]} (${status.code}). ${TRIES_AGAIN}`,
       };
+    case "deviceFault":
+      return { title: "Sync stopped", detail: describeFaultKind(status.cause) };
     case "upToDate":
       if (status.refused === 0 || waiting === 0) return { title: "Up to date" };
       return {
         title: `iCloud refused ${counted(status.refused, "change")}`,
-        detail: "They are safe on this device, and the rest is up to date. Sync now tries again.",
+        detail: "They are safe on this device, and the rest is up to date. Sync will try again.",
       };
   }
 };

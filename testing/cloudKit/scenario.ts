@@ -1,8 +1,10 @@
 import { draftOf, type AttackDraft } from "@/domain/attackDraft";
+import type { DoseFields } from "@/domain/records";
 import { listTags } from "@/domain/tags";
 import { addAttack, updateAttack } from "@/services/database/diary/attackWrites";
 import { readAttack, readDosesOf } from "@/services/database/diary/queries";
 import { readBacklog } from "@/services/database/replication/outbox";
+import { readReplacedEdits } from "@/services/database/replication/replacedEdits";
 import { MARKER_ID } from "@/services/sync/payload";
 import { Device, makeWorld, type World } from "@/testing/Device";
 import { generateDiary } from "@/testing/generateDiary";
@@ -118,3 +120,27 @@ export const pushesIn = (calls: Device["connection"]["calls"]) =>
   calls
     .filter(({ call }) => call === "modifyRecords")
     .map(({ request }) => (request.save ?? []).filter(({ id }) => id !== MARKER_ID));
+
+export const replacedOn = (device: Device) => device.database.read(readReplacedEdits);
+
+export const editDose = async (device: Device, attackId: string, changes: Partial<DoseFields>) => {
+  const doses = await device.database.read((sql) => readDosesOf(sql, [attackId]));
+  await editAttack(device, attackId, { doses: doses.map((dose) => ({ ...dose, ...changes })) });
+};
+
+/** Both edit while offline, the tablet first. Then they sync, in the order given. */
+export const editApart = async (
+  { clock, phone, tablet }: Awaited<ReturnType<typeof phoneAndTablet>>,
+  edits: Record<"tablet" | "phone", (device: Device) => Promise<unknown>>,
+  firstToSync: "tablet" | "phone" = "phone",
+) => {
+  await sync(phone, tablet, phone);
+  goOffline(phone, tablet);
+  clock.leap(1000);
+  await edits.tablet(tablet);
+  clock.leap(1000);
+  await edits.phone(phone);
+  clock.leap(1000);
+  await drain();
+  await (firstToSync === "phone" ? sync(phone, tablet, phone) : sync(tablet, phone, tablet));
+};

@@ -17,7 +17,10 @@ export const attachCloud = async (page: Page, connection: FakeConnection) => {
   await page.addInitScript(`{
     const DiaryCloud = {
       isConfigured: true,
-      addListener: (name, listener) => addEventListener(name, listener),
+      addListener: (name, listener) => {
+        addEventListener(name, listener);
+        return { remove: () => removeEventListener(name, listener) };
+      },
       ...Object.fromEntries(${JSON.stringify(PIPE_CALLS)}.map((call) => [call, (json) => callCloud(call, json)])),
     };
     // Only once expo-sqlite starts its worker, or it would look for its own module there too.

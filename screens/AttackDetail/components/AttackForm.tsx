@@ -2,6 +2,7 @@ import { useStore } from "@tanstack/react-form";
 import { StyleSheet, View } from "react-native";
 
 import { Dialog } from "@/components/dialogs/Dialog";
+import { ReplacedEdits } from "@/components/diary/ReplacedEdits";
 import { SeveritySlider } from "@/components/diary/SeveritySlider";
 import { TextField } from "@/components/fields/TextField";
 import { AppText } from "@/components/ui/AppText";
@@ -17,7 +18,6 @@ import { isEmpty } from "@/utils/fields";
 
 import { useAttackForm, type AttackSource } from "../useAttackForm";
 import { Doses } from "./Doses";
-import { ReplacedEdits } from "./ReplacedEdits";
 import { TagChips } from "./TagChips";
 import { Times } from "./Times";
 
@@ -78,7 +78,7 @@ export const AttackForm = (source: AttackSource) => {
           <AppText>This attack has been deleted. Save brings it back as you see it here.</AppText>
         </Card>
       )}
-      {id && stored && <ReplacedEdits attackId={id} current={stored} />}
+      {id && stored && <ReplacedEdits ids={[id]} />}
       <Times
         form={form}
         problems={problems}

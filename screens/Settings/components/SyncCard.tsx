@@ -1,13 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Note } from "@/components/ui/Note";
-import { OptionLine, ToggleLine } from "@/components/ui/OptionLine";
-import { counted, describeMoment, describeMomentFrom } from "@/domain/wording";
-import { useBacklog, useReplacedEdits } from "@/hooks/diary/sync";
+import { ToggleLine } from "@/components/ui/OptionLine";
+import { counted, describeMomentFrom } from "@/domain/wording";
+import { useBacklog } from "@/hooks/diary/sync";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import { describeStatus } from "@/services/sync/statusWording";
 import { useToday } from "@/store/clock";
@@ -15,20 +14,18 @@ import { usePreferences } from "@/store/preferences";
 import { setSyncEnabled, syncNow, useSyncStatus } from "@/store/sync";
 
 export const SyncCard = () => {
-  const { navigate } = useNavigation();
   const { uses24Hours } = useDeviceCalendar();
   const today = useToday();
   const status = useSyncStatus();
   const isEnabled = usePreferences(({ syncEnabled }) => syncEnabled);
   const lastSyncAt = usePreferences((preferences) => preferences.lastSyncAt);
   const { waiting = 0, setAside = 0 } = useBacklog() ?? {};
-  const replaced = useReplacedEdits();
 
   const { title, detail } = describeStatus(status, waiting);
   const facts = [
     waiting > 0 && `${counted(waiting, "change")} waiting`,
     setAside > 0 &&
-      `${counted(setAside, "record")} from iCloud could not be read. Update the app on this device.`,
+      `${counted(setAside, "record")} in iCloud could not be read. If another device has a newer version of the app, update this one.`,
     lastSyncAt && `Last synced ${describeMomentFrom(today, lastSyncAt, uses24Hours)}`,
   ];
   const canSync = isEnabled && !(status.state === "paused" && status.cause === "noModule");
@@ -46,14 +43,6 @@ export const SyncCard = () => {
         <AppText>{title}</AppText>
         {[detail, ...(canSync ? facts : [])].map((line) => line && <Note key={line}>{line}</Note>)}
       </View>
-      {replaced.map(({ serial, attackId, version }) => (
-        <OptionLine
-          key={serial}
-          label="An edit was replaced"
-          detail={`On the attack of ${describeMoment(version.startAt, uses24Hours)}`}
-          onPress={() => navigate("Attack", { id: attackId })}
-        />
-      ))}
       {canSync && <Button label="Sync now" kind="soft" onPress={syncNow} />}
     </Card>
   );

@@ -2,22 +2,34 @@ import { type FieldsOf, type RecordKind, schemaOf } from "@/domain/records";
 import { starterWithId } from "@/domain/tags";
 import type { Transaction } from "@/services/database/DiaryDatabase";
 import {
+  attackIdOf,
   nextStamp,
   putRows,
   queuedAfter,
-  rowsWithIds,
+  restamped,
   selectRows,
-  tombstoneOf,
+  settled,
   type Row,
 } from "@/services/database/rows";
 import { IN_LIST } from "@/services/database/sql";
 import { changedFields, isEmpty } from "@/utils/fields";
 import { Refusal } from "@/utils/Refusal";
 
+import { buryRecords } from "./tombstones";
+
 /** A starter tag that has no live row reads as it was built in. */
 export const liveFields = (id: string, row: Row | undefined) => {
   const starter = starterWithId(id);
   return row?.data ?? (starter ? schemaOf("tag").parse(starter) : null);
+};
+
+const RECORD_AND_ITS_ATTACK = "id IN (?, ?, (SELECT attack_id FROM records WHERE id = ?))";
+
+/** Saving a dose counts as an edit to its attack, so that both outrank an earlier delete. */
+const withItsAttack = (row: Row, stored: readonly Row[]) => {
+  const attack = stored.find(({ id, data }) => data && id === attackIdOf(row));
+  if (!attack || (attack.queued && attack.updatedAt >= row.updatedAt)) return [row];
+  return [restamped(attack, nextStamp(attack, row.updatedAt)), row];
 };
 
 /**
@@ -31,7 +43,9 @@ export const writeFields = async <Kind extends RecordKind>(
   changes: Partial<FieldsOf[Kind]>,
   whole?: FieldsOf[Kind],
 ) => {
-  const previous = (await rowsWithIds(transaction.sql, [id])).get(id);
+  const attackId = attackIdOf({ kind, data: whole ?? null }) ?? id;
+  const stored = await selectRows(transaction.sql, RECORD_AND_ITS_ATTACK, [id, attackId, id]);
+  const previous = stored.find((row) => row.id === id);
   const current = liveFields(id, previous);
   if (!current && !whole) return;
   const parsed = schemaOf(kind).safeParse(current ? { ...current, ...changes } : whole);
@@ -40,7 +54,10 @@ export const writeFields = async <Kind extends RecordKind>(
   const data = { ...current, ...parsed.data };
   if (current && isEmpty(changedFields(current, data))) return;
   const updatedAt = nextStamp(previous, transaction.now());
-  await putRows(transaction, [queuedAfter(previous, { id, kind, updatedAt, data })]);
+  // A starter's first edit is made on the built-in tag, which every device has.
+  const builtIn = settled({ id, kind, updatedAt: previous?.updatedAt ?? 0, data: current });
+  const row = queuedAfter(previous?.data ? previous : builtIn, { id, kind, updatedAt, data });
+  await putRows(transaction, withItsAttack(row, stored));
 };
 
 export const createRecord = async <Kind extends RecordKind>(
@@ -57,17 +74,5 @@ export const createRecord = async <Kind extends RecordKind>(
 export const deleteRecords = async (transaction: Transaction, ids: readonly string[]) => {
   if (ids.length === 0) return;
   const list = JSON.stringify(ids);
-  const where = `(id ${IN_LIST} OR attack_id ${IN_LIST}) AND +data IS NOT NULL`;
-  const rows = await selectRows(transaction.sql, where, [list, list]);
-  const now = transaction.now();
-  // A delete must also outrank a later version that this release could not read.
-  const unread = await transaction.sql.getAllAsync<{ id: string; updatedAt: number }>(
-    `SELECT id, updated_at AS updatedAt FROM set_aside WHERE id ${IN_LIST}`,
-    [JSON.stringify(rows.map(({ id }) => id))],
-  );
-  const unreadById = new Map(unread.map((version) => [version.id, version]));
-  await putRows(
-    transaction,
-    rows.map((row) => tombstoneOf(row, nextStamp(unreadById.get(row.id), now))),
-  );
+  await buryRecords(transaction, `id ${IN_LIST} OR attack_id ${IN_LIST}`, [list, list]);
 };

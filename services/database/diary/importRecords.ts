@@ -1,6 +1,13 @@
 import type { OpenFields, RecordKind } from "@/domain/records";
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
-import { nextStamp, putRows, queuedAfter, rowsWithIds, type Row } from "@/services/database/rows";
+import {
+  nextStamp,
+  putRows,
+  queuedAfter,
+  queuedCopy,
+  rowsWithIds,
+  type Row,
+} from "@/services/database/rows";
 import { selectCount, type Sql } from "@/services/database/sql";
 import { batches } from "@/utils/batches";
 import { changedFields, isEmpty } from "@/utils/fields";
@@ -72,7 +79,9 @@ const rowToStore = (record: Imported, local: Row | undefined, choice: Overtaken,
   if (updatedAt === null) return local;
   const { id, kind, data, isProvisional = false } = record;
   const current = liveFields(id, local);
-  const row = queuedAfter(local, { id, kind, updatedAt, data: { ...current, ...data } });
+  // A row that keeps its own stamp, or has none, is nobody's edit, and so can raise no notice.
+  const queue = updatedAt > (record.updatedAt ?? EARLIEST_EDIT) ? queuedAfter : queuedCopy;
+  const row = queue(local, { id, kind, updatedAt, data: { ...current, ...data } });
   return local || current ? row : { ...row, isProvisional };
 };
 

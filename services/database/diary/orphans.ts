@@ -1,5 +1,5 @@
 import type { Transaction } from "@/services/database/DiaryDatabase";
-import { putRows, selectRows, tombstoneOf } from "@/services/database/rows";
+import { attackIdOf, putRows, selectRows, tombstoneOf } from "@/services/database/rows";
 
 /** Tombstones each dose that has no live attack. Those of an unreadable attack are left alone. */
 export const deleteOrphanDoses = async (transaction: Transaction) => {
@@ -11,6 +11,6 @@ export const deleteOrphanDoses = async (transaction: Transaction) => {
   // The least stamp that will do: tidying up must never outrank something that a person did.
   await putRows(
     transaction,
-    orphans.map((dose) => tombstoneOf(dose, 0)),
+    orphans.map((dose) => ({ ...tombstoneOf(dose, 0), deletedWith: attackIdOf(dose) })),
   );
 };

@@ -1,26 +1,18 @@
-import type { Version } from "@/domain/records";
 import { deleteOrphanDoses } from "@/services/database/diary/orphans";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { dropRows, putRows, rowsWithIds, selectRows, type Row } from "@/services/database/rows";
 import { IN_LIST, selectValue, type Sql } from "@/services/database/sql";
 import { batches } from "@/utils/batches";
 
-import { noteMarker, type MarkerState } from "./binding";
-import { mergeVersion, type Pulled } from "./merge";
-import { keepLosingEdit } from "./replacedEdits";
-
-export type Unreadable = Omit<Version, "data">;
-
-/** Every page of one complete pull. */
-export type Pull = {
-  versions: Pulled[];
-  unreadable: Unreadable[];
-  hardDeleted: string[];
-  /** True when it was read from the start, so that whatever it lacks is gone from iCloud. */
-  isWhole: boolean;
-  marker: MarkerState | null;
-  token: string;
-};
+import { expectBinding, noteMarker, type Binding } from "./binding";
+import { eraseOlder } from "./erasure";
+import { mergeVersion } from "./merge";
+import { adoptMatchingIds } from "./provisional";
+import { idsIn, type Pull, type Pulled } from "./pull";
+import { settleUnanswered } from "./receipts";
+import { keepLostEdit } from "./replacedEdits";
+import { updateSetAside } from "./setAside";
+import { raiseDoses, recallDoses } from "./survivingDoses";
 
 const VERSIONS_PER_STEP = 100;
 
@@ -28,28 +20,35 @@ const VERSIONS_PER_STEP = 100;
 export const readImportMark = (sql: Sql) =>
   selectValue<number>(sql, "SELECT max(import_mark) FROM records WHERE import_mark IS NOT NULL");
 
+/** Returns the local rows that outranked a delete, with its stamp, and those that were not live. */
 const mergeVersions = async (transaction: Transaction, versions: Pulled[]) => {
+  const outlived = new Map<string, number>();
+  const revived = new Set<string>();
   for (const batch of batches(versions, VERSIONS_PER_STEP)) {
     transaction.rollBackIfUserWaits();
     const ids = batch.map(({ id }) => id);
     const locals = await rowsWithIds(transaction.sql, ids);
     const rows: Row[] = [];
     for (const remote of batch) {
-      const { row, clash } = mergeVersion(locals.get(remote.id), remote, transaction.now());
+      const local = locals.get(remote.id);
+      const { row, lostEdit } = mergeVersion(local, remote, transaction.now());
       if (row) rows.push(row);
-      if (clash) await keepLosingEdit(transaction, clash);
+      if (lostEdit) await keepLostEdit(transaction, lostEdit);
+      if (!remote.data && (row ?? local)?.data) outlived.set(remote.id, remote.updatedAt);
+      if (row?.data && !local?.data) revived.add(remote.id);
     }
     await putRows(transaction, rows);
   }
+  return { outlived, revived };
 };
 
 /** A row that iCloud no longer has goes, unless it is waiting to be sent or was just imported. */
 const removeMissing = async (transaction: Transaction, pull: Pull) => {
   if (!pull.isWhole && pull.hardDeleted.length === 0) return;
   const [test, ids] = pull.isWhole
-    ? [`id NOT ${IN_LIST}`, [...pull.versions, ...pull.unreadable].map(({ id }) => id)]
+    ? [`id NOT ${IN_LIST}`, idsIn(pull)]
     : [`id ${IN_LIST}`, pull.hardDeleted];
-  const rows = await selectRows(transaction.sql, `${test} AND +queued = 0`, [JSON.stringify(ids)]);
+  const rows = await selectRows(transaction.sql, `+queued = 0 AND ${test}`, [JSON.stringify(ids)]);
   await dropRows(
     transaction,
     rows.filter(({ importMark }) => importMark === null),
@@ -60,38 +59,43 @@ const removeMissing = async (transaction: Transaction, pull: Pull) => {
   );
 };
 
-const updateSetAside = async (transaction: Transaction, pull: Pull) => {
-  const { sql, touched } = transaction;
-  if (await selectValue(sql, "SELECT 1 FROM set_aside LIMIT 1")) {
-    const ids = [...pull.versions.map(({ id }) => id), ...pull.hardDeleted];
-    await sql.runAsync(`DELETE FROM set_aside WHERE ? OR id ${IN_LIST}`, [
-      Number(pull.isWhole),
-      JSON.stringify(ids),
-    ]);
-    touched.add("setAside");
+/** Doses come last, because what becomes of them depends on their attacks. */
+const mergePull = async (transaction: Transaction, pull: Pull) => {
+  await updateSetAside(transaction, pull);
+  await adoptMatchingIds(transaction, pull.versions);
+  const others = pull.versions.filter(({ kind }) => kind !== "dose");
+  const doses = pull.versions.filter(({ kind }) => kind === "dose");
+  const { outlived, revived } = await mergeVersions(transaction, others);
+  const unreadIds = pull.unreadable.map(({ id }) => id);
+  if (unreadIds.length > 0) {
+    const locals = await rowsWithIds(transaction.sql, unreadIds);
+    for (const id of unreadIds) if (!locals.has(id)) revived.add(id);
   }
-  for (const { id, kind, updatedAt } of pull.unreadable) {
-    // A tombstone that lost must go, or its push or purge would destroy the newer record.
-    await sql.runAsync(
-      "DELETE FROM records WHERE id = ? AND data IS NULL AND (queued = 0 OR updated_at <= ?)",
-      [id, updatedAt],
-    );
-    await sql.runAsync("REPLACE INTO set_aside VALUES (?, ?, ?)", [id, kind, updatedAt]);
-    touched.add("setAside");
-  }
+  await raiseDoses(transaction, outlived);
+  const needsMore = await recallDoses(transaction, revived, doses);
+  await mergeVersions(transaction, doses);
+  return needsMore;
 };
 
-/** Applies the pages and their token in one transaction. An idle poll writes nothing. */
-export const applyPull = async (database: DiaryDatabase, pull: Pull, importMark: number | null) => {
-  const hasNews =
-    pull.marker !== null ||
-    pull.versions.length + pull.unreadable.length + pull.hardDeleted.length > 0;
-  if (!hasNews && importMark === null) return;
-  await database.writeInBackground(async (transaction) => {
+/**
+ * Applies the pages and their token in one transaction. Returns whether it has asked for records
+ * that only another pull can bring.
+ */
+export const applyPull = (
+  database: DiaryDatabase,
+  binding: Binding,
+  pull: Pull,
+  importMark: number | null,
+) =>
+  database.writeInBackground(async (transaction) => {
     const { sql, touched } = transaction;
+    const { erasedAt, nonce } = await expectBinding(sql, binding);
+    if (pull.marker && pull.marker.nonce !== nonce) {
+      await settleUnanswered(transaction, pull.marker, pull.versions);
+    }
     await removeMissing(transaction, pull);
-    await updateSetAside(transaction, pull);
-    await mergeVersions(transaction, pull.versions);
+    const rest = erasedAt === null ? pull : await eraseOlder(transaction, pull, erasedAt);
+    const needsMore = await mergePull(transaction, rest);
     transaction.rollBackIfUserWaits();
     if (touched.size > 0) await deleteOrphanDoses(transaction);
     if (importMark !== null) {
@@ -99,7 +103,9 @@ export const applyPull = async (database: DiaryDatabase, pull: Pull, importMark:
         importMark,
       ]);
     }
-    await sql.runAsync("UPDATE binding SET token = ?", [pull.token]);
+    transaction.rollBackIfUserWaits();
+    await sql.runAsync("DELETE FROM inbox", []);
+    await sql.runAsync("UPDATE binding SET token = ?, erased_at = NULL", [pull.token]);
     if (pull.marker) await noteMarker(transaction, pull.marker);
+    return needsMore;
   });
-};

@@ -1,15 +1,14 @@
 import equal from "fast-deep-equal";
 
-import type { Version } from "@/domain/records";
-import { nextStamp, settled, type Row } from "@/services/database/rows";
+import { isRecordKind } from "@/domain/records";
+import { nextStamp, restamped, settled, type Row } from "@/services/database/rows";
 
-import type { Clash } from "./replacedEdits";
-
-/** A version from iCloud, with the date on which the server stored it. */
-export type Pulled = Version & { serverDate: number | null };
+import { mergeFields } from "./mergeFields";
+import type { Pulled } from "./pull";
+import type { LostEdit } from "./replacedEdits";
 
 /** `row` is what to store; without it the local row stays as it is. */
-export type Outcome = { row?: Row; clash?: Clash };
+export type Outcome = { row?: Row; lostEdit?: LostEdit };
 
 const adopt = (local: Row | undefined, remote: Pulled): Row => ({
   ...settled(remote),
@@ -17,31 +16,38 @@ const adopt = (local: Row | undefined, remote: Pulled): Row => ({
   serverDate: remote.data ? null : remote.serverDate,
 });
 
-/** Last writer wins, by stamp, and only where this device has an unsent change of its own. */
+/** An unsent row meets iCloud's version. */
+const mergeUnsent = (local: Row, remote: Pulled): Outcome => {
+  const { id, kind, base, data: mine } = local;
+  const { data: theirs } = remote;
+  const isMineLater = local.updatedAt > remote.updatedAt;
+  // A version that is older than the base holds no change to it. Another diary can bring one.
+  if (!base || !mine || !theirs || !isRecordKind(kind) || remote.updatedAt < base.updatedAt) {
+    return isMineLater ? {} : { row: adopt(local, remote) };
+  }
+
+  const { data, loser, lost } = mergeFields(kind, { base: base.data, mine, theirs }, isMineLater);
+  const lostEdit = lost.length > 0 ? { recordId: id, version: loser, changed: lost } : undefined;
+  if (!isMineLater && equal(data, theirs)) return { row: adopt(local, remote), lostEdit };
+  // The least stamp that will do: a merge must not outrank what a person has done since.
+  const isStillMine = isMineLater && equal(data, mine);
+  const updatedAt = Math.max(local.updatedAt, remote.updatedAt) + (isStillMine ? 0 : 1);
+  const newBase = { updatedAt: remote.updatedAt, data: theirs };
+  return { row: { ...local, updatedAt, data, base: newBase }, lostEdit };
+};
+
 export const mergeVersion = (local: Row | undefined, remote: Pulled, now: number): Outcome => {
   if (!local) return { row: adopt(local, remote) };
 
   // The user asked for this row by importing it, and could not have known of the deletion.
   if (local.importMark !== null && !remote.data) {
     const outranks = local.updatedAt > remote.updatedAt;
-    const updatedAt = outranks ? local.updatedAt : nextStamp(remote, now);
-    return { row: { ...local, updatedAt, queued: true } };
+    return {
+      row: outranks ? { ...local, queued: true } : restamped(local, nextStamp(remote, now)),
+    };
   }
 
-  if (!local.queued) {
-    const row = adopt(local, remote);
-    return equal(row, local) ? {} : { row };
-  }
-
-  const localWins = local.updatedAt > remote.updatedAt;
-  if (local.kind !== "attack" || !local.data || !remote.data) {
-    return localWins ? {} : { row: adopt(local, remote) };
-  }
-
-  const isOwnEcho = equal(remote.data, local.sent);
-  const [winner, loser] = localWins ? [local.data, remote.data] : [remote.data, local.data];
-  return {
-    row: localWins ? { ...local, base: remote.data } : adopt(local, remote),
-    clash: { attackId: local.id, winner, loser, base: isOwnEcho ? local.sent : local.base },
-  };
+  if (local.queued) return mergeUnsent(local, remote);
+  const row = adopt(local, remote);
+  return equal(row, local) ? {} : { row };
 };

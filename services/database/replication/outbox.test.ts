@@ -92,8 +92,8 @@ test("delete all while offline empties iCloud and the other device on reconnecti
   await sync(phone, tablet);
   goOffline(phone);
   const binding = await phone.database.read(readBinding);
-  await deleteAll(phone.database);
-  expect(await phone.database.read(readBinding)).toEqual(binding);
+  await deleteAll(phone.database, "everywhere");
+  expect(await phone.database.read(readBinding)).toEqual({ ...binding, erasedAt: world.clock.now });
 
   await sync(phone, tablet);
 

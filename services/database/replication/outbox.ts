@@ -4,23 +4,33 @@ import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 import { selectRows } from "@/services/database/rows";
 import { IN_LIST, selectCount, selectObjects, type Sql } from "@/services/database/sql";
 
-import { noteMarker, type MarkerState } from "./binding";
+import { expectBinding, noteMarker, type MarkerState } from "./binding";
+import { nonceWith, noteSending, noteStored } from "./receipts";
+import { UNFETCHED_IDS } from "./setAside";
 
 const TOMBSTONE_LIFE_MS = 90 * DAY_MS;
 
-export type Batch = { versions: Version[]; purge: string[] };
+type Batch = { versions: Version[]; purge: string[] };
+
+/** A batch on its way. It goes on top of the marker's `lastNonce`, and leaves `nonce` there. */
+export type Push = Batch & { receipt: string; lastNonce: string | null; nonce: string };
+
+export const idsOf = ({ versions, purge }: Batch) => [...versions.map(({ id }) => id), ...purge];
+
+const HELD = `IN (SELECT value FROM json_each(?) UNION ALL ${UNFETCHED_IDS})`;
 
 /**
  * The next changes to send, and the tombstones that are due to go.
- * - Doses come last, and wait for a refused attack: without it, other devices would delete them.
+ * - A record waits while iCloud refuses it, or while its version there could not be fetched.
+ * - Doses come last, and wait with their attack: without it, other devices would delete them.
  * - An edit to a record that a newer release has rewritten waits, so as not to overwrite that.
  */
-export const readBatch = async (sql: Sql, size: number, refused: string[]): Promise<Batch> => {
+const readBatch = async (sql: Sql, size: number, refused: string[]): Promise<Batch> => {
   const held = JSON.stringify(refused);
   const versions = await selectRows(
     sql,
-    `queued = 1 AND id NOT ${IN_LIST} AND (attack_id IS NULL OR attack_id NOT ${IN_LIST})
-     AND (data IS NULL OR id NOT IN (SELECT id FROM set_aside))
+    `queued = 1 AND id NOT ${HELD} AND coalesce(attack_id, deleted_with, '') NOT ${HELD}
+     AND (data IS NULL OR id NOT IN (SELECT id FROM set_aside WHERE cause = 'newer'))
      ORDER BY kind = 'dose' LIMIT ?`,
     [held, held, size],
   );
@@ -35,42 +45,29 @@ export const readBatch = async (sql: Sql, size: number, refused: string[]): Prom
   return { versions, purge: purge.map(({ id }) => id) };
 };
 
-const SENT_VERSIONS =
-  "(SELECT value ->> 0 AS id, value ->> 1 AS stamp FROM json_each(?)) AS pushed";
-const stampsOf = (versions: readonly Version[]) =>
-  JSON.stringify(versions.map(({ id, updatedAt }) => [id, updatedAt]));
-
-/** A push can commit while its answer is lost. This keeps its echo from looking like a rival edit. */
-export const noteSending = async (database: DiaryDatabase, { versions }: Batch) => {
-  const attacks = versions.filter(({ kind, data }) => kind === "attack" && data);
-  if (attacks.length === 0) return;
-  const sent = JSON.stringify(attacks.map(({ id, data }) => [id, JSON.stringify(data)]));
-  await database.writeInBackground(({ sql }) =>
-    sql.runAsync(
-      `UPDATE records SET sent = pushed.value ->> 1 FROM json_each(?) AS pushed
-       WHERE records.id = pushed.value ->> 0 AND data IS NOT NULL`,
-      [sent],
-    ),
-  );
+/** Null when there is nothing to send. Finding that out writes nothing. */
+export const beginPush = async (database: DiaryDatabase, size: number, refused: string[]) => {
+  if (idsOf(await database.read((sql) => readBatch(sql, 1, refused))).length === 0) return null;
+  const receipt = database.host.newId();
+  return database.writeInBackground(async (transaction): Promise<Push | null> => {
+    // After Delete all, nothing is sent until a pull has carried it out.
+    const binding = await expectBinding(transaction.sql, { erasedAt: null });
+    const batch = await readBatch(transaction.sql, size, refused);
+    if (idsOf(batch).length === 0) return null;
+    await noteSending(transaction, receipt, idsOf(batch));
+    return { ...batch, receipt, lastNonce: binding.nonce, nonce: nonceWith(receipt, binding) };
+  });
 };
 
-/** A row that was written while the push was in flight stays queued. */
-export const acknowledge = (database: DiaryDatabase, batch: Batch, marker: MarkerState) =>
+export const acknowledge = (database: DiaryDatabase, push: Push, marker: MarkerState) =>
   database.writeInBackground(async (transaction) => {
-    const { sql, touched } = transaction;
-    await sql.runAsync(
-      `UPDATE records SET queued = updated_at <> stamp, sent = NULL,
-         base = iif(updated_at = stamp, NULL, sent)
-       FROM ${SENT_VERSIONS} WHERE records.id = pushed.id`,
-      [stampsOf(batch.versions)],
-    );
-    if (batch.purge.length > 0) {
-      await sql.runAsync(`DELETE FROM records WHERE id ${IN_LIST} AND +queued = 0`, [
-        JSON.stringify(batch.purge),
+    await noteStored(transaction, push.receipt);
+    if (push.purge.length > 0) {
+      await transaction.sql.runAsync(`DELETE FROM records WHERE id ${IN_LIST} AND +queued = 0`, [
+        JSON.stringify(push.purge),
       ]);
     }
     await noteMarker(transaction, marker);
-    touched.add("queue");
   });
 
 /** With no iCloud copy and no other device, this device's own clock is good enough. */

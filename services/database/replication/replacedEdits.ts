@@ -1,77 +1,65 @@
-import {
-  editableFields,
-  type AttackFields,
-  type FieldName,
-  type OpenFields,
-  schemaOf,
-} from "@/domain/records";
+import { editableFields, type OpenFields, type RecordKind } from "@/domain/records";
 import { writeFields } from "@/services/database/diary/edits";
-import { readAttack } from "@/services/database/diary/queries";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { selectObjects, type Sql } from "@/services/database/sql";
 import { changedFields } from "@/utils/fields";
 
-/** The losing one of two concurrent edits to an attack. `changed` names what that edit had set. */
-export type ReplacedEdit = {
-  serial: number;
-  attackId: string;
-  version: AttackFields;
-  changed: FieldName<"attack">[];
-};
+import { withValidSpan } from "./mergeFields";
 
-export type Clash = {
-  attackId: string;
-  winner: OpenFields;
-  loser: OpenFields;
-  /** The version that both edits began from, where it is known. */
-  base: OpenFields | null;
-};
+/** `changed` names the fields in which `version` lost to another edit. */
+export type LostEdit = { recordId: string; version: OpenFields; changed: string[] };
 
-export const keepLosingEdit = async (
-  { sql, touched }: Transaction,
-  { attackId, winner, loser, base }: Clash,
-) => {
-  const [lost, edited] = [changedFields(winner, loser), changedFields(base ?? {}, loser)];
-  const changed = editableFields("attack").filter((field) => field in lost && field in edited);
-  if (changed.length === 0) return;
-  await sql.runAsync("INSERT INTO replaced_edits (attack_id, version, changed) VALUES (?, ?, ?)", [
-    attackId,
-    JSON.stringify(loser),
-    JSON.stringify(changed),
+/** A lost edit as it is kept, beside the record as that is now. */
+export type ReplacedEdit = LostEdit & { serial: number; kind: RecordKind; current: OpenFields };
+
+export const keepLostEdit = async ({ sql, touched }: Transaction, edit: LostEdit) => {
+  await sql.runAsync("INSERT INTO replaced_edits (record_id, version, changed) VALUES (?, ?, ?)", [
+    edit.recordId,
+    JSON.stringify(edit.version),
+    JSON.stringify(edit.changed),
   ]);
   touched.add("replaced");
 };
 
-export const readReplacedEdits = (sql: Sql) =>
-  selectObjects<ReplacedEdit>(
+export const readReplacedEdits = async (sql: Sql): Promise<ReplacedEdit[]> => {
+  const edits = await selectObjects<ReplacedEdit>(
     sql,
     {
       serial: "serial",
-      attackId: "attack_id",
+      recordId: "record_id",
+      kind: "kind",
       version: { json: "version" },
       changed: { json: "changed" },
+      current: { json: "data" },
     },
-    "replaced_edits ORDER BY serial",
+    "replaced_edits CROSS JOIN records ON id = record_id ORDER BY serial",
   );
+  return edits.map((edit) => {
+    const differing = changedFields(edit.current, edit.version);
+    return { ...edit, changed: edit.changed.filter((field) => field in differing) };
+  });
+};
 
-const forget = async ({ sql, touched }: Transaction, { serial }: ReplacedEdit) => {
+const forget = async ({ sql, touched }: Transaction, serial: number) => {
   await sql.runAsync("DELETE FROM replaced_edits WHERE serial = ?", [serial]);
   touched.add("replaced");
 };
 
-export const dismissReplacedEdit = (database: DiaryDatabase, edit: ReplacedEdit) =>
-  database.write((transaction) => forget(transaction, edit));
+export const dismissReplacedEdit = (database: DiaryDatabase, { serial }: ReplacedEdit) =>
+  database.write((transaction) => forget(transaction, serial));
 
-/** Writes only what the losing edit had changed, so the winner's other changes stay. */
-export const restoreReplacedEdit = (database: DiaryDatabase, edit: ReplacedEdit) =>
+/** Writes back only the values that lost, and keeps those that it replaces in the same way. */
+export const restoreReplacedEdit = (database: DiaryDatabase, { serial }: ReplacedEdit) =>
   database.write(async (transaction) => {
-    const { attackId, version, changed } = edit;
-    const changes = Object.fromEntries(changed.map((field) => [field, version[field]]));
-    const current = await readAttack(transaction.sql, attackId);
-    // One edit's start and the other's end may not fit together; then both times come back.
-    if (!schemaOf("attack").safeParse({ ...current, ...changes }).success) {
-      Object.assign(changes, { startAt: version.startAt, endAt: version.endAt });
-    }
-    await writeFields(transaction, "attack", attackId, changes);
-    await forget(transaction, edit);
+    // Read again, since a second tap or a pull may have come first.
+    const edit = (await readReplacedEdits(transaction.sql)).find((each) => each.serial === serial);
+    if (!edit) return;
+    const { recordId, kind, version, changed, current } = edit;
+    const lost = Object.fromEntries(changed.map((field) => [field, version[field]]));
+    const changes = changedFields(current, withValidSpan(kind, { ...current, ...lost }, version));
+    await forget(transaction, serial);
+    await writeFields(transaction, kind, recordId, changes);
+    const replaced = editableFields(kind).filter((field) => field in changes);
+    if (replaced.length === 0) return;
+    await keepLostEdit(transaction, { recordId, version: current, changed: replaced });
   });
