@@ -39,12 +39,16 @@ export class App {
   }
 
   /** From Periods. */
-  async logPeriod(date) {
-    const count = await this.id("period").count();
-    await this.field("First day").fill(date);
+  async enterPeriod(first, last) {
+    await this.field("First day").fill(first);
+    if (last) await this.field("Last day").fill(last);
+  }
+
+  /** From Periods. */
+  async logPeriod(first, last) {
+    await this.enterPeriod(first, last);
     await this.id("save-period").click();
-    await expect(this.field("First day")).not.toHaveValue(date);
-    await expect(this.id("period").nth(Math.min(count, 4))).toBeAttached();
+    await expect(this.id("period-saved")).toBeVisible();
   }
 
   /** From History. */

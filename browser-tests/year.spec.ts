@@ -11,9 +11,8 @@ test("a year with the diary: every screen, the PDF and the CSV agree", async ({ 
   const logPeriodOn = async (date) => {
     await app.returnAt(`${date}T12:00:00Z`);
     await app.button("Log period").click();
-    await app.id("save-period").click();
-    await expect(app.id("period").first()).toContainText(`${Number(date.slice(8))} `);
-    await app.back();
+    await app.id("period-today").click();
+    await expect(app.id("cycle-status")).toHaveText("Day 1 · Menstrual");
   };
   const endAt = async (time, summary) => {
     await app.returnAt(time);

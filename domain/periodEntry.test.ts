@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 
-import { at, period, spans } from "./examples.test.support";
-import { isUnusuallyLong, joinedWith, periodProblems } from "./periodEntry";
+import { at, day, period, spans } from "./examples.test.support";
+import { isUnusuallyLong, periodProblems, periodStepOn, planPeriodSave } from "./periodEntry";
 import { daysOfPeriod, fieldsOfSpan } from "./periods";
 
 const OVERLAP = "These days overlap a period that is logged: 1 Mar 2026 – 5 Mar 2026.";
@@ -43,6 +43,29 @@ test.each([
   [["01-04"], period("01-02", "01-03"), period("01-02")],
   [["03-24", "04-03"], period("04-04", "04-05"), period("03-24", "04-05")],
 ])("%j and the entry %j are joined as %j", (logged, entry, expected) => {
-  const span = joinedWith(daysOfPeriod(entry), spans(logged));
-  expect(span && fieldsOfSpan(span)).toEqual(expected);
+  const plan = planPeriodSave({ fields: entry, edited: null }, spans(logged), 5);
+  expect(plan.isJoined ? fieldsOfSpan(plan.period) : null).toEqual(expected);
+});
+
+test.each([
+  [["01-04"], period("01-02", "01-03"), { ids: ["p0"], fields: period("01-02") }],
+  [["01-04"], period("01-04", "01-08"), { ids: ["p0"], fields: period("01-04", "01-08") }],
+  [["01-01", "01-04"], period("01-08"), { ids: [], fields: period("01-08") }],
+])("joining %j and %j writes %j, which loses no logged day", (logged, fields, write) => {
+  expect(planPeriodSave({ fields, edited: null }, spans(logged), 5).write).toEqual(write);
+});
+
+test.each([
+  [[], "03-04", period("03-04")],
+  [["03-01"], "03-01", period("03-01", "03-01")],
+  [["03-01"], "03-10", period("03-01", "03-10")],
+  [["03-01"], "03-11", period("03-11")],
+  [["03-01", "04-01"], "03-04", period("03-01", "03-04")],
+  [["03-01"], "02-28", period("02-28")],
+  [[["03-01", "03-05"]], "03-04", period("03-01", "03-04")],
+  [[["03-01", "03-05"]], "03-05", undefined],
+  [[["03-01", "03-05"]], "03-06", period("03-06")],
+  [[["03-01", "12-05"]], "03-29", period("03-29")],
+])("with %j, one tap on %s enters %j", (logged, date, fields) => {
+  expect(periodStepOn(day(date), spans(...logged))?.fields).toEqual(fields);
 });

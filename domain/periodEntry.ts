@@ -1,11 +1,13 @@
-import { dayOf, type Timestamp } from "./days";
+import { dateOf, dayOf, type Day, type Timestamp } from "./days";
 import {
   MAX_END_AHEAD_DAYS,
   continuesPeriod,
   daysOfPeriod,
   endsTooFarAhead,
+  fieldsOfSpan,
   joinSpans,
   lastLoggedDay,
+  runningPeriod,
   type PeriodDays,
   type PeriodSpan,
 } from "./periods";
@@ -46,10 +48,48 @@ export const periodProblems = (
   return { [field]: `These days overlap a period that is logged: ${describePeriod(other)}.` };
 };
 
-/** What an entry and the logged periods that it touches would be read as. Null if it stands alone. */
-export const joinedWith = (entry: PeriodDays, others: readonly PeriodSpan[]) => {
-  const span = joinSpans([...others, { ...entry, ids: [] }]).findLast(
-    ({ start }) => start <= entry.start,
-  );
-  return span && span.ids.length > 0 ? span : null;
+/** Dates that she gives, for a new period or for the `edited` one. */
+export type PeriodEntry = {
+  fields: PeriodFields;
+  edited: PeriodSpan | null;
+  /** Of an edit, the dates that she changed. */
+  changes?: Partial<PeriodFields>;
+};
+
+export const othersThan = (edited: PeriodSpan | null, periods: readonly PeriodSpan[]) =>
+  periods.filter(({ ids }) => !ids.some((id) => edited?.ids.includes(id)));
+
+/** What one tap can say of a day: that a period ended on it, or started. Null if it ended already. */
+export const periodStepOn = (day: Day, periods: readonly PeriodSpan[]): PeriodEntry | null => {
+  const begun = periods.filter(({ start }) => start <= day);
+  const latest = begun.at(-1);
+  if (latest?.end === day) return null;
+  const endsLater = latest && day < (latest.end ?? day) && continuesPeriod(latest, day);
+  const edited = endsLater ? latest : runningPeriod(begun, day);
+  if (!edited) return { fields: fieldsOfSpan({ start: day, end: null }), edited };
+  const fields = fieldsOfSpan({ start: edited.start, end: day });
+  return { fields, edited, changes: { endDate: dateOf(day) } };
+};
+
+/**
+ * The `period` that an entry will be read as, and what to write for that: to the rows with these
+ * `ids`, or with none to a new row.
+ */
+export const planPeriodSave = (
+  { fields, edited, changes }: PeriodEntry,
+  periods: readonly PeriodSpan[],
+  typicalLength: number,
+) => {
+  const own = { ...daysOfPeriod(fields), ids: edited?.ids ?? [] };
+  const period =
+    joinSpans([...othersThan(edited, periods), own]).findLast(({ start }) => start <= own.start) ??
+    own;
+  const isJoined = period.ids.length > own.ids.length;
+  // A row with no end stands for the typical length. A logged day past that needs its own row.
+  const fitsOneRow = period.end !== null || lastLoggedDay(period) < period.start + typicalLength;
+  const write =
+    isJoined && fitsOneRow
+      ? { ids: period.ids, fields: fieldsOfSpan(period) }
+      : { ids: own.ids, fields, changes };
+  return { period, isJoined, write };
 };

@@ -20,7 +20,9 @@ import { usePeriodForm } from "./usePeriodForm";
 type Props = NativeStackScreenProps<StackRoutes, "Period">;
 
 const Editor = ({ span }: { span: PeriodSpan }) => {
-  const { form, problems, failure, save, leave } = usePeriodForm(span);
+  const { form, problems, failure, hasChanges, save, leave } = usePeriodForm(span);
+
+  const isCut = span.uncutEnd !== undefined && !hasChanges;
 
   const askToDelete = () =>
     showDialog(
@@ -44,12 +46,16 @@ const Editor = ({ span }: { span: PeriodSpan }) => {
         <>
           <Problem message={failure} />
           <Button label="Save changes" testID="save-period-changes" onPress={save} />
+          {/* Below Save, so that a second tap on Save misses "Started today" on the screen behind. */}
+          <Button label="Delete period" kind="caution" onPress={askToDelete} />
         </>
       }
     >
       <ReplacedEdits ids={span.ids} />
-      <PeriodDates form={form} problems={problems} />
-      <Button label="Delete period" kind="caution" onPress={askToDelete} />
+      <PeriodDates
+        form={form}
+        problems={isCut ? { endDate: "This runs into the next period." } : problems}
+      />
     </Page>
   );
 };

@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
 import { FlatList } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -7,37 +5,46 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PeriodIcon } from "@/components/ui/icons";
 import { Page, panelLayout } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
-import { TileCard } from "@/components/ui/TileCard";
 import { BackBar } from "@/components/ui/TitleBar";
-import { counted, describeDay, describeRange } from "@/domain/wording";
 import { usePeriods } from "@/hooks/diary/periods";
 
+import { FormHeading } from "./components/FormHeading";
 import { PeriodDates } from "./components/PeriodDates";
+import { PeriodRow } from "./components/PeriodRow";
+import { TodayStep } from "./components/TodayStep";
 import { usePeriodForm } from "./usePeriodForm";
 
 export const Periods = () => {
-  const { navigate } = useNavigation();
   const periods = usePeriods();
-  const latestFirst = useMemo(() => [...periods].reverse(), [periods]);
-  const { form, problems, failure, save } = usePeriodForm(null);
+  const latestFirst = [...periods].reverse();
+  const { form, problems, failure, hasChanges, saved, save } = usePeriodForm(null);
+
+  const otherDates = (
+    <PeriodDates form={form} problems={problems} heading={<FormHeading saved={saved} />}>
+      <Problem message={failure} />
+      <Button
+        label="Save period"
+        kind={hasChanges ? "main" : "soft"}
+        disabled={!hasChanges}
+        testID="save-period"
+        onPress={save}
+      />
+    </PeriodDates>
+  );
 
   return (
     <Page
       header={<BackBar title="Periods" />}
-      footer={
-        <>
-          <Problem message={failure} />
-          <Button label="Save period" testID="save-period" onPress={save} />
-        </>
-      }
+      footer={<TodayStep disabled={hasChanges} />}
       list={
         <FlatList
           data={latestFirst}
           keyExtractor={({ ids }) => ids.join()}
-          initialNumToRender={6}
+          initialNumToRender={4}
           windowSize={3}
+          tabIndex={0}
           contentContainerStyle={[panelLayout.column, panelLayout.cards]}
-          ListHeaderComponent={<PeriodDates title="Log a period" form={form} problems={problems} />}
+          ListHeaderComponent={otherDates}
           ListEmptyComponent={
             <EmptyState
               icon={PeriodIcon}
@@ -45,15 +52,8 @@ export const Periods = () => {
               detail="Earlier ones count too, if you remember when they began."
             />
           }
-          renderItem={({ item: { ids, start, end } }) => (
-            <TileCard
-              icon={PeriodIcon}
-              wash="periodWash"
-              title={end === null ? describeDay(start) : describeRange({ from: start, to: end })}
-              detail={end === null ? "No end recorded" : counted(end - start + 1, "day")}
-              testID="period"
-              onPress={() => navigate("Period", { id: ids[0]! })}
-            />
+          renderItem={({ item, index }) => (
+            <PeriodRow period={item} nextStart={latestFirst[index - 1]?.start} />
           )}
         />
       }

@@ -7,14 +7,18 @@ import { dateOf, timestampFromWallClock, type Day } from "@/domain/days";
 import type { Attack, Dose } from "@/domain/records";
 import { describeDay } from "@/domain/wording";
 import { useToday } from "@/store/clock";
+import { useTypicalLengths } from "@/store/preferences";
 
 import { AttackRow } from "./AttackRow";
+import { DayPeriod } from "./DayPeriod";
+import { PeriodStepButton } from "./PeriodStepButton";
 
 type Props = { day: Day; attacks: Attack[]; doses: Dose[] };
 
 export const DayList = ({ day, attacks, doses }: Props) => {
   const { navigate } = useNavigation();
   const today = useToday();
+  const typical = useTypicalLengths();
 
   const add = () =>
     navigate(
@@ -36,7 +40,9 @@ export const DayList = ({ day, attacks, doses }: Props) => {
           doses={doses.filter(({ attackId }) => attackId === attack.id)}
         />
       ))}
+      {typical && <DayPeriod day={day} typicalLength={typical.typicalPeriodLen} />}
       {day <= today && <Button label="Add attack" kind="soft" testID="add-attack" onPress={add} />}
+      {day <= today && typical && <PeriodStepButton day={day} />}
     </>
   );
 };

@@ -1,13 +1,17 @@
+import type { ReactNode } from "react";
+
 import { MomentField } from "@/components/fields/MomentField";
 import { Card } from "@/components/ui/Card";
 import type { Problems } from "@/domain/problems";
+import { currentTime } from "@/store/clock";
 
 import type { PeriodFormApi } from "../usePeriodForm";
 
-type Props = { title?: string; form: PeriodFormApi; problems: Problems };
+type Props = { form: PeriodFormApi; problems: Problems; heading?: ReactNode; children?: ReactNode };
 
-export const PeriodDates = ({ title, form, problems }: Props) => (
-  <Card title={title}>
+export const PeriodDates = ({ form, problems, heading, children }: Props) => (
+  <Card>
+    {heading}
     <form.Field name="startDate">
       {(field) => (
         <MomentField
@@ -15,7 +19,7 @@ export const PeriodDates = ({ title, form, problems }: Props) => (
           label="First day"
           value={field.state.value}
           problem={problems.startDate}
-          onChange={(date) => field.handleChange(date ?? "")}
+          onChange={field.handleChange}
         />
       )}
     </form.Field>
@@ -25,11 +29,12 @@ export const PeriodDates = ({ title, form, problems }: Props) => (
           dateOnly
           label="Last day"
           value={field.state.value}
-          suggest={() => form.state.values.startDate}
+          suggest={() => form.state.values.startDate || currentTime()}
           problem={problems.endDate}
           onChange={field.handleChange}
         />
       )}
     </form.Field>
+    {children}
   </Card>
 );

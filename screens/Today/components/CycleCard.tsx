@@ -8,7 +8,7 @@ import { Note } from "@/components/ui/Note";
 import { Tile } from "@/components/ui/Tile";
 import { cycleDayOn, type CycleDay, type TypicalLengths } from "@/domain/cycle";
 import type { Day } from "@/domain/days";
-import type { PeriodSpan } from "@/domain/periods";
+import { runningPeriod, type PeriodSpan } from "@/domain/periods";
 import { PHASE_NAMES } from "@/domain/phaseWording";
 import { describeDay } from "@/domain/wording";
 import { usePeriods } from "@/hooks/diary/periods";
@@ -26,11 +26,14 @@ const describeStatus = (cycle: CycleDay | null) => {
 };
 
 /** Confirms what she logged today. Otherwise it says how far the status can be trusted. */
-const describeDetail = (cycle: CycleDay | null, latest: PeriodSpan | undefined, today: Day) => {
+const describeDetail = (cycle: CycleDay | null, periods: PeriodSpan[], today: Day) => {
+  const latest = periods.at(-1);
   if (latest?.end === today) return "Your period ended today";
   if (latest?.start === today) return "Your period started today";
   if (!cycle) return "to see where you are in your cycle";
-  return cycle.phase ? "Estimated from your periods" : "Too long ago to estimate a phase";
+  if (!cycle.phase) return "Too long ago to estimate a phase";
+  const mayBeOver = cycle.phase !== "menstrual" && runningPeriod(periods, today);
+  return mayBeOver ? "Estimated. Has your period ended?" : "Estimated from your periods";
 };
 
 export const CycleCard = ({ today, typical }: Props) => {
@@ -47,7 +50,7 @@ export const CycleCard = ({ today, typical }: Props) => {
           <AppText type="strong" testID="cycle-status">
             {describeStatus(cycle)}
           </AppText>
-          <Note>{describeDetail(cycle, periods.at(-1), today)}</Note>
+          <Note>{describeDetail(cycle, periods, today)}</Note>
         </View>
       </View>
       {cycle?.phase && !isCalm && <CycleTrack cycle={cycle} />}
