@@ -1,11 +1,11 @@
 import { View } from "react-native";
 
 import type { SeverityBand } from "@/domain/attacks";
+import { DOT_SIZES } from "@/domain/severityDots";
 import { themedStyles } from "@/theme/look";
 
 type Props = { band: SeverityBand };
 
-/** Size carries the band as well as colour does. */
 export const SeverityDot = ({ band }: Props) => <View style={useStyles()[band]} />;
 
 const dot = (size: number, backgroundColor: string) => ({
@@ -16,7 +16,7 @@ const dot = (size: number, backgroundColor: string) => ({
 });
 
 const useStyles = themedStyles((colors) => ({
-  light: dot(5, colors.light),
-  medium: dot(8, colors.medium),
-  strong: dot(12, colors.strong),
+  light: dot(DOT_SIZES.light, colors.light),
+  medium: dot(DOT_SIZES.medium, colors.medium),
+  strong: dot(DOT_SIZES.strong, colors.strong),
 }));
