@@ -6,13 +6,17 @@ import type { Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { diaryDatabase } from "@/store/diary";
 
+const atOnce = (read: () => void) => read();
+
 /**
  * The result of a query, read again after each commit to one of `topics` while the screen is on
- * show. The last result stays until the next is ready. Both arguments must keep their identity.
+ * show. The last result stays until the next is ready. The arguments must keep their identity.
+ * `schedule` may put each reading off, for a result that should not hold up a launch or a tap.
  */
 export const useDiaryQuery = <Result>(
   query: (sql: Sql) => Promise<Result>,
   topics: readonly Topic[],
+  schedule: (read: () => void) => void = atOnce,
 ) => {
   const [result, setResult] = useState<Result>();
 
@@ -20,7 +24,8 @@ export const useDiaryQuery = <Result>(
     useCallback(() => {
       const database = diaryDatabase();
       let isCurrent = true;
-      const load = () =>
+      const read = () =>
+        isCurrent &&
         database.read(query).then(
           (next) => isCurrent && setResult((last) => (equal(last, next) ? last : next)),
           // Thrown while rendering, it reaches the crash guard; stale figures would mislead.
@@ -29,15 +34,15 @@ export const useDiaryQuery = <Result>(
               throw error;
             }),
         );
-      void load();
+      schedule(read);
       const unsubscribe = database.onCommit((commit) => {
-        if (topics.some((topic) => commit.topics.has(topic))) void load();
+        if (topics.some((topic) => commit.topics.has(topic))) schedule(read);
       });
       return () => {
         isCurrent = false;
         unsubscribe();
       };
-    }, [query, topics]),
+    }, [query, topics, schedule]),
   );
 
   return result;
