@@ -84,13 +84,13 @@ export class App {
   }
 
   /** From Reports: the text of the PDF that the browser prints. */
-  async pdfText() {
+  async pdfText(format = "A4") {
     await this.id("create-pdf").click();
     await this.page.waitForFunction(() => window.printed);
     const html = await this.page.evaluate(() => [window.printed, (window.printed = null)][0]);
     const paper = await this.page.context().newPage();
     await paper.setContent(html);
-    const input = await paper.pdf({ format: "A4" });
+    const input = await paper.pdf({ format });
     await paper.close();
     return execFileSync("pdftotext", ["-layout", "-", "-"], { input, encoding: "utf8" }).replace(
       / +/g,

@@ -72,12 +72,13 @@ test("check 5, phase thresholds: the bars appear with the third cycle", async ({
   await app.logPeriod("2026-03-30");
   await app.back();
   await expect(app.id("phase-menstrual")).toContainText("3 of 10 attack days");
-  await expect(app.id("phase-menstrual").locator("canvas")).toBeVisible({ timeout: 60_000 });
+  await expect(app.id("phase-card").locator("canvas")).toBeVisible({ timeout: 60_000 });
   expect(app.requests.some((url) => url.endsWith("/canvaskit.wasm"))).toBe(true);
 });
 
 test("check 6, cycle tracking off: no shading, phases or phase section", async ({ app }) => {
   await app.import("periods.csv", "startDate\n2026-01-07\n2026-02-04\n2026-03-04\n2026-04-01");
+  await app.import("attacks.csv", attacksCsv(["2026-03-20"]));
   await app.open("/history");
   await expect(app.id("day-2026-04-02")).toHaveAccessibleName(/period/);
   await app.open("/reports");
@@ -87,12 +88,12 @@ test("check 6, cycle tracking off: no shading, phases or phase section", async (
   await app.id("cycle-tracking").click();
   await app.open("/");
   await expect(app.id("month-line")).toBeVisible();
-  await expect(app.text(/period|Day 8/i)).toHaveCount(0);
+  await expect(app.text(/period|cycle|Day 8/i)).toHaveCount(0);
   await app.tab("History");
   await expect(app.id("day-2026-04-02")).toHaveAccessibleName("2 Apr 2026");
   await app.tab("Insights");
   await expect(app.id("stat-attacks")).toBeVisible();
-  await expect(app.id("phase-card")).toHaveCount(0);
+  await expect(app.text(/cycle|phase|period/i)).toHaveCount(0);
   await app.open("/reports");
   expect(await app.pdfText()).not.toMatch(/cycle|phase|period/i);
 
@@ -139,8 +140,9 @@ test("check 8, PDF: five attacks, no notes, and the disclaimer", async ({ app })
   const days = ["2026-03-08", "2026-03-10", "2026-03-17", "2026-03-24", "2026-04-01", "2026-04-07"];
   await app.import("attacks.csv", attacksCsv(days, "<b>private</b> words"));
   await app.open("/reports");
+  await app.page.getByRole("radio", { name: "1 month" }).click();
   const text = await app.pdfText();
-  expect(text.match(/ 11:00 2 ?h 6/g)).toHaveLength(5);
+  expect(text.match(/09:00 2 h, until 11:00 Severity 6/g)).toHaveLength(5);
   expect(text).not.toContain("private");
   expect(text).toContain("It gives no medical advice");
   await app.id("include-notes").click();

@@ -98,7 +98,7 @@ test("a year with the diary: every screen, the PDF and the CSV agree", async ({ 
       expect(text).toContain(line);
     }
     // 31 March falls in the gap that the missed entry left, so it is in no phase.
-    expect(text).toContain("Menstrual 20 4");
+    expect(text).toContain("Menstrual 20 of 95 4 of 6");
     expect(text).toContain("5 of 6 attacks on tracked days");
   });
 

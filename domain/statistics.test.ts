@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 
 import { at, attack, day, range } from "./examples.test.support";
-import { mostLogged, severityByDay, statisticsFor } from "./statistics";
+import { knownStatistics, mostLogged, severityByDay, statisticsFor } from "./statistics";
 import { listTags } from "./tags";
 import { describeFigures } from "./wording";
 
@@ -68,6 +68,19 @@ test("an attack of severity 0 and no length counts", () => {
 test("an open attack counts up to now, and one opened 20 days ago one day and no hours", () => {
   const attacks = [between("04-01 12:00", null), between("04-21 09:00", null)];
   expect(figures(APRIL, attacks)).toMatchObject({ attacks: "2", attackDays: "2", hours: "3" });
+});
+
+test("only an attack that can no longer be going on has an unknown end", () => {
+  const attacks = [between("04-01 12:00", null), between("04-21 09:00", null)];
+  expect(statisticsFor({ attacks, doses: [] }, APRIL, NOW).endsUnknown).toBe(1);
+});
+
+test("a month before the first attack has no figures, unless a dose falls in it", () => {
+  const march = (doses, first) => knownStatistics({ attacks: [], doses }, MARCH, first, NOW);
+  expect(march([], day("04-01"))).toBeNull();
+  expect(march([], null)).toBeNull();
+  expect(march([], day("02-10"))).toMatchObject({ attacks: 0 });
+  expect(march([{ takenAt: at("03-31 23:00") }], day("04-01")).medicationDays).toBe(1);
 });
 
 test("medication days follow each dose's own date", () => {

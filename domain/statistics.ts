@@ -1,6 +1,6 @@
 import { groupBy } from "@/utils/groupBy";
 
-import { daysOf, instantsWithin } from "./attacks";
+import { daysOf, instantsWithin, isEndUnknown } from "./attacks";
 import {
   HOUR_MS,
   dayOf,
@@ -21,7 +21,11 @@ export type Statistics = {
   maxSeverity: number | null;
   hours: number;
   medicationDays: number;
+  /** Attacks whose end is unknown, and whose days and hours are therefore too low. */
+  endsUnknown: number;
 };
+
+type Entries = { attacks: readonly Attack[]; doses: readonly Dose[] };
 
 export const meanOf = (values: readonly number[]) =>
   values.length === 0 ? null : values.reduce((sum, value) => sum + value) / values.length;
@@ -50,9 +54,6 @@ export const severityByDay = (attacks: readonly Attack[], range: DayRange, now: 
   return severities;
 };
 
-export const countAttackDays = (attacks: readonly Attack[], range: DayRange, now: Timestamp) =>
-  severityByDay(attacks, range, now).size;
-
 /** An hour in which attacks overlap counts once. */
 const countHours = (attacks: readonly Attack[], range: DayRange, now: Timestamp) => {
   const stretches = attacks
@@ -69,7 +70,7 @@ const countHours = (attacks: readonly Attack[], range: DayRange, now: Timestamp)
 
 /** Count and severity go to the range that an attack starts in; days and hours go where they fall. */
 export const statisticsFor = (
-  { attacks, doses }: { attacks: readonly Attack[]; doses: readonly Dose[] },
+  { attacks, doses }: Entries,
   range: DayRange,
   now: Timestamp,
 ): Statistics => {
@@ -77,12 +78,27 @@ export const statisticsFor = (
   const severities = attacksStarting(touching, range).map(({ severity }) => severity);
   return {
     attacks: severities.length,
-    attackDays: countAttackDays(touching, range, now),
+    attackDays: severityByDay(touching, range, now).size,
     meanSeverity: meanOf(severities),
     maxSeverity: severities.length === 0 ? null : severities.reduce((a, b) => Math.max(a, b)),
     hours: countHours(touching, range, now),
     medicationDays: countDoseDays(dosesTaken(doses, range)),
+    endsUnknown: touching.filter((attack) => isEndUnknown(attack, now)).length,
   };
+};
+
+/** Null before the diary's first attack: zeros there would read as an illness that is new. */
+export const knownStatistics = (
+  entries: Entries,
+  range: DayRange,
+  firstAttack: Day | null,
+  now: Timestamp,
+) => {
+  const statistics = statisticsFor(entries, range, now);
+  // A dose may be taken on the eve of its attack.
+  const hasBegun =
+    (firstAttack !== null && firstAttack <= range.to) || statistics.medicationDays > 0;
+  return hasBegun ? statistics : null;
 };
 
 const TOP_COUNT = 5;

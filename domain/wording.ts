@@ -67,6 +67,8 @@ const toTenths = (value: number) => Math.round(value * 10) / 10;
 export const describeMean = (mean: number | null) =>
   mean === null ? DASH : toTenths(mean).toFixed(1);
 
+export const BEFORE_FIRST_ATTACK = "Before the first logged attack";
+
 export const FIGURE_NAMES = {
   attackDays: "Attack days",
   medicationDays: "Medication days",
@@ -85,3 +87,8 @@ export const describeFigures = (stats: Statistics): Record<keyof typeof FIGURE_N
   max: String(stats.maxSeverity ?? DASH),
   hours: String(toTenths(stats.hours)),
 });
+
+export const describeEndsUnknown = ({ endsUnknown }: Statistics) =>
+  endsUnknown === 0
+    ? null
+    : `${counted(endsUnknown, "attack")} with no end recorded, counted as one day and no hours${endsUnknown === 1 ? "" : " each"}.`;

@@ -1,47 +1,55 @@
-import { useNavigation } from "@react-navigation/native";
-
-import { Button } from "@/components/ui/Button";
+import { Deferred } from "@/components/ui/Deferred";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { InsightsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TitleBar } from "@/components/ui/TitleBar";
-import { useAttackTimes, useMonth } from "@/hooks/diary/insights";
-import { useChosenMonth } from "@/hooks/useChosenMonth";
-import { useTypicalLengths } from "@/store/preferences";
-import { openQuickLog } from "@/store/quickLog";
+import { useComparison, useFirstDays } from "@/hooks/diary/insights";
+import { usePeriods } from "@/hooks/diary/periods";
 
-import { HalfYear } from "./components/HalfYear";
-import { MonthFigures } from "./components/MonthFigures";
+import { Answer } from "./components/Answer";
+import { LogMigraine } from "./components/LogMigraine";
+import { Months } from "./components/Months";
+import { NoAnswer } from "./components/NoAnswer";
 import { PhaseCard } from "./components/PhaseCard";
+import { PictureCard } from "./components/PictureCard";
 
-export const Insights = () => {
-  const { navigate } = useNavigation();
-  const typical = useTypicalLengths();
-  const attacks = useAttackTimes(typical !== null);
-  const { month, present, step } = useChosenMonth();
-  const shown = useMonth(month);
+const Contents = () => {
+  const firstDays = useFirstDays();
+  const comparison = useComparison();
+  const hasPeriods = usePeriods().length > 0;
+  if (firstDays === undefined || comparison === undefined) return null;
 
-  const logFirst = () => {
-    navigate("Tabs", { screen: "Today" });
-    openQuickLog();
-  };
-
+  const firstAttack = firstDays.attack;
+  if (firstAttack === null && !(comparison && hasPeriods)) {
+    return (
+      <EmptyState
+        icon={InsightsIcon}
+        title="No attacks yet"
+        detail="Patterns will show here as your diary grows."
+      >
+        <LogMigraine />
+      </EmptyState>
+    );
+  }
   return (
-    <Page header={<TitleBar title="Insights" />}>
-      {shown?.firstDays.attack === null && (
-        <EmptyState
-          icon={InsightsIcon}
-          title="No attacks yet"
-          detail="Patterns will show here as your diary grows."
-        >
-          <Button label="Log migraine" kind="soft" onPress={logFirst} />
-        </EmptyState>
-      )}
-      {shown && attacks && typical && <PhaseCard attacks={attacks} typical={typical} />}
-      {shown && <MonthFigures shown={shown} onStep={(months) => step(months, present)} />}
-      {shown && shown.firstDays.any !== null && (
-        <HalfYear lastMonth={shown.month} firstDay={shown.firstDays.any} />
-      )}
-    </Page>
+    <>
+      {comparison &&
+        (comparison.answer ? (
+          <Answer comparison={comparison} />
+        ) : (
+          <NoAnswer comparison={comparison} hasAttacks={firstAttack !== null} />
+        ))}
+      <Deferred>
+        <PictureCard />
+        {comparison?.answer && <PhaseCard comparison={comparison} />}
+        {firstAttack !== null && <Months firstAttack={firstAttack} />}
+      </Deferred>
+    </>
   );
 };
+
+export const Insights = () => (
+  <Page header={<TitleBar title="Insights" />}>
+    <Contents />
+  </Page>
+);

@@ -10,7 +10,9 @@ import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
 import { dateOf, dayOf, lastMonths, type PlainDate } from "@/domain/days";
 import { rangeProblems } from "@/domain/problems";
+import { PRESET_MONTHS, presetCovering } from "@/domain/reportRange";
 import { counted } from "@/domain/wording";
+import { useFirstDays } from "@/hooks/diary/insights";
 import { reportHtml } from "@/hooks/diary/report";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
@@ -21,20 +23,22 @@ import { isEmpty } from "@/utils/fields";
 
 import { Contents } from "./components/Contents";
 
-const PRESET_MONTHS = [1, 3, 6];
-
 type Dates = { from: PlainDate; to: PlainDate };
 
 export const Reports = () => {
   const today = useToday();
   const typical = useTypicalLengths();
+  const firstDays = useFirstDays();
   const { uses24Hours } = useDeviceCalendar();
   // A preset's number of months, or dates of the user's own.
-  const [choice, setChoice] = useState<number | Dates>(1);
+  const [chosen, setChoice] = useState<number | Dates>();
   const [withNotes, setWithNotes] = useState(false);
   const [isWorking, setIsWorking] = useState(false);
   const { run, problem } = useAction("The PDF could not be made.");
 
+  if (!firstDays) return <Page header={<BackBar title="Reports" />} />;
+
+  const choice = chosen ?? presetCovering(typical ? firstDays.any : firstDays.attack, today);
   const dates: Dates =
     typeof choice === "number"
       ? { from: dateOf(lastMonths(choice, today).from), to: dateOf(today) }

@@ -4,7 +4,14 @@ import { joinPeriods } from "@/domain/periods";
 import { comparePhases } from "@/domain/phaseComparison";
 import { attacksTouching } from "@/domain/statistics";
 import { listTags } from "@/domain/tags";
-import { readDosesOf, readEntries, readPeriods, readTags } from "@/services/database/diary/queries";
+import {
+  readAttackTimes,
+  readDosesOf,
+  readEntries,
+  readFirstDays,
+  readPeriods,
+  readTags,
+} from "@/services/database/diary/queries";
 import type { Sql } from "@/services/database/sql";
 
 export type ReportOptions = {
@@ -17,6 +24,14 @@ export type ReportOptions = {
 };
 
 export type ReportData = Awaited<ReturnType<typeof readReportData>>;
+export type CycleData = Awaited<ReturnType<typeof readCycles>>;
+
+const readCycles = async (sql: Sql, typical: TypicalLengths, { range, now }: ReportOptions) => {
+  const periods = joinPeriods(await readPeriods(sql));
+  // Periods count from the diary's first attack, which may lie before the range.
+  const attacks = await readAttackTimes(sql);
+  return { periods, typical, comparison: comparePhases({ attacks, periods, typical, now, range }) };
+};
 
 export const readReportData = async (sql: Sql, options: ReportOptions) => {
   const { range, now, typical } = options;
@@ -31,8 +46,7 @@ export const readReportData = async (sql: Sql, options: ReportOptions) => {
     /** Of the listed attacks, whenever they were taken. */
     attackDoses: await readDosesOf(sql, attackIds),
     tags: listTags(await readTags(sql)),
-    comparison:
-      typical &&
-      comparePhases({ attacks, periods: joinPeriods(await readPeriods(sql)), typical, now, range }),
+    firstAttack: (await readFirstDays(sql)).attack,
+    cycles: typical && (await readCycles(sql, typical, options)),
   };
 };

@@ -1,13 +1,16 @@
 import { DISCLAIMER, describeDate, describeRange } from "@/domain/wording";
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 
-import { markup } from "./html";
+import { attackList } from "./attackList";
+import { cyclePicture, phaseBreakdown } from "./cycles";
+import { medicationUse, monthlyTable, reportMonths, summary } from "./figures";
+import { markup, note } from "./html";
 import { readReportData, type ReportOptions } from "./reportData";
-import { attackList, medicationUse, monthlyTable, phaseBreakdown, summary } from "./sections";
 import { STYLES } from "./styles";
 
 export const reportHtml = async (database: DiaryDatabase, options: ReportOptions) => {
   const data = await database.read((sql) => readReportData(sql, options));
+  const months = reportMonths(data);
   return markup`<!DOCTYPE html>
 <html lang="en">
 <head>
@@ -19,13 +22,12 @@ export const reportHtml = async (database: DiaryDatabase, options: ReportOptions
 <body>
   <h1>Migraine report</h1>
   <p>${describeRange(data.range)}. Made on ${describeDate(data.now)} from the patient’s own diary.</p>
+  ${note(DISCLAIMER)}
   ${summary(data)}
-  ${monthlyTable(data)}
+  ${monthlyTable(months)}
+  ${medicationUse(data, months)}
+  ${data.cycles && [phaseBreakdown(data.cycles), cyclePicture(data, data.cycles)]}
   ${attackList(data)}
-  ${medicationUse(data)}
-  ${data.comparison && phaseBreakdown(data.comparison)}
-  <h2>Disclaimer</h2>
-  <p>${DISCLAIMER}</p>
 </body>
 </html>`.text;
 };

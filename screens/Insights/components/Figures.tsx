@@ -3,10 +3,15 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Note } from "@/components/ui/Note";
 import type { Statistics } from "@/domain/statistics";
-import { FIGURE_NAMES, describeFigures } from "@/domain/wording";
+import {
+  BEFORE_FIRST_ATTACK,
+  FIGURE_NAMES,
+  describeEndsUnknown,
+  describeFigures,
+} from "@/domain/wording";
 import { LARGE_TEXT_SCALE, themedStyles } from "@/theme/look";
 
-type Props = { statistics: Statistics; isUnfinished: boolean };
+type Props = { statistics: Statistics | null; isUnfinished: boolean };
 
 const FIGURES = [
   ["attacks", "stat-attacks"],
@@ -19,22 +24,25 @@ const FIGURES = [
 
 export const Figures = ({ statistics, isUnfinished }: Props) => {
   const styles = useStyles();
-  const values = describeFigures(statistics);
+  const values = statistics && describeFigures(statistics);
+  const endsUnknown = statistics && describeEndsUnknown(statistics);
+  const extent = isUnfinished ? "This month so far" : "The whole month";
   return (
     <>
       <AppText type="small" tone="quietInk" centered>
-        {isUnfinished ? "This month so far" : "The whole month"}
+        {statistics ? extent : BEFORE_FIRST_ATTACK}
       </AppText>
       <View style={styles.grid}>
         {FIGURES.map(([figure, testID]) => (
           <View key={figure} accessible style={styles.figure}>
             <Note>{FIGURE_NAMES[figure]}</Note>
             <AppText type="title" testID={testID}>
-              {values[figure]}
+              {values?.[figure] ?? "\u00a0"}
             </AppText>
           </View>
         ))}
       </View>
+      {endsUnknown && <Note>{endsUnknown}</Note>}
     </>
   );
 };

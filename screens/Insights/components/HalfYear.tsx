@@ -1,30 +1,28 @@
-import { monthOf, monthsOf, rangeOfMonths, type Day, type Month } from "@/domain/days";
-import { attacksStarting, countAttackDays, mostLogged } from "@/domain/statistics";
-import { useAttacksNear } from "@/hooks/diary/calendar";
+import { monthsOf, rangeOfMonths, type Day, type Month } from "@/domain/days";
+import { attacksStarting, knownStatistics, mostLogged } from "@/domain/statistics";
+import { useMonths, useNowForDays } from "@/hooks/diary/insights";
 import { useTags } from "@/hooks/diary/tags";
-import { useNow } from "@/store/clock";
 
 import { TopList } from "./TopList";
 import { Trend } from "./Trend";
 
-type Props = { lastMonth: Month; firstDay: Day };
+type Props = { lastMonth: Month; present: Month; firstAttack: Day };
 
 const TREND_MONTHS = 6;
 
-export const HalfYear = ({ lastMonth, firstDay }: Props) => {
-  const now = useNow();
+export const HalfYear = ({ lastMonth, present, firstAttack }: Props) => {
+  const now = useNowForDays();
   const tags = useTags();
-  const shown = useAttacksNear(rangeOfMonths(lastMonth - TREND_MONTHS + 1, lastMonth));
+  const shown = useMonths(lastMonth - TREND_MONTHS + 1, lastMonth);
   if (!shown) return null;
 
-  const { range } = shown;
+  const { range, entries } = shown;
   const months = monthsOf(range).map((month) => ({
     month,
-    attackDays: countAttackDays(shown.attacks, rangeOfMonths(month), now),
-    // Before the diary began, nothing is known, which is not the same as no attacks.
-    isKnown: monthOf(firstDay) <= month,
+    statistics: knownStatistics(entries, rangeOfMonths(month), firstAttack, now),
+    isUnfinished: month >= present,
   }));
-  const attacks = attacksStarting(shown.attacks, range);
+  const attacks = attacksStarting(entries.attacks, range);
   return (
     <>
       <Trend months={months} />

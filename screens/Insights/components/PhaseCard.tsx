@@ -1,63 +1,41 @@
-import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Note } from "@/components/ui/Note";
-import type { AttackTimes } from "@/domain/attacks";
-import type { TypicalLengths } from "@/domain/cycle";
-import { CYCLES_NEEDED, comparePhases } from "@/domain/phaseComparison";
-import { COMPARISON_NOTE, describeGaps, describeProgress } from "@/domain/phaseWording";
-import { usePeriods } from "@/hooks/diary/periods";
-import { useNow } from "@/store/clock";
+import type { PhaseComparison } from "@/domain/phaseComparison";
+import {
+  AVERAGE_NOTE,
+  ESTIMATE_NOTE,
+  NOT_ENOUGH_DATA,
+  describePhaseGaps,
+  progressToPhases,
+} from "@/domain/phaseWording";
 
-import { PhaseRow } from "./PhaseRow";
+import { PhaseBars } from "./PhaseBars";
 
-type Props = { attacks: AttackTimes[]; typical: TypicalLengths };
+type Props = { comparison: PhaseComparison };
 
-const TITLE = "Attacks and your cycle";
-/** The bars' scale runs at least to this, so that a small difference looks small. */
-const LEAST_SCALE = 2;
-
-export const PhaseCard = ({ attacks, typical }: Props) => {
-  const { navigate } = useNavigation();
-  const now = useNow();
-  const periods = usePeriods();
-  const comparison = useMemo(
-    () => comparePhases({ attacks, periods, typical, now }),
-    [attacks, periods, typical, now],
-  );
-  const { enough, rows, attackDays, completeCycles } = comparison;
-  const gaps = describeGaps(comparison);
-
-  if (!enough) {
-    return (
-      <Card title={TITLE} testID="phase-card">
-        <View style={styles.progress}>
-          <AppText type="strong">Not enough data</AppText>
-          {describeProgress(comparison).map((line) => (
-            <AppText key={line}>{line}</AppText>
-          ))}
-        </View>
-        <Note>A complete cycle runs from one period’s first day to the next. {gaps}</Note>
-        {completeCycles < CYCLES_NEEDED && attacks.length > 0 && (
-          <Button label="Log period" kind="soft" onPress={() => navigate("Periods")} />
-        )}
-      </Card>
-    );
-  }
-
-  const scale = Math.max(LEAST_SCALE, ...rows.map(({ ratio }) => ratio ?? 0));
+export const PhaseCard = ({ comparison }: Props) => {
+  const { cycles, attacks, lacksCycles } = progressToPhases(comparison);
+  const gaps = describePhaseGaps(comparison);
   return (
-    <Card title={TITLE} testID="phase-card">
-      {rows.map((row) => (
-        <PhaseRow key={row.key} row={row} allAttackDays={attackDays} scale={scale} />
-      ))}
-      <Note>
-        {COMPARISON_NOTE} The mark on each bar is the average. {gaps}
-      </Note>
+    <Card title="By phase" testID="phase-card">
+      {comparison.phases.enough ? (
+        <>
+          <PhaseBars phases={comparison.phases} />
+          <Note>
+            {AVERAGE_NOTE} The mark on each bar is that average. {ESTIMATE_NOTE} {gaps}
+          </Note>
+        </>
+      ) : (
+        <View style={styles.progress}>
+          <AppText>
+            {NOT_ENOUGH_DATA}: {lacksCycles ? cycles : attacks}.{" "}
+          </AppText>
+          <Note>{gaps ?? ESTIMATE_NOTE}</Note>
+        </View>
+      )}
     </Card>
   );
 };

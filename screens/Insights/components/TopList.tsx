@@ -23,4 +23,7 @@ export const TopList = ({ title, range, entries }: Props) => (
   </Card>
 );
 
-const styles = StyleSheet.create({ line: { flexDirection: "row", gap: 12 }, name: { flex: 1 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: 12 },
+  name: { flex: 1, minWidth: 0 },
+});

@@ -3,52 +3,85 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import type { Month } from "@/domain/days";
-import { counted, describeMonth } from "@/domain/wording";
+import type { Statistics } from "@/domain/statistics";
+import { BEFORE_FIRST_ATTACK, FIGURE_NAMES, counted, describeMonth } from "@/domain/wording";
 import { useLook } from "@/theme/look";
 
 import { Bars } from "./Bars";
+import { Legend } from "./Legend";
 
-type Props = { months: { month: Month; attackDays: number; isKnown: boolean }[] };
+type TrendMonth = { month: Month; statistics: Statistics | null; isUnfinished: boolean };
+type Props = { months: TrendMonth[] };
 
 /** Keeps a single attack day from filling the chart. */
 const LEAST_SCALE = 4;
+/** `place` is where the bar stands within its month, above the middle of its number. */
+const SERIES = [
+  { figure: "attackDays", tone: "accent", place: 0.29 },
+  { figure: "medicationDays", tone: "medium", place: 0.71 },
+] as const;
+
+const spoken = ({ month, statistics, isUnfinished }: TrendMonth) => {
+  const days = statistics
+    ? `${counted(statistics.attackDays, "attack day")}, ${counted(statistics.medicationDays, "medication day")}`
+    : BEFORE_FIRST_ATTACK;
+  return `${describeMonth(month)}${isUnfinished ? " so far" : ""}: ${days}`;
+};
 
 export const Trend = ({ months }: Props) => {
   const { colors } = useLook();
-  const values = months.map(({ attackDays }) => attackDays);
+  const bars = months.flatMap(({ statistics, isUnfinished }, index) =>
+    SERIES.map(({ figure, tone, place }) => ({
+      place: index + place,
+      value: statistics?.[figure] ?? 0,
+      color: colors[tone],
+      isFaint: isUnfinished,
+    })),
+  );
   return (
-    <Card title="Attack days by month">
+    <Card title="Month by month" testID="trend">
       <View style={styles.chart} aria-hidden>
         <Bars
           direction="vertical"
-          values={values}
-          max={Math.max(LEAST_SCALE, ...values)}
-          thickness={24}
-          color={colors.light}
+          bars={bars}
+          span={months.length}
+          max={Math.max(LEAST_SCALE, ...bars.map(({ value }) => value))}
+          thickness={13}
         />
       </View>
-      <View style={styles.labels}>
-        {months.map(({ month, attackDays, isKnown }, place) => (
-          <View
-            key={place}
-            accessible
-            role="img"
-            aria-label={`${describeMonth(month)}: ${isKnown ? counted(attackDays, "attack day") : "before your diary began"}`}
-            style={styles.label}
-          >
-            <AppText type="cell">{isKnown ? attackDays : "\u00a0"}</AppText>
-            <AppText type="cellNote" tone="quietInk">
-              {describeMonth(month, "MMM")}
+      <View style={styles.months}>
+        {months.map((each, index) => (
+          <View key={index} accessible role="img" aria-label={spoken(each)} style={styles.month}>
+            <View style={styles.numbers}>
+              {SERIES.map(({ figure }) => (
+                <AppText key={figure} type="cellNote" centered style={styles.number}>
+                  {each.statistics?.[figure] ?? "\u00a0"}
+                </AppText>
+              ))}
+            </View>
+            <AppText type="cellNote" tone="quietInk" centered>
+              {describeMonth(each.month, "MMM")}
+              {"\n"}
+              {each.isUnfinished ? "so far" : "\u00a0"}
             </AppText>
           </View>
         ))}
       </View>
+      <Legend
+        entries={SERIES.map(({ figure, tone }) => ({
+          label: FIGURE_NAMES[figure],
+          mark: <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />,
+        }))}
+      />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   chart: { height: 110 },
-  labels: { flexDirection: "row", marginTop: -6 },
-  label: { flex: 1, alignItems: "center" },
+  months: { flexDirection: "row", marginVertical: -6 },
+  month: { flex: 1, gap: 2 },
+  numbers: { flexDirection: "row", justifyContent: "center" },
+  number: { width: "42%" },
+  swatch: { width: 12, height: 12, borderRadius: 6 },
 });
