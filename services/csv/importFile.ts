@@ -1,4 +1,6 @@
 import { timestampAt } from "@/domain/days";
+import { joinPeriods } from "@/domain/periods";
+import type { PeriodFields } from "@/domain/records";
 import { counted } from "@/domain/wording";
 import { isDiaryEmpty, readAliases } from "@/services/database/diary/aliases";
 import {
@@ -94,9 +96,13 @@ export const importFile = async (
   }
   onProgress?.(1);
 
+  const periodRows = imported.filter(({ kind }) => kind === "period");
+  const periods = joinPeriods(
+    periodRows.map(({ id, data }) => ({ id, ...(data as PeriodFields) })),
+  );
   return {
     imported: imported.length,
-    kinds: countKinds(imported),
+    kinds: { ...countKinds(imported), period: periods.length },
     alreadyThere: having("same").length,
     skipped: plans.flatMap(({ skipped }) => skipped),
     kept: choice === "keep" ? overtaken : { older: countKinds([]), deleted: countKinds([]) },
@@ -106,6 +112,9 @@ export const importFile = async (
     renamed: [...planner.tags.renamed],
     withoutEnd: imported.filter(({ data }) => data.endAt === null).length,
     withoutTime: imported.filter(({ isUntimed }) => isUntimed).length,
-    joinedRows: plans.reduce((sum, { joinedRows }) => sum + joinedRows, 0),
+    joinedRows: plans.reduce(
+      (sum, { joinedRows }) => sum + joinedRows,
+      periodRows.length - periods.length,
+    ),
   };
 };

@@ -12,8 +12,11 @@ export const picked = (content, name = "a.csv") => {
   return { name, size: bytes.length, bytes: async () => bytes };
 };
 
+/** `answer` is given to the question, or is a function that is asked it. */
 export const load = (device, content, answer = "keep") =>
-  importFile(device.database, picked(content), { askAboutOvertaken: async () => answer });
+  importFile(device.database, picked(content), {
+    askAboutOvertaken: typeof answer === "function" ? answer : async () => answer,
+  });
 
 /** `files` holds each file's content under its path. */
 export const zipOf = (files) =>

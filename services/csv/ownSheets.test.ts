@@ -160,17 +160,21 @@ describe("periods", () => {
     ]);
     expect(linesOf(summary)).toEqual([
       "3 periods.",
-      "4 rows continued the period of the day before.",
+      "4 rows continued the period of an earlier row.",
     ]);
     await load(device, sheet(content, "2026-05-03"));
     expect(spansOf((await device.diary()).periods).at(-1)).toBe("2026-04-30 to 2026-05-03");
   });
 
   test("two rows that adjoin read as one period", async () => {
-    const { periods } = await imported(
+    const { summary, periods } = await imported(
       sheet("startDate,endDate", "2026-04-10,2026-04-21", "2026-04-22,2026-04-24"),
     );
     expect(spansOf(periods)).toEqual(["2026-04-10 to 2026-04-24"]);
+    expect(linesOf(summary)).toEqual([
+      "1 period.",
+      "1 row continued the period of an earlier row.",
+    ]);
   });
 
   test("rows with a UUID are stored as they are", async () => {

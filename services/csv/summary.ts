@@ -63,7 +63,7 @@ export const describeSummary = (summary: ImportSummary) => {
     ...renamed.map(([former, name]) => `“${former}” was read as “${name}”, its name in the app.`),
     withoutEnd > 0 && `${counted(withoutEnd, "attack")} with no end.`,
     withoutTime > 0 && `${counted(withoutTime, "attack")} with no time of day, put at noon.`,
-    joinedRows > 0 && `${counted(joinedRows, "row")} continued the period of the day before.`,
+    joinedRows > 0 && `${counted(joinedRows, "row")} continued the period of an earlier row.`,
     ...skipped.map(({ file, row, cause }) => `${file}, row ${row}: ${cause}`),
   ];
   return {

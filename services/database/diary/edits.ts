@@ -15,6 +15,7 @@ import { IN_LIST } from "@/services/database/sql";
 import { changedFields, isEmpty } from "@/utils/fields";
 import { Refusal } from "@/utils/Refusal";
 
+import { noteFormerIdentities } from "./aliases";
 import { buryRecords } from "./tombstones";
 
 /** A starter tag that has no live row reads as it was built in. */
@@ -58,6 +59,7 @@ export const writeFields = async <Kind extends RecordKind>(
   const builtIn = settled({ id, kind, updatedAt: previous?.updatedAt ?? 0, data: current });
   const row = queuedAfter(previous?.data ? previous : builtIn, { id, kind, updatedAt, data });
   await putRows(transaction, withItsAttack(row, stored));
+  await noteFormerIdentities(transaction, [{ id, kind, before: current, after: data }]);
 };
 
 export const createRecord = async <Kind extends RecordKind>(
@@ -74,5 +76,11 @@ export const createRecord = async <Kind extends RecordKind>(
 export const deleteRecords = async (transaction: Transaction, ids: readonly string[]) => {
   if (ids.length === 0) return;
   const list = JSON.stringify(ids);
-  await buryRecords(transaction, `id ${IN_LIST} OR attack_id ${IN_LIST}`, [list, list]);
+  const where = `id ${IN_LIST} OR attack_id ${IN_LIST}`;
+  const rows = await selectRows(transaction.sql, where, [list, list]);
+  await buryRecords(transaction, where, [list, list]);
+  await noteFormerIdentities(
+    transaction,
+    rows.map(({ id, kind, data }) => ({ id, kind, before: data, after: null })),
+  );
 };

@@ -1,3 +1,4 @@
+import { notePulledRewrites, type Rewrite } from "@/services/database/diary/aliases";
 import { deleteOrphanDoses } from "@/services/database/diary/orphans";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { dropRows, putRows, rowsWithIds, selectRows, type Row } from "@/services/database/rows";
@@ -21,7 +22,7 @@ export const readImportMark = (sql: Sql) =>
   selectValue<number>(sql, "SELECT max(import_mark) FROM records WHERE import_mark IS NOT NULL");
 
 /** Returns the local rows that outranked a delete, with its stamp, and those that were not live. */
-const mergeVersions = async (transaction: Transaction, versions: Pulled[]) => {
+const mergeVersions = async (transaction: Transaction, versions: Pulled[], rewrites: Rewrite[]) => {
   const outlived = new Map<string, number>();
   const revived = new Set<string>();
   for (const batch of batches(versions, VERSIONS_PER_STEP)) {
@@ -33,6 +34,7 @@ const mergeVersions = async (transaction: Transaction, versions: Pulled[]) => {
       const local = locals.get(remote.id);
       const { row, lostEdit } = mergeVersion(local, remote, transaction.now());
       if (row) rows.push(row);
+      if (row && local?.data) rewrites.push({ ...row, before: local.data, after: row.data });
       if (lostEdit) await keepLostEdit(transaction, lostEdit);
       if (!remote.data && (row ?? local)?.data) outlived.set(remote.id, remote.updatedAt);
       if (row?.data && !local?.data) revived.add(remote.id);
@@ -65,7 +67,8 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   await adoptMatchingIds(transaction, pull.versions);
   const others = pull.versions.filter(({ kind }) => kind !== "dose");
   const doses = pull.versions.filter(({ kind }) => kind === "dose");
-  const { outlived, revived } = await mergeVersions(transaction, others);
+  const rewrites: Rewrite[] = [];
+  const { outlived, revived } = await mergeVersions(transaction, others, rewrites);
   const unreadIds = pull.unreadable.map(({ id }) => id);
   if (unreadIds.length > 0) {
     const locals = await rowsWithIds(transaction.sql, unreadIds);
@@ -73,7 +76,8 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   }
   await raiseDoses(transaction, outlived);
   const needsMore = await recallDoses(transaction, revived, doses);
-  await mergeVersions(transaction, doses);
+  await mergeVersions(transaction, doses, rewrites);
+  await notePulledRewrites(transaction, rewrites);
   return needsMore;
 };
 
