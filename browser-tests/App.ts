@@ -64,7 +64,7 @@ export class App {
   async addFirstDose(name) {
     await this.id("add-dose").click();
     await this.field("Name").fill(name);
-    await this.id("save-name").click();
+    await this.id("save-dose").click();
     await expect(this.id("dose")).toBeVisible();
   }
 

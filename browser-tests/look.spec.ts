@@ -84,7 +84,19 @@ for (const { name, width, colorScheme, isCalm } of LOOKS) {
     await inspect(app.id("finish"));
     await app.id("add-details").click();
     await app.id("add-dose").click();
-    await inspect(app.id("dose"));
+    await inspect(app.id("save-dose"));
+    await app.button("Cancel").click();
+    await app.id("usual-dose").last().click();
+    await app.id("dose").getByRole("button").first().click();
+    await inspect(app.field("Time taken"));
+    await app.id("end-attack").click();
+    await inspect(app.id("earlier-1h"));
+    await app.open("/history");
+    await app.id("add-attack").click();
+    await inspect(app.text("How long?"));
+    await app.page.getByRole("radio", { name: "Still going" }).click();
+    await app.id("save-details").click();
+    await expect(app.id("save-details")).toHaveCount(0);
 
     for (const [path, landmark] of [
       ["/", app.id("ongoing-card")],

@@ -1,6 +1,8 @@
 import { changedFields, isEmpty } from "@/utils/fields";
 
+import type { AttackTimes } from "./attacks";
 import type { Timestamp } from "./days";
+import { DOSE_TOO_FAR, isNearAttack, timeAfterMove } from "./doses";
 import { entryProblems, type Problems } from "./problems";
 import type { AttackFields, DoseFields } from "./records";
 
@@ -65,6 +67,31 @@ export const rebaseDraft = (
   return { ...stored, ...edits.attack, doses: [...kept, ...unstored] };
 };
 
+/** For each dose: its time and its attack's start before any move, and where it has moved to. */
+export type DoseMoves = Record<string, { takenAt: Timestamp; startAt: Timestamp; to: Timestamp }>;
+
+/**
+ * The doses of an attack that is given new times. A date is corrected in steps, the start and then
+ * the end, so each dose is placed from where it first was, unless she has changed it since.
+ */
+export const moveDoses = (
+  draft: AttackDraft,
+  times: AttackTimes,
+  earlier: DoseMoves,
+  now: Timestamp,
+) => {
+  const moves: DoseMoves = {};
+  const doses = draft.doses.map((dose) => {
+    const last = earlier[dose.id];
+    const from =
+      last?.to === dose.takenAt ? last : { takenAt: dose.takenAt, startAt: draft.startAt };
+    const to = timeAfterMove(from, times, now);
+    moves[dose.id] = { ...from, to };
+    return { ...dose, takenAt: to };
+  });
+  return { doses, moves };
+};
+
 /** Keys are the form's field names. With no `base`, the attack is new. */
 export const draftProblems = (
   base: AttackDraft | null,
@@ -73,9 +100,17 @@ export const draftProblems = (
 ): Problems => {
   const edits = base && editsOf(base, draft);
   const problems = entryProblems("attack", draft, now, edits?.attack);
+  const hasValidTimes = !problems.startAt && !problems.endAt;
   draft.doses.forEach((dose, index) => {
-    const entered = edits ? (edits.doses.find((edit) => edit.dose === dose)?.changes ?? {}) : dose;
+    const entered: Partial<DoseDraft> = edits
+      ? (edits.doses.find((edit) => edit.dose === dose)?.changes ?? {})
+      : dose;
     const found = entryProblems("dose", { ...dose, attackId: "" }, now, entered);
+    // A dose that was stored too far off must not block other edits.
+    const wasTooFar = base && !entered.takenAt && !isNearAttack(dose.takenAt, base, now);
+    if (hasValidTimes && !wasTooFar && !isNearAttack(dose.takenAt, draft, now)) {
+      found.takenAt ??= DOSE_TOO_FAR;
+    }
     for (const [field, message] of Object.entries(found)) {
       problems[`doses[${index}].${field}`] = message;
     }

@@ -1,6 +1,14 @@
 import { expect, test } from "@jest/globals";
 
-import { bandOf, daysOf, durationMs, endingNow, isEndUnknown, splitOpenAttacks } from "./attacks";
+import {
+  bandOf,
+  daysOf,
+  durationMs,
+  endingBefore,
+  endingNow,
+  isEndUnknown,
+  splitOpenAttacks,
+} from "./attacks";
 import { HOUR_MS } from "./days";
 import { at, attack, datesOf } from "./examples.test.support";
 import { describeLength } from "./wording";
@@ -72,4 +80,12 @@ test("an attack is ongoing for exactly 7 days", () => {
   const open = attack(at("04-14 12:00"), null);
   expect(splitOpenAttacks([open], NOW)).toEqual({ ongoing: open, unended: [] });
   expect(splitOpenAttacks([open], at("04-21 12:01"))).toEqual({ ongoing: null, unended: [open] });
+});
+
+test.each([
+  ["at the start of one that began last night", "04-20 23:00", "04-20 23:00"],
+  ["now, for one that is a little ahead of the clock", "04-21 12:03", "04-21 12:00"],
+  ["now, for one that began before it", "04-19 08:00", "04-21 12:00"],
+])("an ongoing attack makes way for another by ending %s", (_, nextStart, end) => {
+  expect(endingBefore(attack(at("04-20 08:00"), null), at(nextStart), NOW)).toBe(at(end));
 });

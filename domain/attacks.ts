@@ -53,8 +53,17 @@ export const endingNow = (startAt: Timestamp, now: Timestamp) => laterOf(now, st
 export const isEndUnknown = ({ startAt, endAt }: AttackTimes, now: Timestamp) =>
   endAt === null && isPastLimit(startAt, now);
 
+/** The end of an ongoing attack that a new one replaces: now, or the new start if that is earlier. */
+export const endingBefore = (ongoing: AttackTimes, nextStart: Timestamp, now: Timestamp) =>
+  instantOf(ongoing.startAt) <= instantOf(nextStart) && instantOf(nextStart) < instantOf(now)
+    ? nextStart
+    : endingNow(ongoing.startAt, now);
+
+export const mayBeOngoing = ({ startAt, endAt }: AttackTimes, now: Timestamp) =>
+  endAt === null && !isPastLimit(startAt, now);
+
 /** Where counting stops. An attack that may be going on still counts up to now. */
-const countedEnd = (attack: AttackTimes, now: Timestamp): Timestamp =>
+export const countedEnd = (attack: AttackTimes, now: Timestamp): Timestamp =>
   attack.endAt ?? (isEndUnknown(attack, now) ? attack.startAt : endingNow(attack.startAt, now));
 
 export const durationMs = (attack: AttackTimes, now: Timestamp) =>
@@ -93,7 +102,7 @@ export const byStart = (a: Attack, b: Attack) =>
 export const splitOpenAttacks = (open: readonly Attack[], now: Timestamp) => {
   const latestFirst = [...open].sort(byStart).reverse();
   const [latest] = latestFirst;
-  const ongoing = latest && !isPastLimit(latest.startAt, now) ? latest : null;
+  const ongoing = latest && mayBeOngoing(latest, now) ? latest : null;
   const unended = latestFirst.filter(
     (attack) => attack !== ongoing && dayOf(now) - dayOf(attack.startAt) <= END_ASKED_DAYS,
   );

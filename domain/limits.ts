@@ -11,3 +11,6 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_DOSE_LENGTH = 200;
 /** How far ahead a time may lie, since two clocks rarely agree to the minute. */
 export const FUTURE_SLACK_MS = 5 * MINUTE_MS;
+/** How far before its attack's start, or after its end, a dose may lie. */
+export const DOSE_REACH_MS = DAY_MS;
+export const USUAL_DOSE_COUNT = 3;

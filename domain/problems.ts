@@ -26,11 +26,13 @@ export const rangeProblems = (dates: { from: PlainDate; to: PlainDate }, today: 
 const TIME_NAMES = { startAt: "start", endAt: "end", takenAt: "dose" } as const;
 type Times = Partial<Record<keyof typeof TIME_NAMES, Timestamp | null> & PeriodFields>;
 
+export const isInFuture = (time: Timestamp | null | undefined, now: Timestamp) =>
+  !!time && instantOf(time) > instantOf(now) + FUTURE_SLACK_MS;
+
 const futureProblems = (entered: Times, now: Timestamp): Problems => {
   const problems: Problems = {};
   for (const [field, name] of Object.entries(TIME_NAMES)) {
-    const time = entered[field as keyof typeof TIME_NAMES];
-    if (time && instantOf(time) > instantOf(now) + FUTURE_SLACK_MS) {
+    if (isInFuture(entered[field as keyof typeof TIME_NAMES], now)) {
       problems[field] = `The ${name} can’t be in the future.`;
     }
   }

@@ -12,6 +12,10 @@ const logSeverity7 = async () => {
   await tapId("save-attack");
 };
 
+const failCommits = (source) => {
+  if (source === "COMMIT") throw new Error("database or disk is full");
+};
+
 test("an attack is logged, edited and ended", async () => {
   await onboard();
   await logSeverity7();
@@ -21,7 +25,7 @@ test("an attack is logged, edited and ended", async () => {
   fireEvent.changeText(screen.getByLabelText("Notes"), "left temple");
   await tapId("add-dose");
   fireEvent.changeText(screen.getByLabelText("Name"), "Sumatriptan");
-  await tapId("save-name");
+  await tapId("save-dose");
   await tap("End attack");
   await see(/^Ended \d/);
   expect(storedRecords("attack")).toMatchObject([
@@ -33,6 +37,78 @@ test("an attack is logged, edited and ended", async () => {
     },
   ]);
   expect(storedRecords("dose")).toHaveLength(1);
+});
+
+test("a usual dose is one tap on the card, and End leads to its relief", async () => {
+  await onboard();
+  await logSeverity7();
+  await tapId("finish");
+  await tapId("add-dose");
+  fireEvent.changeText(screen.getByLabelText("Name"), "Sumatriptan");
+  fireEvent.changeText(screen.getByLabelText("Amount (optional)"), "50 mg");
+  await tapId("save-dose");
+  await tapId("end-attack");
+  await tapId("save-details");
+
+  await logSeverity7();
+  await tapId("finish");
+  await tapId("usual-dose");
+  await tapId("undo-dose");
+  expect(storedRecords("dose")).toHaveLength(1);
+  await tapId("usual-dose");
+  await see("Taken just now");
+  await tapId("severity-up");
+  await tapId("end-attack");
+  await tapId("relief-2");
+  await tapId("save-details");
+
+  const ended = { endAt: expect.any(String) };
+  expect(storedRecords("attack")).toMatchObject([ended, { ...ended, severity: 8 }]);
+  expect(storedRecords("dose")).toMatchObject([
+    { dose: "50 mg", relief: null },
+    { dose: "50 mg", relief: 2 },
+  ]);
+});
+
+test("opening and closing the End wheels sets no end", async () => {
+  await onboard();
+  await logSeverity7();
+  await tapId("add-details");
+  await tap("End: Not set");
+  expect(screen.getByTestId("date-wheels")).toBeTruthy();
+  await tap("End: Not set");
+  await tapId("save-details");
+  expect(storedRecords("attack")).toMatchObject([{ endAt: null }]);
+
+  await tap(/Ongoing for/);
+  await tap("End: Not set");
+  await tap("Use this time");
+  await tapId("save-details");
+  expect(storedRecords("attack")).toMatchObject([{ endAt: expect.any(String) }]);
+});
+
+test("an End that cannot be stored leaves the attack ongoing, and its failure stays behind", async () => {
+  await onboard();
+  await logSeverity7();
+  await tapId("finish");
+  disk.onStatement = failCommits;
+  await tapId("end-attack");
+  await see(/could not be saved/);
+
+  await tap(/Ongoing for/);
+  await tapId("end-attack");
+  await see(/could not be saved/);
+  expect(screen.getByTestId("attack-summary")).toHaveTextContent(/^Ongoing for/);
+  expect(storedRecords("attack")).toMatchObject([{ endAt: null }]);
+
+  disk.onStatement = null;
+  await tapId("end-attack");
+  await see(/^Ended \d/);
+  await tap("Back");
+  await logSeverity7();
+  await tapId("finish");
+  await see(/^Ongoing for/);
+  expect(screen.queryByText(/could not be saved/)).toBeNull();
 });
 
 test("an end before the start, set on the date wheels, blocks saving", async () => {
@@ -53,9 +129,7 @@ test("an end before the start, set on the date wheels, blocks saving", async () 
 
 test("a save that fails says so, keeps the entry, and can be tried again", async () => {
   await onboard();
-  disk.onStatement = (source) => {
-    if (source === "COMMIT") throw new Error("database or disk is full");
-  };
+  disk.onStatement = failCommits;
   await logSeverity7();
   await see(/could not be saved/);
   expect(storedRecords("attack")).toEqual([]);

@@ -1,20 +1,34 @@
 import { create } from "zustand";
 
+import type { DosePair } from "@/domain/doses";
 import { joinPeriods, type PeriodSpan } from "@/domain/periods";
-import type { Attack } from "@/domain/records";
+import type { Attack, Dose } from "@/domain/records";
 import { listTags, type TagList } from "@/domain/tags";
-import { readOpenAttacks, readPeriods, readTags } from "@/services/database/diary/queries";
+import {
+  readDosePairs,
+  readOpenAttacksWithDoses,
+  readPeriods,
+  readTags,
+} from "@/services/database/diary/queries";
 import type { DiaryDatabase, Mirror, Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { reportFault } from "@/utils/reportFault";
 
 import { tick } from "./clock";
 
-/** The little that most screens need. Attacks and doses stay in SQLite and are read by range. */
-type DiaryState = { openAttacks: Attack[]; periods: PeriodSpan[]; tags: TagList };
+/** The little that most screens need. Other attacks and doses stay in SQLite and are read by range. */
+type DiaryState = {
+  openAttacks: Attack[];
+  openDoses: Dose[];
+  dosePairs: DosePair[];
+  periods: PeriodSpan[];
+  tags: TagList;
+};
 
 export const useDiary = create<DiaryState>(() => ({
   openAttacks: [],
+  openDoses: [],
+  dosePairs: [],
   periods: [],
   tags: listTags([]),
 }));
@@ -26,8 +40,14 @@ export const diaryDatabase = () => {
   return opened;
 };
 
+const readOpen = async (sql: Sql) => {
+  const { attacks, doses } = await readOpenAttacksWithDoses(sql);
+  return { openAttacks: attacks, openDoses: doses };
+};
+
 const readState = async (sql: Sql, topics: ReadonlySet<Topic>): Promise<Partial<DiaryState>> => ({
-  ...(topics.has("attack") && { openAttacks: await readOpenAttacks(sql) }),
+  ...((topics.has("attack") || topics.has("dose")) && (await readOpen(sql))),
+  ...(topics.has("dose") && { dosePairs: await readDosePairs(sql) }),
   ...(topics.has("period") && { periods: joinPeriods(await readPeriods(sql)) }),
   ...(topics.has("tag") && { tags: listTags(await readTags(sql)) }),
 });
@@ -40,7 +60,7 @@ const refresh: Mirror = async (sql, topics) => {
 
 /** Memory follows the database: it changes only after a commit, by reading back. */
 export const followDiary = async (database: DiaryDatabase) => {
-  await database.read((sql) => refresh(sql, new Set(["attack", "period", "tag"] as const)));
+  await database.read((sql) => refresh(sql, new Set(["attack", "dose", "period", "tag"] as const)));
   opened = database;
   database.mirror = (sql, topics) =>
     refresh(sql, topics).catch((error: unknown) => reportFault("refresh", error));

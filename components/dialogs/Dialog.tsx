@@ -27,6 +27,8 @@ type Props = {
   choices: Choice[];
   /** What has been entered in the dialog. When it changes, the last failure no longer applies. */
   entry?: string;
+  /** In thumb reach, and clear of one-tap controls that a second tap could land on. */
+  isAtFoot?: boolean;
   cancelLabel?: string;
   onCancel?(): void;
   children?: ReactNode;
@@ -34,7 +36,16 @@ type Props = {
 
 /** Every question that the app asks. Pass it to `showDialog`. */
 export const Dialog = (props: Props) => {
-  const { title, message, choices, entry, cancelLabel = "Cancel", onCancel, children } = props;
+  const {
+    title,
+    message,
+    choices,
+    entry,
+    isAtFoot,
+    cancelLabel = "Cancel",
+    onCancel,
+    children,
+  } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const action = useAction();
@@ -61,6 +72,7 @@ export const Dialog = (props: Props) => {
         style={styles.scrim}
         contentContainerStyle={[
           styles.centre,
+          isAtFoot && styles.foot,
           { paddingTop: top + 16, paddingBottom: bottom + 16 },
         ]}
         keyboardShouldPersistTaps="handled"
@@ -87,6 +99,7 @@ export const Dialog = (props: Props) => {
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { flexGrow: 1, justifyContent: "center", alignItems: "center", paddingHorizontal: 16 },
+  foot: { justifyContent: "flex-end" },
   card: {
     width: "100%",
     maxWidth: 380,

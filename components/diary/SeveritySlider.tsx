@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -18,24 +18,24 @@ const STOPS = Array.from({ length: MAX_SEVERITY + 1 }, (_, stop) => stop);
 export const SeveritySlider = ({ value, onChange }: Props) => {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
 
   const choose = (stop: number) => {
     feelStep();
     onChange(stop);
   };
 
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-8, 8])
-        .failOffsetY([-16, 16])
-        .onUpdate(({ x }) => {
-          const stop = Math.floor((x / width) * STOPS.length);
-          if (STOPS.includes(stop)) onChange(stop);
-        }),
-    [width, onChange],
-  );
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-8, 8])
+    .failOffsetY([-16, 16])
+    .onStart(() => setIsDragging(true))
+    .onUpdate(({ x }) => {
+      const stop = Math.floor((x / width) * STOPS.length);
+      if (STOPS.includes(stop)) onChange(stop);
+    })
+    // A browser follows a mouse drag with a click on the stop where it began. That must pass first.
+    .onEnd(() => setTimeout(() => setIsDragging(false)));
 
   return (
     <View style={styles.slider}>
@@ -78,7 +78,7 @@ export const SeveritySlider = ({ value, onChange }: Props) => {
               aria-checked={stop === value}
               testID={`severity-${stop}`}
               style={[styles.stop, stop === value && styles.chosen]}
-              onPress={() => choose(stop)}
+              onPress={() => isDragging || choose(stop)}
             >
               <View
                 style={[

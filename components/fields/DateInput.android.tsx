@@ -8,7 +8,7 @@ import { fromPickerDate, toPickerDate } from "./wallClock";
 
 /** Android has one dialog for the date and another for the time. */
 export const DateInput = (props: DateInputProps) => {
-  const { label, withTime, value, text, suggest, beside, onChange } = props;
+  const { label, withTime, value, text, suggest, before, after, onChange } = props;
   const { uses24Hours } = useDeviceCalendar();
 
   const open = (mode: "date" | "time", from: Date) =>
@@ -25,7 +25,8 @@ export const DateInput = (props: DateInputProps) => {
       label={label}
       text={text}
       isUnset={value === null}
-      beside={beside}
+      before={before}
+      after={after}
       onPress={() => open("date", toPickerDate(value ?? suggest()))}
     />
   );

@@ -10,7 +10,7 @@ import { fromPickerDate, toPickerDate } from "./wallClock";
 
 /** iOS: wheels that unfold in place, since a popover over a sheet is small and bright. */
 export const DateInput = (props: DateInputProps) => {
-  const { label, withTime, value, text, suggest, beside, onChange } = props;
+  const { label, withTime, value, text, suggest, before, after, onChange } = props;
   const { colors, scheme } = useLook();
   // Where the open wheels stand until there is a value. Opening them changes nothing.
   const [suggestion, setSuggestion] = useState<string | null>(null);
@@ -23,7 +23,8 @@ export const DateInput = (props: DateInputProps) => {
         text={text}
         isUnset={value === null}
         isOpen={isOpen}
-        beside={beside}
+        before={before}
+        after={after}
         onPress={() => setSuggestion(isOpen ? null : suggest())}
       />
       {isOpen && (

@@ -7,13 +7,16 @@ import { typeStyle } from "@/theme/typeScale";
 import { useInputStyles } from "./FieldFrame";
 import type { DateInputProps } from "./types";
 
-/** The browser's input cannot wrap its text, so it grows less than other text does. */
+/** The browser's input cannot wrap its text, so it grows less than other text, and not beside a button. */
 const MAX_TEXT_SCALE = 1.1;
 
-export const DateInput = ({ label, withTime, value, beside, onChange }: DateInputProps) => {
+export const DateInput = ({ label, withTime, value, before, after, onChange }: DateInputProps) => {
   const styles = useInputStyles();
   const { colors, textScale } = useLook();
-  const { fontFamily, fontSize } = typeStyle("body", Math.min(textScale, MAX_TEXT_SCALE));
+  const { fontFamily, fontSize } = typeStyle(
+    "body",
+    after ? 1 : Math.min(textScale, MAX_TEXT_SCALE),
+  );
   // A year passes through 0002 and 0020 while it is typed; the form is only told "not yet".
   const [unfinished, setUnfinished] = useState("");
 
@@ -26,6 +29,7 @@ export const DateInput = ({ label, withTime, value, beside, onChange }: DateInpu
   const time = withTime ? "T00:00" : "";
   return (
     <View style={styles.row}>
+      {before}
       <input
         type={withTime ? "datetime-local" : "date"}
         aria-label={label}
@@ -39,7 +43,7 @@ export const DateInput = ({ label, withTime, value, beside, onChange }: DateInpu
           flex: 1,
           minWidth: 0,
           minHeight: TARGET_SIZE,
-          padding: "8px 10px",
+          padding: "8px 2px 8px 10px",
           border: `1px solid ${colors.line}`,
           borderRadius: 12,
           background: colors.page,
@@ -48,7 +52,7 @@ export const DateInput = ({ label, withTime, value, beside, onChange }: DateInpu
           fontSize,
         }}
       />
-      {beside}
+      {after}
     </View>
   );
 };

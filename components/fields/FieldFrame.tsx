@@ -6,11 +6,11 @@ import { Problem } from "@/components/ui/Problem";
 import { TARGET_SIZE, themedStyles } from "@/theme/look";
 import { typeStyle } from "@/theme/typeScale";
 
-type Props = { label: string; note?: string; problem?: string; children: ReactNode };
+type Props = { label?: string; note?: string; problem?: string; children: ReactNode };
 
 export const FieldFrame = ({ label, note, problem, children }: Props) => (
   <View style={layout.frame}>
-    <Note>{label}</Note>
+    {label && <Note>{label}</Note>}
     {children}
     {note && <Note>{note}</Note>}
     <Problem message={problem} />
@@ -21,7 +21,7 @@ const layout = StyleSheet.create({ frame: { gap: 6 } });
 
 /** The look that every kind of input shares. */
 export const useInputStyles = themedStyles((colors, { textScale }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: 4 },
+  row: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
   box: {
     minHeight: TARGET_SIZE,

@@ -12,15 +12,17 @@ type Props = {
   /** The text stands in for a value, and must not look like one. */
   isUnset: boolean;
   isOpen?: boolean;
-  beside?: ReactNode;
+  before?: ReactNode;
+  after?: ReactNode;
   onPress(): void;
 };
 
 /** Shows a field's value, and opens the system's picker for it. */
-export const PickerButton = ({ label, text, isUnset, isOpen, beside, onPress }: Props) => {
+export const PickerButton = ({ label, text, isUnset, isOpen, before, after, onPress }: Props) => {
   const styles = useInputStyles();
   return (
     <View style={styles.row}>
+      {before}
       <Tappable
         aria-label={`${label}: ${text}`}
         aria-expanded={isOpen}
@@ -32,7 +34,7 @@ export const PickerButton = ({ label, text, isUnset, isOpen, beside, onPress }: 
       >
         <AppText tone={isUnset ? "quietInk" : isOpen ? "accent" : "ink"}>{text}</AppText>
       </Tappable>
-      {beside}
+      {after}
     </View>
   );
 };

@@ -18,8 +18,9 @@ export type DateInputProps = {
   text: string;
   /** Where a picker starts when there is no value. */
   suggest(): string;
-  /** A button at the right of the value. */
-  beside: ReactNode;
+  /** What shares the value's row. */
+  before: ReactNode;
+  after: ReactNode;
   /** "" is an entry that is not a whole date yet; null is none. */
   onChange(value: string | null): void;
 };

@@ -10,15 +10,18 @@ type Props = {
   spokenLabel?: string;
   role?: "checkbox" | "radio" | "button";
   isChosen?: boolean;
+  disabled?: boolean;
   onPress(): void;
 };
 
-export const Chip = ({ label, spokenLabel, role = "button", isChosen, onPress }: Props) => {
+export const Chip = (props: Props) => {
+  const { label, spokenLabel, role = "button", isChosen, disabled, onPress } = props;
   const styles = useStyles();
   return (
     <Tappable
       role={role}
       aria-label={spokenLabel}
+      disabled={disabled}
       aria-checked={isChosen}
       style={[styles.chip, isChosen && styles.chosen]}
       onPress={() => onPress()}

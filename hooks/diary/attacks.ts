@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { draftOf } from "@/domain/attackDraft";
 import { splitOpenAttacks } from "@/domain/attacks";
 import * as writes from "@/services/database/diary/attackWrites";
-import { readAttack, readDosesOf } from "@/services/database/diary/queries";
+import { readAttackWithDoses } from "@/services/database/diary/queries";
 import type { Sql } from "@/services/database/sql";
 import { useNow } from "@/store/clock";
 import { useDiary } from "@/store/diary";
@@ -11,7 +11,7 @@ import { useDiary } from "@/store/diary";
 import { onDiary } from "./onDiary";
 import { useDiaryQuery } from "./useDiaryQuery";
 
-export { AnotherIsOpen } from "@/services/database/diary/attackWrites";
+export { AnotherIsOpen, type Ending } from "@/services/database/diary/attackWrites";
 
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
 
@@ -26,7 +26,7 @@ export const useAttack = (id: string) =>
   useDiaryQuery(
     useCallback(
       async (sql: Sql) => {
-        const [attack, doses] = await Promise.all([readAttack(sql, id), readDosesOf(sql, [id])]);
+        const { attack, doses } = await readAttackWithDoses(sql, id);
         return attack && draftOf(attack, doses);
       },
       [id],
@@ -37,5 +37,6 @@ export const useAttack = (id: string) =>
 export const newRecordId = onDiary(({ host }) => host.newId());
 export const addAttack = onDiary(writes.addAttack);
 export const updateAttack = onDiary(writes.updateAttack);
+export const stepSeverity = onDiary(writes.stepSeverity);
 export const endAttack = onDiary(writes.endAttack);
 export const deleteAttack = onDiary(writes.deleteAttack);

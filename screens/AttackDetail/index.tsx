@@ -41,7 +41,7 @@ const NewAttack = ({ startAt, severity }: { startAt?: string; severity?: string 
       severity: Number(severity ?? FIRST_SEVERITY),
     }),
   );
-  return <AttackForm id={null} initial={initial} stored={null} />;
+  return <AttackForm id={null} initial={initial} stored={null} isHandedOver={!!severity} />;
 };
 
 export const AttackDetail = ({ route: { params }, navigation }: Props) =>

@@ -4,11 +4,19 @@ import { useEffect, useState } from "react";
 import { createStore, useStore as useZustand } from "zustand";
 
 import { useLeaveGuard } from "@/components/dialogs/useLeaveGuard";
-import { addAttackOrAsk } from "@/components/diary/addAttackOrAsk";
-import { draftProblems, hasEdits, rebaseDraft, type AttackDraft } from "@/domain/attackDraft";
-import { endingNow } from "@/domain/attacks";
+import { saveAttackOrAsk } from "@/components/diary/saveAttackOrAsk";
+import {
+  draftProblems,
+  hasEdits,
+  moveDoses,
+  rebaseDraft,
+  type AttackDraft,
+  type DoseMoves,
+} from "@/domain/attackDraft";
+import { LENGTH_MISSING, type LengthAnswer } from "@/domain/attackLength";
+import { endingNow, type AttackTimes } from "@/domain/attacks";
 import type { Problems } from "@/domain/problems";
-import { updateAttack } from "@/hooks/diary/attacks";
+import { addAttack, updateAttack, type Ending } from "@/hooks/diary/attacks";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { currentTime } from "@/store/clock";
@@ -20,70 +28,112 @@ export type AttackSource = {
   initial: AttackDraft;
   /** The attack as the database has it now. Null if it is new, or has been deleted. */
   stored: AttackDraft | null;
+  /** The first values were entered on another screen, and leaving would lose them. */
+  isHandedOver?: boolean;
 };
 
-export type AttackFormApi = ReturnType<typeof useAttackForm>["form"];
+/** Kept in a store, as the form's values are, so that the two always change together. */
+type Companion = {
+  /** The stored version that the form last took in. Whatever differs from it was typed. */
+  base: AttackDraft;
+  length: LengthAnswer | null;
+  moves: DoseMoves;
+  /** What was last sent to be saved. A failure is about these values only. */
+  tried?: AttackDraft;
+  /** The form has done its job and is on its way out, where a second tap can still reach it. */
+  isDone: boolean;
+};
+
+export type AttackEditor = ReturnType<typeof useAttackForm>;
+export type AttackFormApi = AttackEditor["form"];
 
 const NO_PROBLEMS: Problems = {};
 
-export const useAttackForm = ({ id, initial, stored }: AttackSource) => {
+export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
+  const { id, initial, stored, isHandedOver = false } = source;
   const navigation = useNavigation();
   const action = useAction();
-  // The stored version that the form last took in. Whatever differs from it was typed.
-  // It sits in a store, as the form's values do, so that the two always change together.
-  const [baseStore] = useState(() => createStore(() => initial));
-  const base = useZustand(baseStore);
+  const [companion] = useState(() =>
+    createStore<Companion>(() => ({ base: initial, length: null, moves: {}, isDone: false })),
+  );
+  const { base, length, moves, tried } = useZustand(companion);
+
+  const write = async (draft: AttackDraft, first?: Ending) => {
+    if (id) await updateAttack(id, companion.getState().base, draft, first);
+    else await addAttack(draft, first);
+    feelSaved();
+  };
 
   const form = useForm({
     defaultValues: initial,
     canSubmitWhenInvalid: true,
     validators: {
       onChange: ({ value }) => {
-        const problems = draftProblems(id ? baseStore.getState() : null, value, currentTime());
+        const state = companion.getState();
+        const problems = draftProblems(id ? state.base : null, value, currentTime());
+        if (!id && value.endAt === null && state.length === null) problems.length = LENGTH_MISSING;
         return isEmpty(problems) ? undefined : problems;
       },
     },
-    onSubmitMeta: { thenLeave: true },
+    onSubmitMeta: { isEnding: false },
     onSubmit: async ({ value, meta }): Promise<void> => {
-      const onSaved = () => {
-        feelSaved();
-        if (meta.thenLeave) leave();
-        else baseStore.setState(value);
-      };
-      if (id) return updateAttack(id, baseStore.getState(), value).then(onSaved);
-      const onOpenOther = (other: string) =>
-        navigation.dispatch(StackActions.push("Attack", { id: other }));
-      return addAttackOrAsk(value, { onSaved, onOpenOther });
+      if (companion.getState().isDone) return;
+      companion.setState({ tried: value });
+      if (meta.isEnding) {
+        // The form takes the end only once it is stored.
+        const ended = { ...value, endAt: endingNow(value.startAt, currentTime()) };
+        await write(ended);
+        companion.setState({ base: ended, moves: {} });
+        form.setFieldValue("endAt", ended.endAt);
+        return onEnded();
+      }
+      await saveAttackOrAsk({
+        startAt: value.startAt,
+        save: async (first) => {
+          await write(value, first);
+          companion.setState({ isDone: true });
+          leave();
+        },
+        onOpenOther: (other) => navigation.dispatch(StackActions.push("Attack", { id: other })),
+      });
     },
   });
 
-  const leave = useLeaveGuard(useStore(form.store, ({ values }) => hasEdits(base, values)));
+  const isEdited = useStore(form.store, ({ values }) => hasEdits(base, values));
+  const isAsTried = useStore(form.store, ({ values }) => values === tried);
+  const leave = useLeaveGuard(isEdited || isHandedOver);
 
   useEffect(() => {
     if (!stored) return;
     const { values } = form.state;
-    const changes = changedFields(values, rebaseDraft(baseStore.getState(), values, stored));
-    baseStore.setState(stored);
+    const changes = changedFields(values, rebaseDraft(companion.getState().base, values, stored));
+    companion.setState({ base: stored });
     for (const [name, value] of Object.entries(changes)) {
       form.setFieldValue(name as keyof AttackDraft, value);
     }
-  }, [stored, baseStore, form]);
+  }, [stored, companion, form]);
 
-  const problems = useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? NO_PROBLEMS;
-  const wasSubmitted = useStore(form.store, ({ submissionAttempts }) => submissionAttempts > 0);
+  /** `answer` is the answer to "How long?" that these times come from, if any. */
+  const setTimes = (times: AttackTimes, answer: LengthAnswer | null = null) => {
+    const moved = moveDoses(form.state.values, times, companion.getState().moves, currentTime());
+    companion.setState({ length: answer, moves: moved.moves });
+    form.setFieldValue("startAt", times.startAt, { dontValidate: true });
+    form.setFieldValue("doses", moved.doses, { dontValidate: true });
+    form.setFieldValue("endAt", times.endAt);
+  };
 
   return {
     form,
+    base,
+    length,
+    moves,
+    problems: useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? NO_PROBLEMS,
+    saveAttempts: useStore(form.store, ({ submissionAttempts }) => submissionAttempts),
+    failure: isAsTried ? action.problem : undefined,
+    setTimes,
     leave,
-    problems,
-    wasSubmitted,
-    failure: action.problem,
-    save: () => action.run(() => form.handleSubmit({ thenLeave: true })),
+    save: () => action.run(() => form.handleSubmit({ isEnding: false })),
     /** Saves what was typed too, and stays, so that relief can be filled in. */
-    end: () =>
-      action.run(() => {
-        form.setFieldValue("endAt", endingNow(form.state.values.startAt, currentTime()));
-        return form.handleSubmit({ thenLeave: false });
-      }),
+    end: () => action.run(() => form.handleSubmit({ isEnding: true })),
   };
 };

@@ -20,13 +20,15 @@ import { InsightsCard } from "./components/InsightsCard";
 import { LastWeek } from "./components/LastWeek";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";
-import { OpenAttacks } from "./components/OpenAttacks";
+import { OngoingCard, useHasRoomAtFoot } from "./components/OngoingCard";
+import { UnendedAttacks } from "./components/UnendedAttacks";
 
 export const Today = () => {
   const { navigate } = useNavigation();
   const today = useToday();
   const { textScale, isCalm } = useLook();
   const typical = useTypicalLengths();
+  const hasRoomAtFoot = useHasRoomAtFoot();
 
   const week = { from: today - 6, to: today };
   const month = rangeOfMonths(monthOf(today));
@@ -44,9 +46,15 @@ export const Today = () => {
         />
       }
       lead={!isCalm && <LastWeek week={week} attacks={attacks} />}
-      footer={<LogButton />}
+      footer={
+        <>
+          {hasRoomAtFoot && <OngoingCard />}
+          <LogButton />
+        </>
+      }
     >
-      <OpenAttacks />
+      {!hasRoomAtFoot && <OngoingCard />}
+      <UnendedAttacks />
       <DamagedDiaryCard />
       <SyncQuestionCard />
       <ReplacedEdits />

@@ -1,4 +1,5 @@
 import { useStore } from "@tanstack/react-form";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Dialog } from "@/components/dialogs/Dialog";
@@ -9,9 +10,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Deferred } from "@/components/ui/Deferred";
-import { Page } from "@/components/ui/Page";
+import { Page, type PageHandle } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
+import { MAX_NOTES_LENGTH } from "@/domain/limits";
 import { useOpenAttacks, deleteAttack } from "@/hooks/diary/attacks";
 import { showDialog } from "@/store/dialog";
 import { isEmpty } from "@/utils/fields";
@@ -28,7 +30,11 @@ const TAG_FIELDS = [
 
 export const AttackForm = (source: AttackSource) => {
   const { id, initial, stored } = source;
-  const { form, problems, wasSubmitted, failure, save, end, leave } = useAttackForm(source);
+  const page = useRef<PageHandle>(null);
+  const editor = useAttackForm(source, () => page.current?.scrollToTop());
+  const { form, base, length, moves, problems, saveAttempts, failure } = editor;
+  const { setTimes, save, end, leave } = editor;
+  const wasSubmitted = saveAttempts > 0;
   const isOngoing = useOpenAttacks().ongoing?.id === id;
   const hasEnd = useStore(form.store, ({ values }) => values.endAt !== null);
 
@@ -71,8 +77,30 @@ export const AttackForm = (source: AttackSource) => {
     </>
   );
 
+  const severity = (
+    <Card title="Severity">
+      <form.Field name="severity">
+        {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
+      </form.Field>
+    </Card>
+  );
+
+  const doses = (
+    <Doses
+      form={form}
+      storedDoses={base.doses}
+      problems={wasSubmitted ? problems : {}}
+      awaitsLength={!id && length !== "noEnd"}
+    />
+  );
+
   return (
-    <Page header={<BackBar title={id ? "Attack" : "Add attack"} />} footer={footer}>
+    <Page
+      ref={page}
+      saveAttempts={saveAttempts}
+      header={<BackBar title={id ? "Attack" : "Add attack"} />}
+      footer={footer}
+    >
       {id && !stored && (
         <Card ground="cautionWash">
           <AppText>This attack has been deleted. Save brings it back as you see it here.</AppText>
@@ -81,16 +109,19 @@ export const AttackForm = (source: AttackSource) => {
       {id && stored && <ReplacedEdits ids={[id]} />}
       <Times
         form={form}
+        length={length}
+        moves={moves}
         problems={problems}
-        openState={isOngoing ? "ongoing" : id ? "unended" : "new"}
+        setTimes={setTimes}
+        isNew={!id}
+        isOngoing={isOngoing}
+        storedEnd={base.endAt}
+        wasSubmitted={wasSubmitted}
       />
-      <Card title="Severity">
-        <form.Field name="severity">
-          {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
-        </form.Field>
-      </Card>
+      {/* A stored attack has its severity, and is mostly opened for its doses and their relief. */}
+      {id ? doses : severity}
       <Deferred>
-        <Doses form={form} problems={wasSubmitted ? problems : {}} isOngoing={isOngoing} />
+        {id ? severity : doses}
         {TAG_FIELDS.map(({ name, kind, title }) => (
           <Card key={name} title={title}>
             <form.Field name={name}>
@@ -111,6 +142,7 @@ export const AttackForm = (source: AttackSource) => {
               <TextField
                 label="Notes"
                 multiline
+                limit={MAX_NOTES_LENGTH}
                 value={field.state.value}
                 problem={problems.notes}
                 onChangeText={field.handleChange}

@@ -1,6 +1,7 @@
 import { editsOf, type AttackDraft } from "@/domain/attackDraft";
-import { endingNow, splitOpenAttacks } from "@/domain/attacks";
+import { endingNow, mayBeOngoing, splitOpenAttacks, type AttackTimes } from "@/domain/attacks";
 import { timestampAt, type Timestamp } from "@/domain/days";
+import { MAX_SEVERITY } from "@/domain/limits";
 import type { Attack } from "@/domain/records";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
@@ -15,9 +16,12 @@ export class AnotherIsOpen extends Refusal {
   }
 }
 
-const refuseSecondOpen = async ({ sql, now }: Transaction) => {
-  const { ongoing } = splitOpenAttacks(await readOpenAttacks(sql), timestampAt(now()));
-  if (ongoing) throw new AnotherIsOpen(ongoing);
+/** Refuses times that would make a second attack ongoing. `id` is the attack that gets them. */
+const refuseSecondOpen = async (transaction: Transaction, times: AttackTimes, id?: string) => {
+  const now = timestampAt(transaction.now());
+  if (!mayBeOngoing(times, now)) return;
+  const { ongoing } = splitOpenAttacks(await readOpenAttacks(transaction.sql), now);
+  if (ongoing && ongoing.id !== id) throw new AnotherIsOpen(ongoing);
 };
 
 /** Without `endAt`, it ends now. An attack that has meanwhile ended keeps the end that it has. */
@@ -42,7 +46,7 @@ export const addAttack = (
 ) =>
   database.write(async (transaction) => {
     if (first) await end(transaction, first);
-    else if (fields.endAt === null) await refuseSecondOpen(transaction);
+    else await refuseSecondOpen(transaction, fields);
     const attackId = await createRecord(transaction, "attack", fields);
     for (const dose of doses) await createRecord(transaction, "dose", { ...dose, attackId });
     return attackId;
@@ -54,16 +58,30 @@ export const updateAttack = (
   attackId: string,
   base: AttackDraft,
   draft: AttackDraft,
+  first?: Ending,
 ) =>
   database.write(async (transaction) => {
     const stored = await readAttack(transaction.sql, attackId);
     const edits = editsOf(stored ? base : { ...base, doses: [] }, draft);
-    if (edits.attack.endAt === null && stored?.endAt) await refuseSecondOpen(transaction);
+    if (first) await end(transaction, first);
+    else if (!stored) await refuseSecondOpen(transaction, draft);
+    else if ("startAt" in edits.attack || "endAt" in edits.attack) {
+      await refuseSecondOpen(transaction, { ...stored, ...edits.attack }, attackId);
+    }
     await writeFields(transaction, "attack", attackId, edits.attack, draft);
     for (const { dose, changes } of edits.doses) {
       await writeFields(transaction, "dose", dose.id, changes, { ...dose, attackId });
     }
     await deleteRecords(transaction, edits.removedDoseIds);
+  });
+
+/** Counts from the stored value, so that quick taps add up. */
+export const stepSeverity = (database: DiaryDatabase, id: string, step: number) =>
+  database.write(async (transaction) => {
+    const attack = await readAttack(transaction.sql, id);
+    if (!attack) return;
+    const severity = Math.min(MAX_SEVERITY, Math.max(0, attack.severity + step));
+    await writeFields(transaction, "attack", id, { severity });
   });
 
 export const deleteAttack = (database: DiaryDatabase, id: string) =>

@@ -1,9 +1,11 @@
 import { byStart, type AttackTimes } from "@/domain/attacks";
 import { dateOf, dayOf, instantOf, type DayRange, type PlainDate } from "@/domain/days";
+import type { DosePair } from "@/domain/doses";
 import { MAX_ATTACK_DAYS } from "@/domain/limits";
 import {
   RECORD_KINDS,
   RECORD_TABLE,
+  type Attack,
   type Diary,
   type Dose,
   type FieldsOf,
@@ -73,6 +75,38 @@ export const readAttack = async (sql: Sql, id: string) => {
   const [attack] = await select<"attack">(sql, `id = ? AND ${live("attack")}`, [id]);
   return attack ?? null;
 };
+
+/** The attacks that `where` picks, and their doses, in one trip to the database. */
+const selectWithDoses = async (sql: Sql, where: string, params: SqlValue[] = []) => {
+  const records = await select<"attack" | "dose">(
+    sql,
+    `rowid IN (WITH picked AS (SELECT rowid AS place, id FROM records WHERE ${where})
+      SELECT place FROM picked UNION ALL SELECT rowid FROM records WHERE attack_id IN (SELECT id FROM picked))`,
+    params,
+  );
+  return {
+    attacks: records.filter((record): record is Attack => !("attackId" in record)),
+    doses: records.filter((record): record is Dose => "attackId" in record).sort(byTimeTaken),
+  };
+};
+
+export const readAttackWithDoses = async (sql: Sql, id: string) => {
+  const { attacks, doses } = await selectWithDoses(sql, `id = ? AND ${live("attack")}`, [id]);
+  return { attack: attacks[0] ?? null, doses };
+};
+
+export const readOpenAttacksWithDoses = (sql: Sql) => selectWithDoses(sql, "is_open = 1");
+
+/** Each medicine with each amount of it that was ever taken, the most recent first. */
+export const readDosePairs = (sql: Sql) =>
+  selectObjects<DosePair>(
+    sql,
+    { medicationId: "medicine", dose: "amount" },
+    `(SELECT data ->> 'medicationId' AS medicine, data ->> 'dose' AS amount,
+        max(unixepoch(data ->> 'takenAt')) AS latest
+      FROM records INDEXED BY dose_pairs WHERE ${live("dose")} GROUP BY 1, 2)
+      ORDER BY latest DESC`,
+  );
 
 /** The day of the earliest attack, and that of the earliest attack, dose or period. */
 export const readFirstDays = async (sql: Sql) => {

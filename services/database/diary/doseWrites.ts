@@ -1,0 +1,27 @@
+import { timestampAt } from "@/domain/days";
+import {
+  DOSE_TOO_FAR,
+  afterOthersInMinute,
+  isNearAttack,
+  repeatedDose,
+  type DosePair,
+} from "@/domain/doses";
+import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
+import { Refusal } from "@/utils/Refusal";
+
+import { createRecord, deleteRecords } from "./edits";
+import { readAttackWithDoses } from "./queries";
+
+/** Records a dose as taken now, and returns its id. A second tap finds the first one's dose. */
+export const takeDose = (database: DiaryDatabase, attackId: string, pair: DosePair) =>
+  database.write(async (transaction) => {
+    const now = timestampAt(transaction.now());
+    const { attack, doses } = await readAttackWithDoses(transaction.sql, attackId);
+    if (!attack) throw new Refusal("This attack has been deleted.");
+    if (!isNearAttack(now, attack, now)) throw new Refusal(DOSE_TOO_FAR);
+    const dose = { ...pair, attackId, takenAt: afterOthersInMinute(now, doses), relief: null };
+    return repeatedDose(doses, dose)?.id ?? createRecord(transaction, "dose", dose);
+  });
+
+export const deleteDose = (database: DiaryDatabase, id: string) =>
+  database.write((transaction) => deleteRecords(transaction, [id]));
