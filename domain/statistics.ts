@@ -30,8 +30,11 @@ type Entries = { attacks: readonly Attack[]; doses: readonly Dose[] };
 export const meanOf = (values: readonly number[]) =>
   values.length === 0 ? null : values.reduce((sum, value) => sum + value) / values.length;
 
-export const attacksTouching = (attacks: readonly Attack[], range: DayRange, now: Timestamp) =>
-  attacks.filter((attack) => overlaps(daysOf(attack, now), range));
+export const attacksTouching = <Each extends Attack>(
+  attacks: readonly Each[],
+  range: DayRange,
+  now: Timestamp,
+) => attacks.filter((attack) => overlaps(daysOf(attack, now), range));
 
 export const attacksStarting = (attacks: readonly Attack[], range: DayRange) =>
   attacks.filter(({ startAt }) => includesDay(range, dayOf(startAt)));

@@ -1,10 +1,12 @@
 import { useCallback } from "react";
 
 import { rangeOfMonths, type DayRange, type Month } from "@/domain/days";
-import { readAttacksNear, readDosesOf } from "@/services/database/diary/queries";
+import { readAttacksNear, readAttacksWithMedicines } from "@/services/database/diary/queries";
 import type { Sql } from "@/services/database/sql";
 
 import { useDiaryQuery } from "./useDiaryQuery";
+
+export type { AttackWithMedicines } from "@/services/database/diary/queries";
 
 const ATTACKS = ["attack"] as const;
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
@@ -25,15 +27,15 @@ export const useAttacksNear = ({ from, to }: DayRange) =>
     ATTACKS,
   );
 
-const readMonth = async (sql: Sql, month: Month) => {
-  const attacks = await readAttacksNear(sql, rangeOfMonths(month));
-  const ids = attacks.map(({ id }) => id);
-  return { month, attacks, doses: ids.length > 0 ? await readDosesOf(sql, ids) : [] };
-};
-
-/** The last month's entries stay until the next's are read, so they say which month they are. */
-export const useMonthEntries = (month: Month) =>
+/** The same for a month of History, whose rows name the medicines. */
+export const useMonthOfAttacks = (month: Month) =>
   useDiaryQuery(
-    useCallback((sql: Sql) => readMonth(sql, month), [month]),
+    useCallback(
+      async (sql: Sql) => ({
+        month,
+        attacks: await readAttacksWithMedicines(sql, rangeOfMonths(month)),
+      }),
+      [month],
+    ),
     ATTACKS_AND_DOSES,
   );

@@ -7,7 +7,7 @@ import { MonthBar } from "@/components/diary/MonthBar";
 import { Page } from "@/components/ui/Page";
 import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "@/domain/days";
 import { attacksTouching } from "@/domain/statistics";
-import { useMonthEntries } from "@/hooks/diary/calendar";
+import { useMonthOfAttacks } from "@/hooks/diary/calendar";
 import { useChosenMonth } from "@/hooks/useChosenMonth";
 import { useNow } from "@/store/clock";
 import type { TabRoutes } from "@/types/routes";
@@ -33,7 +33,7 @@ export const History = ({ route }: Props) => {
   const askedDay = dayAskedFor(visit);
   const { month, step } = useChosenMonth(visit, monthOf(askedDay ?? today));
   const [tap, setTap] = useState<{ day: Day; visit: typeof visit }>();
-  const shown = useMonthEntries(month);
+  const shown = useMonthOfAttacks(month);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -72,7 +72,6 @@ export const History = ({ route }: Props) => {
         <DayList
           day={chosenDay}
           attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
-          doses={shown.doses}
         />
       )}
     </Page>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { FlatList } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -16,7 +17,8 @@ import { usePeriodForm } from "./usePeriodForm";
 
 export const Periods = () => {
   const periods = usePeriods();
-  const latestFirst = [...periods].reverse();
+  // The rows are drawn just after the rest, so that no tap waits for them.
+  const latestFirst = [...useDeferredValue(periods, [])].reverse();
   const { form, problems, failure, hasChanges, saved, save } = usePeriodForm(null);
 
   const otherDates = (
@@ -41,19 +43,27 @@ export const Periods = () => {
           data={latestFirst}
           keyExtractor={({ ids }) => ids.join()}
           initialNumToRender={4}
-          windowSize={3}
+          windowSize={2}
           tabIndex={0}
           contentContainerStyle={[panelLayout.column, panelLayout.cards]}
           ListHeaderComponent={otherDates}
           ListEmptyComponent={
-            <EmptyState
-              icon={PeriodIcon}
-              title="No periods yet"
-              detail="Earlier ones count too, if you remember when they began."
-            />
+            periods.length > 0 ? null : (
+              <EmptyState
+                icon={PeriodIcon}
+                title="No periods yet"
+                detail="Earlier ones count too, if you remember when they began."
+              />
+            )
           }
-          renderItem={({ item, index }) => (
-            <PeriodRow period={item} nextStart={latestFirst[index - 1]?.start} />
+          renderItem={({ item: { ids, start, end, uncutEnd }, index }) => (
+            <PeriodRow
+              id={ids[0]!}
+              start={start}
+              end={end}
+              uncutEnd={uncutEnd}
+              nextStart={latestFirst[index - 1]?.start}
+            />
           )}
         />
       }

@@ -8,11 +8,11 @@ import type { PeriodSpan } from "@/domain/periods";
 import { describeCycleLength, describePeriodLength } from "@/domain/periodWording";
 import { describeDay, describeRange } from "@/domain/wording";
 
-type Props = { period: PeriodSpan; nextStart?: Day };
+/** Plain values, so that a row is not drawn again when the periods are read again. */
+type Props = Pick<PeriodSpan, "start" | "end" | "uncutEnd"> & { id: string; nextStart?: Day };
 
-export const PeriodRow = ({ period, nextStart }: Props) => {
+export const PeriodRow = ({ id, start, end, uncutEnd, nextStart }: Props) => {
   const { navigate } = useNavigation();
-  const { ids, start, end, uncutEnd } = period;
   const cycle = nextStart === undefined ? "current cycle" : describeCycleLength(start, nextStart);
   const isCut = uncutEnd !== undefined;
   return (
@@ -20,9 +20,9 @@ export const PeriodRow = ({ period, nextStart }: Props) => {
       icon={PeriodIcon}
       wash={isCut ? "cautionWash" : "periodWash"}
       title={end === null || isCut ? describeDay(start) : describeRange({ from: start, to: end })}
-      detail={isCut ? cycle : `${describePeriodLength(period)} · ${cycle}`}
+      detail={isCut ? cycle : `${describePeriodLength({ start, end })} · ${cycle}`}
       testID="period"
-      onPress={() => navigate("Period", { id: ids[0]! })}
+      onPress={() => navigate("Period", { id })}
     >
       {isCut && (
         <AppText type="small" tone="caution">

@@ -10,6 +10,7 @@ import { addPeriod } from "./periodWrites";
 import {
   readAttackTimes,
   readAttacksNear,
+  readAttacksWithMedicines,
   readDosesOf,
   readEntries,
   readFirstDays,
@@ -84,6 +85,18 @@ test("a dose counts in its own month however old its attack is, until that is de
   expect(await aprilOn(device)).toMatchObject({ attackDays: 0, medicationDays: 1 });
   await deleteAttack(device.database, id);
   expect(await aprilOn(device)).toMatchObject({ medicationDays: 0 });
+});
+
+test("a month's attacks come with their own medicines, in the order taken", async () => {
+  const device = await install();
+  const doses = [
+    { ...DOSE, id: "a", medicationId: "later", takenAt: at("03-31 20:00", "-07:00") },
+    { ...DOSE, id: "b", medicationId: "earlier", takenAt: at("04-01 01:00", "+02:00") },
+  ];
+  await logAttack(device, attack(at("03-31 20:00"), at("04-01 06:00"), { doses }));
+  await logAttack(device, attack(at("04-10 08:00"), at("04-10 09:00")));
+  const attacks = await device.database.read((sql) => readAttacksWithMedicines(sql, APRIL));
+  expect(attacks.map(({ medicationIds }) => medicationIds)).toEqual([["earlier", "later"], []]);
 });
 
 test("attacks and doses come in the order of their instants, not of their clocks", async () => {

@@ -6,6 +6,7 @@ import {
   RECORD_KINDS,
   RECORD_TABLE,
   type Attack,
+  type AttackFields,
   type Diary,
   type Dose,
   type FieldsOf,
@@ -20,6 +21,8 @@ const LONGEST_REACH_DAYS = MAX_ATTACK_DAYS + 2;
 
 const live = (kind: RecordKind) => `kind = '${kind}' AND data IS NOT NULL`;
 
+const RECORD_COLUMNS = { id: "id", updatedAt: "updated_at", data: { json: "data" } };
+
 const select = async <Kind extends RecordKind>(
   sql: Sql,
   where: string,
@@ -27,7 +30,7 @@ const select = async <Kind extends RecordKind>(
 ) => {
   const rows = await selectObjects<{ id: string; updatedAt: number; data: FieldsOf[Kind] }>(
     sql,
-    { id: "id", updatedAt: "updated_at", data: { json: "data" } },
+    RECORD_COLUMNS,
     `records WHERE ${where}`,
     params,
   );
@@ -52,6 +55,25 @@ export const readOpenAttacks = (sql: Sql) => select<"attack">(sql, "is_open = 1"
 /** The attacks that may reach into the range, in order; the domain decides which do. */
 export const readAttacksNear = async (sql: Sql, { from, to }: DayRange) =>
   (await selectBetween(sql, "attack", { from: from - LONGEST_REACH_DAYS, to })).sort(byStart);
+
+export type AttackWithMedicines = Attack & { medicationIds: string[] };
+
+const MEDICATION_IDS = `(SELECT json_group_array(medicine) FROM (
+  SELECT dose.data ->> 'medicationId' AS medicine FROM records AS dose
+  WHERE dose.attack_id = records.id ORDER BY unixepoch(dose.data ->> 'takenAt')))`;
+
+/** As `readAttacksNear`, with the medicine of each dose, in the same trip to the database. */
+export const readAttacksWithMedicines = async (sql: Sql, { from, to }: DayRange) => {
+  const rows = await selectObjects<
+    Omit<AttackWithMedicines, keyof AttackFields> & { data: AttackFields }
+  >(
+    sql,
+    { ...RECORD_COLUMNS, medicationIds: { json: MEDICATION_IDS } },
+    `records WHERE ${live("attack")} AND day BETWEEN ? AND ?`,
+    [dateOf(from - LONGEST_REACH_DAYS), dateOf(to)],
+  );
+  return rows.map(({ data, ...rest }): AttackWithMedicines => ({ ...data, ...rest })).sort(byStart);
+};
 
 /** All that the figures of a range are counted from. */
 export const readEntries = async (sql: Sql, range: DayRange) => ({
