@@ -161,6 +161,12 @@ test("three starts are two cycles, which is not enough", () => {
   expect(progressToAnswer(comparison).cycles).toBe("2 of 3 complete cycles");
 });
 
+test("months after the last period, progress is that of the phases, which keep its first weeks", () => {
+  const comparison = compare({ attacks: DIARY.attacks.slice(2), now: at("12-30") });
+  expect(comparison.window.attacks).toBe(4);
+  expect(progressToAnswer(comparison).attacks).toBe("5 of 6 attacks on tracked days");
+});
+
 test("the sixth attack must touch a tracked day", () => {
   const withSixth = (sixth) => compare({ attacks: [sixth, ...DIARY.attacks.slice(2)] }).phases;
   expect(withSixth(during("01-03", "01-04"))).toMatchObject({ enough: false, attacks: 5 });

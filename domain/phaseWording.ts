@@ -24,6 +24,7 @@ export const WINDOW_NOTE = `From ${WINDOW_REACH} days before a period through it
 export const AVERAGE_NOTE = "Each figure is a comparison with an average day.";
 export const ESTIMATE_NOTE = "Phases are estimates from the period dates.";
 
+const COMPLETE = "complete cycles";
 const VERDICTS = { consistent: "Consistent pattern", chance: "Could be chance" };
 
 /** The one sentence that Today, Insights and the report all give. */
@@ -57,13 +58,16 @@ const describeProgress = ({ cycles, attacks }: Breakdown, kindOfCycle: string) =
 });
 
 export const progressToPhases = ({ phases }: PhaseComparison) =>
-  describeProgress(phases, "complete cycles");
+  describeProgress(phases, COMPLETE);
 
-/** With long cycles the phases never come, so the way to an answer is through the window. */
-export const progressToAnswer = (comparison: PhaseComparison) =>
-  comparison.window.cycles > comparison.phases.cycles
-    ? describeProgress(comparison.window, `cycles of up to ${LONGEST_GAP} days`)
-    : progressToPhases(comparison);
+const stepsTaken = ({ cycles, attacks }: Breakdown) => Math.min(cycles, CYCLES_NEEDED) + attacks;
+
+/** That of whichever is nearer to enough data. With long cycles it is the window. */
+export const progressToAnswer = ({ window, phases }: PhaseComparison) => {
+  const nearer = stepsTaken(window) > stepsTaken(phases) ? window : phases;
+  const kind = nearer.cycles > phases.cycles ? `cycles of up to ${LONGEST_GAP} days` : COMPLETE;
+  return describeProgress(nearer, kind);
+};
 
 export const describePhaseGaps = ({ phases: { gapsLeftOut } }: PhaseComparison) =>
   gapsLeftOut === 0
