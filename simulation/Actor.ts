@@ -1,9 +1,15 @@
+import { RECORD_KINDS } from "@/domain/records";
+import { deleteAll } from "@/services/database/diary/deleteAll";
 import { purgeIfNeverSynced } from "@/services/database/replication/outbox";
 import type { Device, World } from "@/testing/Device";
+import { selectFrom } from "@/testing/sqlJs";
 
-import { DeviceWatch, type Memory } from "./oracle/DeviceWatch";
+import type { RawState } from "./oracle/deviceState";
+import { DeviceWatch } from "./oracle/DeviceWatch";
 import { factsOnServer, type Fact } from "./oracle/facts";
 import type { Ledger } from "./oracle/Ledger";
+import type { Memory } from "./oracle/memory";
+import type { File } from "./oracle/userChecks";
 
 export type Backup = { bytes: Uint8Array; memory: Memory };
 
@@ -11,12 +17,18 @@ export type Backup = { bytes: Uint8Array; memory: Memory };
 export class Actor {
   readonly watch: DeviceWatch;
   isSyncOn = false;
-  /** The stamps in the file that is being imported. */
-  file?: Map<string, number | null>;
+  isInFront = true;
+  /** What is being imported. */
+  file?: File;
   /** Saves the form that the user has left open. */
   saveOpenForm?: () => Promise<unknown>;
+  isSavingInPull = false;
   /** The account to return to, while another is signed in for a moment. */
   homeAccount?: string;
+  /** Something that happens at one of the coming SQL statements. */
+  trap?: { statementsLeft: number; spring(): void };
+  /** What the last Delete all's confirmation said. */
+  private isDeletingEverywhere = false;
 
   constructor(
     readonly device: Device,
@@ -24,7 +36,10 @@ export class Actor {
     ledger: Ledger,
     private readonly guard: (check: () => void) => void,
   ) {
-    this.watch = new DeviceWatch(() => device.sqlite, ledger);
+    this.watch = new DeviceWatch(
+      (source) => selectFrom<RawState>(device.sqlite, source)[0]!,
+      ledger,
+    );
     this.observe();
   }
 
@@ -33,7 +48,7 @@ export class Actor {
   }
 
   turnOn() {
-    if (!this.watch.bound) this.watch.agreedAccounts.add(this.device.connection.account);
+    if (!this.watch.state.bound) this.watch.agreedAccounts.add(this.device.connection.account);
     this.isSyncOn = true;
     this.device.sync.turnOn();
   }
@@ -41,6 +56,11 @@ export class Actor {
   turnOff() {
     this.isSyncOn = false;
     this.device.sync.turnOff();
+  }
+
+  setInFront(isInFront: boolean) {
+    this.isInFront = isInFront;
+    this.device.sync.setInFront(isInFront);
   }
 
   answerYes() {
@@ -62,8 +82,9 @@ export class Actor {
 
   async relaunch() {
     this.device.kill();
-    this.device.onStatement = undefined;
+    this.trap = undefined;
     this.saveOpenForm = undefined;
+    this.isInFront = true;
     await this.device.launch();
     await purgeIfNeverSynced(this.device.database);
     this.guard(() => this.watch.afterLaunch(this.device.now()));
@@ -72,41 +93,54 @@ export class Actor {
   }
 
   backUp(): Backup {
-    return { bytes: this.device.backup(), memory: structuredClone(this.watch.memory) };
+    return { memory: this.watch.backUp(), bytes: this.device.backup() };
   }
 
   async restore({ bytes, memory }: Backup, from: Actor) {
     await this.device.restore(bytes);
     this.watch.reset(memory);
-    for (const notes of from.watch.notesShown) this.watch.notesShown.add(notes);
-    for (const id of from.watch.everDeleted) this.watch.everDeleted.add(id);
+    for (const key of from.watch.met) this.watch.met.add(key);
     await this.relaunch();
   }
 
   /** Runs a delete that is meant to take every live row that `isMeant` picks. */
   async delete(isMeant: (fact: Fact) => boolean, action: () => Promise<unknown>) {
-    const doomed = [...this.watch.facts.values()].filter((fact) => fact.fields && isMeant(fact));
+    const doomed = [...this.watch.state.facts.values()].filter(
+      (fact) => fact.fields && isMeant(fact),
+    );
     await action();
     this.watch.afterDeleting(doomed);
   }
 
+  deleteAll() {
+    this.isDeletingEverywhere = this.isSyncOn && this.watch.state.bound !== "";
+    return deleteAll(this.device.database, this.isDeletingEverywhere ? "everywhere" : "device");
+  }
+
   /** An import is a request to have these rows, whatever iCloud has deleted so far. */
   noteImported(ids: readonly string[]) {
+    const { state, memory } = this.watch;
     const { diaryId, facts } = factsOnServer(this.serverRecords());
-    const isOwn = this.watch.bound === `${this.device.connection.account} ${diaryId}`;
+    const isOwn = state.bound === `${this.device.connection.account} ${diaryId}`;
     for (const id of ids) {
-      if (!this.watch.facts.get(id)?.fields) continue;
-      this.watch.memory.claims.add(id);
+      if (!state.facts.get(id)?.fields) continue;
+      memory.imported.add(id);
+      memory.claims.add(id);
       const onServer = facts.get(id);
-      if (isOwn && onServer && !onServer.fields) this.watch.memory.overruled.set(id, onServer.key);
+      if (isOwn && onServer && !onServer.fields) memory.overruled.set(id, onServer.key);
     }
   }
 
   private observe() {
-    this.device.database.onCommit(({ origin }) =>
-      this.guard(() =>
-        origin === "user" ? this.watch.afterUserCommit(this.file) : this.watch.afterSyncCommit(),
-      ),
+    const { device, watch } = this;
+    device.database.onCommit(({ origin, topics }) =>
+      this.guard(() => {
+        if (origin === "sync") return watch.afterSyncCommit();
+        // Nothing else that she does touches every kind at once.
+        if (!RECORD_KINDS.every((kind) => topics.has(kind)))
+          return watch.afterUserCommit(this.file);
+        watch.afterDeleteAll(this.isDeletingEverywhere ? device.now() : null);
+      }),
     );
   }
 }

@@ -5,6 +5,6 @@ import { History } from "./History";
 test.each([1, 2, 3, 4, 5, 6, 7, 8, 917855])(
   "random history %i breaks no invariant",
   async (seed) => {
-    await expect(new History(seed).run()).resolves.toBeUndefined();
+    await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
   },
 );

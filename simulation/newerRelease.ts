@@ -1,5 +1,5 @@
 import { timestampAt } from "@/domain/days";
-import { MARKER_ID, encodeMarker } from "@/services/sync/payload";
+import { MARKER_ID, decodeMarker, encodeMarker } from "@/services/sync/payload";
 
 import { factsOnServer, type Fact, type Fields } from "./oracle/facts";
 import type { WorldScene } from "./scene";
@@ -8,9 +8,9 @@ import type { WorldScene } from "./scene";
 export const writeAsNewerRelease = ({ actor, ledger, cloud, clock, random }: WorldScene) => {
   const { account } = actor.device.connection;
   const { zone } = cloud.account(account);
-  const { diaryId, facts, unreadable } = factsOnServer(actor.serverRecords());
+  const { diaryId, facts } = factsOnServer(actor.serverRecords());
   const attacks = [...facts.values()].filter(
-    ({ id, kind, fields }) => kind === "attack" && fields && !unreadable.has(id),
+    ({ kind, fields, flaw }) => kind === "attack" && fields && !flaw,
   );
   const attack = random.pick(attacks);
   if (!zone || !diaryId || !attack) return;
@@ -32,5 +32,7 @@ export const writeAsNewerRelease = ({ actor, ledger, cloud, clock, random }: Wor
     const dose = { attackId: target.id, medicationId: "pill", dose: "", takenAt, relief: null };
     put({ id: random.uuid(), kind: "dose", stamp: 0 }, 1, dose);
   }
-  zone.put(MARKER_ID, encodeMarker({ diaryId, nonce: random.uuid() }), clock.now);
+  // It has no receipt of its own to leave, and passes on the others in a new nonce.
+  const { nonce } = decodeMarker({ id: MARKER_ID, ...zone.records.get(MARKER_ID) })!;
+  zone.put(MARKER_ID, encodeMarker({ diaryId, nonce: `${nonce} ${random.uuid()}` }), clock.now);
 };

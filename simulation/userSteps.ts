@@ -1,8 +1,17 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { draftOf } from "@/domain/attackDraft";
 import { blankAttack } from "@/domain/attacks";
-import { DAY_MS, HOUR_MS, dateOf, timestampAfter, timestampAt } from "@/domain/days";
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  dateOf,
+  dayOf,
+  timestampAfter,
+  timestampAt,
+} from "@/domain/days";
 import { joinPeriods } from "@/domain/periods";
-import type { Diary, RecordKind } from "@/domain/records";
 import { listTags } from "@/domain/tags";
 import {
   addAttack,
@@ -10,8 +19,6 @@ import {
   endAttack,
   updateAttack,
 } from "@/services/database/diary/attackWrites";
-import { deleteAll } from "@/services/database/diary/deleteAll";
-import { importRecords, type Imported } from "@/services/database/diary/importRecords";
 import { addPeriod, deletePeriod, updatePeriod } from "@/services/database/diary/periodWrites";
 import { addTag, renameTag, setTagArchived } from "@/services/database/diary/tagWrites";
 import {
@@ -19,12 +26,13 @@ import {
   readReplacedEdits,
   restoreReplacedEdit,
 } from "@/services/database/replication/replacedEdits";
-import type { Random } from "@/testing/random";
 
-import type { Actor } from "./Actor";
+import { exportFile, importExport, importLongDiary, importSheet } from "./fileSteps";
+import { demand } from "./oracle/facts";
+import type { UserScene, UserStep as Step } from "./scene";
 
-export type UserScene = { actor: Actor; diary: Diary; random: Random; exports: Diary[] };
-type Step = (scene: UserScene) => Promise<unknown>;
+const toggled = (ids: string[], id: string) =>
+  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
 
 const newDose = ({ actor, random }: UserScene) => ({
   id: random.uuid(),
@@ -61,6 +69,11 @@ const editAttack: Step = async (scene) => {
     { notes: random.uuid() },
     { notes: random.uuid() },
     { severity: random.between(0, 10) },
+    { symptomIds: toggled(base.symptomIds, random.pick(["a", "b", "c"])) },
+    { triggerIds: toggled(base.triggerIds, random.pick(["a", "b", "c"])) },
+    { startAt: timestampAfter(base.startAt, random.pick([-50, 50]) * MINUTE_MS) },
+    { endAt: timestampAfter(base.startAt, random.between(1, 90) * MINUTE_MS) },
+    { doses: base.doses.map((dose) => ({ ...dose, dose: random.uuid() })) },
     { doses: [...base.doses, newDose(scene)] },
     { doses: base.doses.slice(1) },
     { doses: base.doses.map((dose) => ({ ...dose, relief: random.between(0, 3) })) },
@@ -68,15 +81,21 @@ const editAttack: Step = async (scene) => {
   return updateAttack(actor.device.database, attack.id, base, { ...base, ...change });
 };
 
-/** The form is saved while some later push is in flight, by when the attack may have changed. */
+/** The form is saved while some later push or pull is under way, by when the attack may have changed. */
 const leaveFormOpen: Step = async ({ actor, diary, random }) => {
   const attack = random.pick(diary.attacks.slice(0, 3));
   if (!attack) return;
   const { database } = actor.device;
   const [base, notes] = [draftOf(attack), random.uuid()];
-  actor.saveOpenForm = () => {
-    actor.watch.loneEdits.add(notes);
-    return updateAttack(database, attack.id, base, { ...base, notes });
+  actor.saveOpenForm = async () => {
+    let before = actor.watch.state;
+    // The queue runs this just before the save.
+    void database.read(async () => (before = actor.watch.state));
+    await updateAttack(database, attack.id, base, { ...base, notes });
+    const was = before.facts.get(attack.id)?.fields;
+    const is = actor.watch.state.facts.get(attack.id)?.fields;
+    const isSame = !was || isDeepStrictEqual({ ...was, notes }, is);
+    demand(isSame, "a form wrote a field that it had not changed", was, is);
   };
   // An edit just before it makes that push likely to carry this very attack.
   const severity = random.between(0, 10);
@@ -84,7 +103,7 @@ const leaveFormOpen: Step = async ({ actor, diary, random }) => {
 };
 
 const removeAttack: Step = async ({ actor, diary, random }) => {
-  const attack = random.pick(diary.attacks);
+  const attack = random.pick(random.chance(0.5) ? diary.attacks.slice(0, 3) : diary.attacks);
   if (!attack) return;
   await actor.delete(
     ({ id, fields }) => id === attack.id || fields?.attackId === attack.id,
@@ -92,20 +111,17 @@ const removeAttack: Step = async ({ actor, diary, random }) => {
   );
 };
 
-const removeAll: Step = ({ actor }) =>
-  actor.delete(
-    () => true,
-    () => deleteAll(actor.device.database, "everywhere"),
-  );
-
 const changePeriod: Step = ({ actor, diary, random }) => {
   const { device } = actor;
   const day = Math.floor(device.now() / DAY_MS) - random.between(0, 90);
   const fields = { startDate: dateOf(day), endDate: null };
-  const period = random.pick(joinPeriods(diary.periods));
+  const period = random.pick(joinPeriods(diary.periods).slice(0, 2));
   if (!period || random.chance(0.4)) return addPeriod(device.database, fields);
-  return random.chance(0.5)
-    ? updatePeriod(device.database, period.ids, fields)
+  const { startDate, endDate } = diary.periods.find(({ id }) => id === period.ids[0])!;
+  const moved = dateOf(dayOf(startDate) + random.between(-1, 4));
+  const changes = random.pick([{ startDate: moved }, { endDate: moved }]);
+  return random.chance(0.8)
+    ? updatePeriod(device.database, period.ids, { startDate, endDate, ...changes }, changes)
     : actor.delete(
         ({ id }) => period.ids.includes(id),
         () => deletePeriod(device.database, period.ids),
@@ -126,40 +142,18 @@ const settleReplacedEdit: Step = async ({ actor: { device }, random }) => {
   return edit && random.pick([restoreReplacedEdit, dismissReplacedEdit])(device.database, edit);
 };
 
-const importFile: Step = async ({ actor, random, exports }) => {
-  const diary = random.pick(exports);
-  if (!diary) return;
-  const olderRows = random.pick(["keep", "replace"] as const);
-  const files: [RecordKind, { id: string; updatedAt: number }[]][] = [
-    ["tag", diary.tags],
-    ["attack", diary.attacks],
-    // As in a real import, a dose whose attack is not in the file is skipped.
-    ["dose", diary.doses.filter(({ attackId }) => diary.attacks.some(({ id }) => id === attackId))],
-    ["period", diary.periods],
-  ];
-  for (const [kind, rows] of files) {
-    const records = rows.map(({ id, updatedAt, ...data }): Imported => {
-      const isHandEdited = kind === "attack" && random.chance(0.1);
-      return { id, kind, updatedAt, data: isHandEdited ? { ...data, severity: 1 } : data };
-    });
-    // A stamp in the future is read as now.
-    const now = actor.device.now();
-    actor.file = new Map(rows.map(({ id, updatedAt }) => [id, Math.min(updatedAt, now)]));
-    await importRecords(actor.device.database, records, olderRows);
-    actor.noteImported([...actor.file.keys()]);
-  }
-};
-
 /** Each step with its weight. */
 export const USER_STEPS: [number, Step][] = [
-  [10, logAttack],
-  [20, editAttack],
+  [8, logAttack],
+  [26, editAttack],
   [5, leaveFormOpen],
   [5, removeAttack],
   [4, changePeriod],
   [4, changeTag],
   [2, settleReplacedEdit],
-  [3, async ({ diary, exports }) => exports.push(diary)],
-  [3, importFile],
-  [1, removeAll],
+  [3, exportFile],
+  [3, importExport],
+  [1.5, importSheet],
+  [0.02, importLongDiary],
+  [1, ({ actor }) => actor.deleteAll()],
 ];

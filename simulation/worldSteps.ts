@@ -5,7 +5,8 @@ import type { Mishap } from "@/testing/cloudKit/FakeConnection";
 import type { Random } from "@/testing/random";
 
 import { writeAsNewerRelease } from "./newerRelease";
-import type { WorldScene } from "./scene";
+import { factsOnServer } from "./oracle/facts";
+import { SqlMishap, type WorldScene } from "./scene";
 
 export const ACCOUNTS = ["own", "other"];
 
@@ -38,13 +39,24 @@ export const randomMishap = (random: Random): Mishap =>
     { spoilsOneRecord: true },
   ]);
 
-const killSoon: Step = ({ actor: { device }, random }) => {
-  let statementsLeft = random.between(0, 30);
-  device.onStatement = () => {
-    if (statementsLeft-- > 0) return;
-    device.onStatement = undefined;
-    device.kill();
+const killSoon: Step = ({ actor, random }) => {
+  actor.trap = { statementsLeft: random.between(0, 40), spring: () => actor.device.kill() };
+};
+
+const failSqlSoon: Step = ({ actor, ledger, random }) => {
+  const spring = () => {
+    ledger.reached.add("an SQL error");
+    throw new SqlMishap("database is locked");
   };
+  actor.trap = { statementsLeft: random.between(0, 40), spring };
+};
+
+const damageRecord: Step = ({ actor, ledger, cloud, clock, random }) => {
+  const { facts } = factsOnServer(actor.serverRecords());
+  const record = random.pick([...facts.values()].filter(({ fields }) => fields));
+  if (!record) return;
+  cloud.account(actor.device.connection.account).zone!.put(record.id, "{cut off", clock.now);
+  ledger.everUnreadable.add(record.id);
 };
 
 const changeAccount: Step = ({ actor, random }) =>
@@ -63,8 +75,10 @@ const changeServer: Step = ({ cloud, random, actor }) => {
   cloud.maxItems = random.pick([400, 400, 8, 3]);
   cloud.believesOldTokens = random.chance(0.5);
   cloud.account(random.pick(ACCOUNTS)).isFull = random.chance(0.15);
-  cloud.rejectedIds.clear();
-  if (random.chance(0.3)) cloud.rejectedIds.add(random.pick([...actor.watch.facts.keys()]));
+  for (const ids of [cloud.rejectedIds, cloud.failingIds]) {
+    ids.clear();
+    if (random.chance(0.3)) ids.add(random.pick([...actor.watch.state.facts.keys()]));
+  }
 };
 
 const restoreBackup: Step = ({ actor, backups, random }) =>
@@ -80,13 +94,15 @@ export const WORLD_STEPS: [number, Step][] = [
   [8, toggleNetwork],
   [4, changeServer],
   [3, killSoon],
+  [2, failSqlSoon],
+  [0.5, damageRecord],
   [2, ({ actor }) => actor.device.kill()],
   [3, ({ actor }) => actor.relaunch()],
   [2, changeAccount],
   [8, inApp(({ actor }) => (actor.isSyncOn ? actor.answerYes() : actor.turnOn()))],
   [1, inApp(({ actor }) => actor.turnOff())],
   [3, inApp(({ actor }) => actor.device.sync.syncNow())],
-  [2, inApp(({ actor, random }) => actor.device.sync.setInFront(random.chance(0.7)))],
+  [2, inApp(({ actor, random }) => actor.setInFront(random.chance(0.7)))],
   [2, ({ actor, random }) => (actor.device.clockSkewMs = random.between(-48, 48) * HOUR_MS)],
   [1.5, ({ clock }) => clock.leap(100 * DAY_MS)],
   [1.5, ({ cloud, random }) => cloud.account(random.pick(ACCOUNTS)).zone?.expireTokens()],

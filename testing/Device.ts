@@ -4,12 +4,11 @@ import { readDiary } from "@/services/database/diary/queries";
 import { DiaryDatabase } from "@/services/database/DiaryDatabase";
 import { connectSync } from "@/services/sync/connectSync";
 import type { SyncStatus } from "@/services/sync/status";
-import type { SyncSchedule } from "@/services/sync/SyncSchedule";
 
 import { FakeCloudKit } from "./cloudKit/FakeCloudKit";
 import { FakeConnection } from "./cloudKit/FakeConnection";
 import { seededRandom } from "./random";
-import { openSqlite, sqlOver } from "./sqlJs";
+import { exportFile, openSqlite, sqlOver } from "./sqlJs";
 import { VirtualClock } from "./VirtualClock";
 
 /** One clock and one iCloud for several devices. */
@@ -23,9 +22,11 @@ export type World = ReturnType<typeof makeWorld>;
 /** The app without its screens: the real database and the real sync, in a process that can die. */
 export class Device {
   database!: DiaryDatabase;
-  sync!: SyncSchedule;
+  sync!: ReturnType<typeof connectSync>;
   status: SyncStatus = { state: "off" };
   clockSkewMs = 0;
+  /** Whether sync's hold after a save takes its time. Otherwise a test need not move the clock. */
+  waitsForScreen = false;
   /** Sees each SQL statement first. */
   onStatement?: (source: string) => unknown;
   readonly connection: FakeConnection;
@@ -74,7 +75,9 @@ export class Device {
       {
         after: (ms, action) => clock.after(ms, () => process.isAlive && action()),
         random: random.next,
-        yieldToScreen: async () => undefined,
+        yieldToScreen: async (ms) => {
+          if (ms && this.waitsForScreen) await new Promise<void>((done) => clock.after(ms, done));
+        },
       },
       (status) => process.isAlive && (this.status = status),
     );
@@ -92,7 +95,7 @@ export class Device {
 
   /** The database file. Exporting reopens the connection, which forgets its settings. */
   backup() {
-    const bytes = this.sqlite.export();
+    const bytes = exportFile(this.sqlite);
     this.sqlite.run("PRAGMA secure_delete = ON");
     return bytes;
   }

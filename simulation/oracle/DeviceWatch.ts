@@ -1,190 +1,154 @@
-import { isDeepStrictEqual } from "node:util";
-
-import type { Database } from "sql.js";
-
+import {
+  STATE_QUERY,
+  changesBetween,
+  stateOf,
+  type DeviceState,
+  type RawState,
+} from "./deviceState";
 import {
   NINETY_DAYS_MS,
+  attackOf,
   demand,
-  factsOnDevice,
-  rawRows,
+  factsOnServer,
   type Fact,
-  type Facts,
-  type Fields,
+  type ServerRecords,
 } from "./facts";
 import type { Ledger } from "./Ledger";
-
-/** What the oracle knows of a device and must roll back together with its backup. */
-export type Memory = {
-  /** Ids that the device has a reason to send. */
-  claims: Set<string>;
-  /** Imported ids, with the iCloud tombstone that the import overruled. */
-  overruled: Map<string, string>;
-  /** The notes that the user last typed into each attack. */
-  typed: Map<string, unknown>;
-};
+import { newMemory, type Memory } from "./memory";
+import { judgePull } from "./pullChecks";
+import { judgeUserCommit, type Commit, type File } from "./userChecks";
 
 /** Judges every commit on one device by comparing its rows before and after. */
 export class DeviceWatch {
-  facts: Facts = new Map();
-  /** The account and diary that the device is bound to. */
-  bound = "";
-  memory: Memory = { claims: new Set(), overruled: new Map(), typed: new Map() };
+  private readonly knownRows = new Map<string, Fact>();
+  state: DeviceState;
+  memory = newMemory();
+  /** Outlasts a Delete all on this device, as a push that is on its way does. */
+  lastBound = "";
+  /** iCloud as it gave this device its latest page. Null once the device has gone on to push. */
+  heard: ServerRecords | null = null;
   readonly agreedAccounts = new Set<string>();
-  /** Notes that the user could read here, on an attack or on a replaced edit. */
-  readonly notesShown = new Set<unknown>();
-  readonly everDeleted = new Set<string>();
-  /** Notes that are being saved from a form on which nothing else was changed. */
-  readonly loneEdits = new Set<unknown>();
+  /** The keys of the versions that this device has pulled or sent. */
+  readonly met = new Set<string>();
 
   constructor(
-    private readonly sqlite: () => Database,
+    private readonly query: (source: string) => RawState,
     private readonly ledger: Ledger,
-  ) {}
+  ) {
+    this.state = this.read();
+  }
+
+  /** A copy of the device can take its receipts with it, so neither can be sure of them after. */
+  backUp() {
+    for (const id of this.read().inDoubt) this.memory.inDoubt.add(id);
+    return structuredClone(this.memory);
+  }
 
   /** Takes the database as it is, after a restore. */
   reset(memory: Memory) {
     this.memory = structuredClone(memory);
-    this.facts = factsOnDevice(this.sqlite());
-    this.bound = this.readBinding();
+    this.state = this.read();
+    this.lastBound = this.state.bound;
   }
 
-  /** `file` holds the stamp of each row that is being imported, or null. */
-  afterUserCommit(file?: Map<string, number | null>) {
-    for (const [before, after] of this.changes()) {
-      demand(after, "an edit removed a row outright", before);
-      demand(!before || after.stamp > before.stamp, "an edit does not outrank", before, after);
-      const own = file?.get(after.id);
-      demand(before || !own || after.stamp === own, "an import was given a new stamp", after);
-      if (before?.fields && after.fields) this.judgeEdit(before.fields, after.fields);
-      this.loneEdits.delete(after.fields?.notes);
-      this.memory.claims.add(after.id);
-      if (!after.fields) {
-        this.ledger.deletedByUser.add(after.id);
-        this.memory.overruled.delete(after.id);
-      }
-      if (file || !after.fields) this.memory.typed.delete(after.id);
-      else if (after.fields.notes !== before?.fields?.notes) {
-        this.memory.typed.set(after.id, after.fields.notes);
-      }
+  afterUserCommit(file?: File) {
+    judgeUserCommit(this.takeCommit(), file);
+  }
+
+  /** `erasedAt` is null where the confirmation spoke of this device alone. */
+  afterDeleteAll(erasedAt: number | null) {
+    const commit = this.takeCommit();
+    const { facts, bound, notices } = commit.after;
+    demand(notices.length === 0, "Delete all left a notice", notices);
+    if (erasedAt === null) {
+      demand(
+        facts.size === 0 && !bound,
+        "Delete all on one device left a trace",
+        [...facts],
+        bound,
+      );
+      this.memory = { ...newMemory(), claims: this.memory.claims };
+      return void this.ledger.reached.add("Delete all on one device");
     }
+    demand(![...facts.values()].some(({ fields }) => fields), "Delete all left a row", [...facts]);
+    judgeUserCommit(commit);
+    this.memory.erasedAt = Math.max(erasedAt, (this.memory.erasedAt ?? 0) + 1);
+    for (const id of this.ledger.everUnreadable)
+      if (facts.has(id)) this.memory.erasedUnread.add(id);
   }
 
   /** `doomed` is what the user asked to delete, as it was then. */
   afterDeleting(doomed: readonly Fact[]) {
-    const left = doomed.filter(({ id, key }) => this.facts.get(id)?.key === key);
+    const left = doomed.filter(({ id, key }) => this.state.facts.get(id)?.key === key);
     demand(left.length === 0, "a delete left rows behind", left);
   }
 
   /** `now` is the device's own clock. */
   afterLaunch(now: number) {
-    for (const [before, after] of this.changes()) {
-      const isOldTombstone = before && !before.fields && now - before.stamp >= NINETY_DAYS_MS;
-      demand(!this.bound && !after && isOldTombstone, "a launch changed a row", before, after);
+    const { before, after } = this.takeCommit();
+    for (const [was, is] of changesBetween(before.facts, after.facts)) {
+      const isOldTombstone = was && !was.fields && now - was.stamp >= NINETY_DAYS_MS;
+      demand(!after.bound && !is && isOldTombstone, "a launch changed a row", was, is);
     }
-  }
-
-  /** Only an edit to an attack in a later format may still be waiting. */
-  afterSendingAll() {
-    const { claims } = this.memory;
-    for (const id of claims) if (!this.ledger.everUnreadable.has(id)) claims.delete(id);
   }
 
   afterSyncCommit() {
-    const bound = this.readBinding();
-    const isRebound = bound !== this.bound;
-    if (isRebound) {
-      const [account = ""] = bound.split(" ");
-      demand(this.agreedAccounts.delete(account), "bound without consent", bound);
-      this.bound = bound;
-      this.memory.claims = new Set(this.facts.keys());
-      this.memory.overruled.clear();
+    const commit = this.takeCommit();
+    const { before, after } = commit;
+    if (after.bound !== before.bound) {
+      this.judgeBinding(commit);
+    } else if (this.heard) {
+      const { facts } = factsOnServer(this.heard);
+      judgePull(commit, facts);
+      for (const { id, key } of facts.values()) if (!after.unfetched.has(id)) this.met.add(key);
+    } else {
+      const changes = changesBetween(before.facts, after.facts);
+      const arePurges = changes.every(([was, is]) => !is && !was!.fields);
+      demand(arePurges, "an acknowledgement changed a row", changes);
     }
-    for (const [before, after] of this.changes()) {
+    for (const id of this.memory.inDoubt) {
+      if (after.queued.has(id)) continue;
+      this.memory.inDoubt.delete(id);
+      this.memory.began.delete(id);
+    }
+  }
+
+  private judgeBinding({ before, after }: Commit) {
+    const [account = ""] = after.bound.split(" ");
+    demand(this.agreedAccounts.delete(account), "bound without consent", after.bound);
+    for (const [was, is] of changesBetween(before.facts, after.facts)) {
       // A new diary cannot be sent an attack that this release never read, so nor can its doses.
-      const attackId = String(before?.fields?.attackId);
-      const isUnread =
-        this.ledger.everUnreadable.has(attackId) && !this.facts.get(attackId)?.fields;
-      if (!(isRebound && !after && isUnread)) this.judgeSyncChange(before, after);
+      const attackId = attackOf(was);
+      const isUnsendable = attackId && !after.facts.get(attackId)?.fields;
+      const isOwnAffair = !before.bound && !was?.fields;
+      demand(!is && (isUnsendable || isOwnAffair), "a binding changed a row", was, is);
     }
+    const { began, imported, provisional, storedUnheard, inDoubt, wentWith } = this.memory;
+    const kept = [...after.facts.values()].filter(({ fields }) => fields || before.bound);
+    this.lastBound = after.bound;
+    this.memory = {
+      ...newMemory(),
+      claims: new Set(kept.map(({ id }) => id)),
+      // No other device shares the beginning of a record that was made here and never synced.
+      began: new Map(
+        [...began].filter(
+          ([id]) => before.bound || imported.has(id) || after.facts.get(id)?.kind === "tag",
+        ),
+      ),
+      inDoubt: new Set([...inDoubt, ...after.inDoubt]),
+      provisional,
+      storedUnheard,
+      wentWith: before.bound ? wentWith : new Map(),
+    };
   }
 
-  private judgeEdit(before: Fields, after: Fields) {
-    const lost = Object.keys(before).filter((field) => !(field in after));
-    demand(lost.length === 0, "an edit dropped a field", lost);
-    if (!this.loneEdits.has(after.notes)) return;
-    const isSame = isDeepStrictEqual({ ...before, notes: after.notes }, after);
-    demand(isSame, "a form wrote a field that it had not changed", before, after);
+  private takeCommit(): Commit {
+    const [before, after] = [this.state, this.read()];
+    this.state = after;
+    return { ledger: this.ledger, memory: this.memory, before, after };
   }
 
-  private judgeSyncChange(before: Fact | undefined, after: Fact | undefined) {
-    const { held, purged } = this.ledger.diary(this.bound);
-    const wasUnsent = before && !held.has(before.key);
-    if (!after) {
-      // A tombstone gives way to a later version, also to one that this release cannot read.
-      if (before && !before.fields && this.ledger.everUnreadable.has(before.id)) {
-        const isLater = ({ id, stamp }: Fact) => id === before.id && stamp >= before.stamp;
-        if (!wasUnsent || [...held.values()].some(isLater)) return;
-      }
-      demand(before && !wasUnsent && purged.has(before.id), "a row vanished", before);
-      this.memory.typed.delete(before.id);
-      return;
-    }
-    if (!held.has(after.key)) return this.judgeOwnMaking(before, after);
-    // Two devices that tidy away the same orphaned dose make the very same tombstone.
-    const isTidied = (fact?: Fact) => fact?.id === after.id && fact.stamp === after.stamp - 1;
-    if (after.kind === "dose" && !after.fields && [before, ...held.values()].some(isTidied)) {
-      this.memory.claims.add(after.id);
-    }
-
-    demand(!wasUnsent || after.stamp >= before.stamp, "a newer edit was lost", before, after);
-    // Once that tombstone is purged, its like can only come from a new deletion.
-    const overruled = !purged.has(after.id) && this.memory.overruled.get(after.id);
-    demand(overruled !== after.key || !before?.fields, "an import was undone", before);
-    const typed = this.memory.typed.get(after.id);
-    if (wasUnsent && typed && after.fields && after.fields.notes !== typed) {
-      const reachedICloud = [...held.values()].some(({ fields }) => fields?.notes === typed);
-      demand(
-        reachedICloud || this.notesKept().includes(typed),
-        "typed notes left no trace",
-        before,
-      );
-    }
-    this.memory.typed.delete(after.id);
-  }
-
-  /** Sync itself may only delete a dose whose attack was deleted, or raise an imported row. */
-  private judgeOwnMaking(before: Fact | undefined, after: Fact) {
-    this.memory.claims.add(after.id);
-    if (after.fields) {
-      const isSame = JSON.stringify(before?.fields) === JSON.stringify(after.fields);
-      demand(isSame, "a row came from outside the bound diary", after);
-      return;
-    }
-    const versions = [before, ...this.ledger.diary(this.bound).held.values()];
-    const attackId = versions.find((fact) => fact?.id === after.id && fact.fields)?.fields
-      ?.attackId;
-    demand(this.ledger.deletedByUser.has(String(attackId)), "deleted by nobody", before, after);
-  }
-
-  private changes() {
-    const [before, after] = [this.facts, factsOnDevice(this.sqlite())];
-    this.facts = after;
-    for (const notes of this.notesKept()) this.notesShown.add(notes);
-    for (const { id, fields } of after.values()) {
-      if (fields) this.notesShown.add(fields.notes);
-      else this.everDeleted.add(id);
-    }
-    return [...new Set([...before.keys(), ...after.keys()])]
-      .map((id) => [before.get(id), after.get(id)] as const)
-      .filter(([was, is]) => was?.key !== is?.key);
-  }
-
-  private notesKept(): unknown[] {
-    const source = `SELECT version ->> 'notes' FROM replaced_edits WHERE changed LIKE '%notes%'`;
-    return rawRows(this.sqlite(), source).flat();
-  }
-
-  private readBinding() {
-    return rawRows(this.sqlite(), "SELECT account, diary_id FROM binding")[0]?.join(" ") ?? "";
+  private read() {
+    return stateOf(this.query(STATE_QUERY), this.knownRows);
   }
 }

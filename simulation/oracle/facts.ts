@@ -1,5 +1,3 @@
-import type { Database } from "sql.js";
-
 // The oracle reads raw SQL rows and raw payloads. It imports nothing from the app.
 
 export type Fields = Record<string, unknown>;
@@ -14,38 +12,48 @@ export function demand(holds: unknown, problem: string, ...evidence: unknown[]):
   if (!holds) throw new Violation(`${problem}: ${JSON.stringify(evidence)}`);
 }
 
-const factOf = (id: string, kind: string, stamp: number, fields: Fields | null): Fact => {
+export const factOf = (id: string, kind: string, stamp: number, fields: Fields | null): Fact => {
   const content = fields && Object.entries(fields).sort(([a], [b]) => (a < b ? -1 : 1));
   return { id, kind, stamp, fields, key: JSON.stringify([id, stamp, content]) };
 };
 
-export const rawRows = (sqlite: Database, source: string) => sqlite.exec(source)[0]?.values ?? [];
+export const attackOf = (dose: Fact | undefined) => dose?.fields?.attackId as string | undefined;
 
-export const factsOnDevice = (sqlite: Database): Facts =>
-  new Map(
-    rawRows(sqlite, "SELECT id, kind, updated_at, data FROM records").map(
-      ([id, kind, stamp, data]) => [
-        String(id),
-        factOf(String(id), String(kind), Number(stamp), JSON.parse(String(data))),
-      ],
-    ),
-  );
+type ServerRecord = { payload?: string; modifiedAt?: number };
+export type ServerRecords = Map<string, ServerRecord>;
 
-/** The diary's id if the records hold a marker, the other records, and those in a later format. */
-export const factsOnServer = (records: Iterable<[string, { payload?: string }]>) => {
-  const facts: Facts = new Map();
-  const unreadable = new Set<string>();
-  let diaryId: string | undefined;
-  for (const [id, { payload = "" }] of records) {
-    const parsed = JSON.parse(payload);
-    if (parsed.kind === "marker") {
-      diaryId = parsed.diaryId;
-      continue;
-    }
-    const isBare = Object.keys(parsed).sort().join() === "deleted,format,kind,updatedAt";
-    demand(parsed.deleted === isBare, "a tombstone holds data", parsed);
-    if (parsed.format > 1) unreadable.add(id);
-    facts.set(id, factOf(id, parsed.kind, parsed.updatedAt, parsed.data ?? null));
+export type ServerFact = Fact & { storedAt: number; flaw?: "laterFormat" | "damaged" };
+
+const readRecord = (id: string, { payload = "", modifiedAt = 0 }: ServerRecord) => {
+  const stored = { storedAt: modifiedAt };
+  if (!payload.endsWith("}")) {
+    return { ...factOf(id, "unknown", 0, {}), ...stored, flaw: "damaged" } satisfies ServerFact;
   }
-  return { diaryId, facts, unreadable };
+  const parsed = JSON.parse(payload);
+  if (parsed.kind === "marker") return String(parsed.diaryId);
+  const isBare = Object.keys(parsed).sort().join() === "deleted,format,kind,updatedAt";
+  demand(parsed.deleted === isBare, "a tombstone holds data", parsed);
+  const fact = factOf(id, parsed.kind, parsed.updatedAt, parsed.data ?? null);
+  return {
+    ...fact,
+    ...stored,
+    flaw: parsed.format > 1 ? "laterFormat" : undefined,
+  } satisfies ServerFact;
 };
+
+const alreadyRead = new WeakMap<ServerRecord, ServerFact | string>();
+
+/** The diary's id if the records hold a marker, and the other records. */
+export const factsOnServer = (records: Iterable<[string, ServerRecord]>) => {
+  const facts = new Map<string, ServerFact>();
+  let diaryId: string | undefined;
+  for (const [id, record] of records) {
+    const read = alreadyRead.get(record) ?? readRecord(id, record);
+    alreadyRead.set(record, read);
+    if (typeof read === "string") diaryId = read;
+    else facts.set(id, read);
+  }
+  return { diaryId, facts };
+};
+
+export type ServerFacts = ReturnType<typeof factsOnServer>["facts"];

@@ -19,6 +19,10 @@ export class FakeCloudKit {
   believesOldTokens = false;
   /** Records that the server will not take. */
   readonly rejectedIds = new Set<string>();
+  /** Records that the server fails to hand over, in the feed and by their ids. */
+  readonly failingIds = new Set<string>();
+  /** Sees every request for a page that reaches a zone. */
+  onPage?: (request: WireRequest, zone: FakeZone) => void;
   /** Sees every committed save, with the zone as it was before. */
   onSave?: (account: string, request: WireRequest, before: FakeZone["records"]) => void;
 
@@ -66,8 +70,11 @@ export class FakeCloudKit {
     const { zone, loss } = account;
     if (!zone)
       return named.length ? { failures: named.map((id) => ({ code: loss, id })) } : failure(loss);
-    if (call === "fetchRecords") return zone.fetch(ids);
-    if (call === "fetchChanges") return zone.page(request, this.pageStyle, this.believesOldTokens);
+    if (call === "fetchRecords") return this.withFailures(zone.fetch(ids));
+    if (call === "fetchChanges") {
+      this.onPage?.(request, zone);
+      return this.withFailures(zone.page(request, this.pageStyle, this.believesOldTokens));
+    }
 
     const before = this.onSave && zone.records;
     const answer = zone.modify(request, this.now(), (id) => {
@@ -76,5 +83,14 @@ export class FakeCloudKit {
     });
     if (before && !answer.failures) this.onSave?.(name, request, before);
     return answer;
+  }
+
+  private withFailures({ records = [], failures = [], ...rest }: Partial<WireAnswer>) {
+    const failed = records.filter(({ id }) => this.failingIds.has(id));
+    return {
+      ...rest,
+      records: records.filter((record) => !failed.includes(record)),
+      failures: [...failures, ...failed.map(({ id }) => ({ code: "internalError", id }))],
+    };
   }
 }

@@ -1,0 +1,60 @@
+import { factOf, type Fact, type Facts } from "./facts";
+
+/** One value that a notice keeps. */
+export type Notice = { serial: number; id: string; field: string; value: unknown };
+
+export type DeviceState = {
+  facts: Facts;
+  /** The account and diary that the device is bound to, or "". */
+  bound: string;
+  notices: Notice[];
+  queued: Set<string>;
+  /** Records of which iCloud has not handed over the present version. */
+  unfetched: Set<string>;
+  /** Records in a push whose outcome the device has not learnt. */
+  inDoubt: string[];
+};
+
+export const STATE_QUERY = `SELECT
+  (SELECT group_concat(concat_ws(' ', id, kind, updated_at, ifnull(data, 'null')), char(10))
+     FROM records) AS records,
+  (SELECT account || ' ' || diary_id FROM binding) AS bound,
+  (SELECT json_group_array(json_object(
+     'serial', serial, 'id', record_id, 'field', value, 'value', version -> value))
+     FROM replaced_edits, json_each(changed)) AS notices,
+  (SELECT group_concat(id) FROM records WHERE queued = 1) AS queued,
+  (SELECT group_concat(id) FROM set_aside WHERE cause = 'unfetched') AS unfetched,
+  (SELECT group_concat(id) FROM sent_versions) AS inDoubt`;
+
+export type RawState = Record<string, string | null>;
+
+/** `known` spares it from parsing the same row again at each commit. */
+export const stateOf = (raw: RawState, known: Map<string, Fact>): DeviceState => {
+  const facts: Facts = new Map();
+  for (const line of raw.records?.split("\n") ?? []) {
+    if (!known.has(line)) {
+      const [id = "", kind = "", stamp, ...data] = line.split(" ");
+      known.set(line, factOf(id, kind, Number(stamp), JSON.parse(data.join(" "))));
+    }
+    const fact = known.get(line)!;
+    facts.set(fact.id, fact);
+  }
+  return {
+    facts,
+    bound: raw.bound ?? "",
+    notices: JSON.parse(raw.notices!),
+    queued: new Set(raw.queued?.split(",")),
+    unfetched: new Set(raw.unfetched?.split(",")),
+    inDoubt: raw.inDoubt?.split(",") ?? [],
+  };
+};
+
+/** Each record that differs, as it was and as it is. */
+export const changesBetween = (before: Facts, after: Facts) => {
+  const changes: [Fact | undefined, Fact | undefined][] = [];
+  for (const [id, fact] of after) {
+    if (before.get(id)?.key !== fact.key) changes.push([before.get(id), fact]);
+  }
+  for (const [id, fact] of before) if (!after.has(id)) changes.push([fact, undefined]);
+  return changes;
+};
