@@ -107,8 +107,8 @@ export class DiaryDatabase {
         if (yields && this.waiting > 0) throw new UserIsWaiting();
       };
       let result: Result;
-      await sql.execAsync("BEGIN");
       try {
+        await sql.execAsync("BEGIN");
         result = await work({ ...this.host, sql, touched, rollBackIfUserWaits });
         await sql.execAsync("COMMIT");
       } catch (error) {

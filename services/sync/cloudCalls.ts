@@ -14,10 +14,18 @@ const WATCHDOG_MS = 45_000;
 
 export type CloudCall = (name: PipeCall, request?: WireRequest) => Promise<WireAnswer>;
 
+type Surroundings = {
+  timers: Timers;
+  waitForQuiet(): Promise<void>;
+  /** How often the system has said that the account changed. */
+  accountChanges(): number;
+};
+
 /** Calls the pipe. The answer is validated, and any failure inside it is thrown as a `SyncFault`. */
 export const cloudCalls =
-  (pipe: CloudPipe, timers: Timers, waitForQuiet: () => Promise<void>): CloudCall =>
+  (pipe: CloudPipe, { timers, waitForQuiet, accountChanges }: Surroundings): CloudCall =>
   async (name, request = {}) => {
+    const changesBefore = accountChanges();
     let answer: WireAnswer;
     try {
       const json = await new Promise<string>((resolve, reject) => {
@@ -29,6 +37,8 @@ export const cloudCalls =
     } catch {
       throw new SyncFault("unreachable");
     }
+    // If the account has changed and changed back, no later check could tell whose answer this is.
+    if (accountChanges() !== changesBefore) throw new SyncFault("unreachable");
     // To a fetch, an unknown item is an answer: that record is not there.
     const failures = answer.failures.filter(
       ({ code, id }) => !(name === "fetchRecords" && code === "unknownItem" && id),

@@ -17,6 +17,7 @@ export const connectSync = (
   timers: Timers,
   onStatus: (status: SyncStatus) => void,
 ) => {
+  let accountChanges = 0;
   let saveShown = Promise.resolve();
   // A save is many short trips to SQLite, and each would otherwise wait behind some of sync's work.
   const waitForQuiet = async () => {
@@ -25,7 +26,7 @@ export const connectSync = (
     await saveShown;
   };
   const store = new CloudKitStore(
-    cloudCalls(pipe, timers, waitForQuiet),
+    cloudCalls(pipe, { timers, waitForQuiet, accountChanges: () => accountChanges }),
     database.host.newId,
     waitForQuiet,
   );
@@ -39,7 +40,10 @@ export const connectSync = (
     saveShown = timers.yieldToScreen(SHOWING_A_SAVE_MS);
     schedule.request();
   });
-  const accountEvents = pipe.addListener("onAccountChanged", () => schedule.accountChanged());
+  const accountEvents = pipe.addListener("onAccountChanged", () => {
+    accountChanges++;
+    schedule.accountChanged();
+  });
   const disconnect = () => {
     stopWatchingSaves();
     accountEvents.remove();

@@ -1,3 +1,4 @@
+import { isRecordKind } from "@/domain/records";
 import { notePulledRewrites, type Rewrite } from "@/services/database/diary/aliases";
 import { deleteOrphanDoses } from "@/services/database/diary/orphans";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
@@ -12,7 +13,7 @@ import { adoptMatchingIds } from "./provisional";
 import { idsIn, type Pull, type Pulled } from "./pull";
 import { settleUnanswered } from "./receipts";
 import { keepLostEdit } from "./replacedEdits";
-import { updateSetAside } from "./setAside";
+import { UNFETCHED_IDS, updateSetAside } from "./setAside";
 import { raiseDoses, recallDoses } from "./survivingDoses";
 
 const VERSIONS_PER_STEP = 100;
@@ -61,12 +62,19 @@ const removeMissing = async (transaction: Transaction, pull: Pull) => {
   );
 };
 
+/** The tombstone of a record that its writer could not read names no kind, but the local row does. */
+const splitOffDoses = async (sql: Sql, versions: Pulled[]) => {
+  const kindless = versions.filter(({ kind }) => !isRecordKind(kind)).map(({ id }) => id);
+  const locals = kindless.length > 0 ? await rowsWithIds(sql, kindless) : null;
+  const isDose = ({ id, kind }: Pulled) => (locals?.get(id)?.kind ?? kind) === "dose";
+  return { doses: versions.filter(isDose), others: versions.filter((each) => !isDose(each)) };
+};
+
 /** Doses come last, because what becomes of them depends on their attacks. */
 const mergePull = async (transaction: Transaction, pull: Pull) => {
   await updateSetAside(transaction, pull);
   await adoptMatchingIds(transaction, pull.versions);
-  const others = pull.versions.filter(({ kind }) => kind !== "dose");
-  const doses = pull.versions.filter(({ kind }) => kind === "dose");
+  const { doses, others } = await splitOffDoses(transaction.sql, pull.versions);
   const rewrites: Rewrite[] = [];
   const { outlived, revived } = await mergeVersions(transaction, others, rewrites);
   const unreadIds = pull.unreadable.map(({ id }) => id);
@@ -103,13 +111,16 @@ export const applyPull = (
     transaction.rollBackIfUserWaits();
     if (touched.size > 0) await deleteOrphanDoses(transaction);
     if (importMark !== null) {
-      await sql.runAsync("UPDATE records SET import_mark = NULL WHERE import_mark <= ?", [
-        importMark,
-      ]);
+      // A record that could not be fetched may be a tombstone that its import has yet to meet.
+      await sql.runAsync(
+        `UPDATE records SET import_mark = NULL WHERE import_mark <= ? AND id NOT IN (${UNFETCHED_IDS})`,
+        [importMark],
+      );
     }
     transaction.rollBackIfUserWaits();
     await sql.runAsync("DELETE FROM inbox", []);
     await sql.runAsync("UPDATE binding SET token = ?, erased_at = NULL", [pull.token]);
     if (pull.marker) await noteMarker(transaction, pull.marker);
+    touched.add("queue");
     return needsMore;
   });

@@ -21,7 +21,7 @@ const erased = (local: Row | undefined, remote: Pulled | Unreadable, erasedAt: n
   }
   return {
     ...tombstoneOf(remote, Math.max(erasedAt, local?.updatedAt ?? 0)),
-    deletedWith: "data" in remote ? attackIdOf(remote) : null,
+    deletedWith: local ? local.deletedWith : attackIdOf({ data: null, ...remote }),
   };
 };
 

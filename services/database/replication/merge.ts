@@ -39,6 +39,12 @@ const mergeUnsent = (local: Row, remote: Pulled): Outcome => {
 export const mergeVersion = (local: Row | undefined, remote: Pulled, now: number): Outcome => {
   if (!local) return { row: adopt(local, remote) };
 
+  // iCloud knows the row by this id, so it can no longer take another.
+  if (local.isProvisional) {
+    const row = { ...local, isProvisional: false };
+    return { row, ...mergeVersion(row, remote, now) };
+  }
+
   // The user asked for this row by importing it, and could not have known of the deletion.
   if (local.importMark !== null && !remote.data) {
     const outranks = local.updatedAt > remote.updatedAt;

@@ -17,6 +17,13 @@ export type Push = Batch & { receipt: string; lastNonce: string | null; nonce: s
 
 export const idsOf = ({ versions, purge }: Batch) => [...versions.map(({ id }) => id), ...purge];
 
+/** Both dates are the server's, so no device's clock can purge early. */
+const DUE_TOMBSTONES = `records WHERE data IS NULL AND +queued = 0
+  AND server_date <= (SELECT marker_date FROM binding) - ${TOMBSTONE_LIFE_MS}`;
+
+const ANYTHING_TO_SEND = `SELECT EXISTS (SELECT 1 FROM records WHERE queued = 1)
+  OR EXISTS (SELECT 1 FROM ${DUE_TOMBSTONES})`;
+
 const HELD = `IN (SELECT value FROM json_each(?) UNION ALL ${UNFETCHED_IDS})`;
 
 /**
@@ -34,20 +41,18 @@ const readBatch = async (sql: Sql, size: number, refused: string[]): Promise<Bat
      ORDER BY kind = 'dose' LIMIT ?`,
     [held, held, size],
   );
-  // Both dates are the server's, so no device's clock can purge early.
   const purge = await selectObjects<{ id: string }>(
     sql,
     { id: "id" },
-    `records WHERE data IS NULL AND +queued = 0 AND id NOT ${IN_LIST}
-     AND server_date <= (SELECT marker_date FROM binding) - ? LIMIT ?`,
-    [held, TOMBSTONE_LIFE_MS, size - versions.length],
+    `${DUE_TOMBSTONES} AND id NOT ${IN_LIST} LIMIT ?`,
+    [held, size - versions.length],
   );
   return { versions, purge: purge.map(({ id }) => id) };
 };
 
 /** Null when there is nothing to send. Finding that out writes nothing. */
 export const beginPush = async (database: DiaryDatabase, size: number, refused: string[]) => {
-  if (idsOf(await database.read((sql) => readBatch(sql, 1, refused))).length === 0) return null;
+  if (!(await database.read((sql) => selectCount(sql, ANYTHING_TO_SEND)))) return null;
   const receipt = database.host.newId();
   return database.writeInBackground(async (transaction): Promise<Push | null> => {
     // After Delete all, nothing is sent until a pull has carried it out.

@@ -64,8 +64,13 @@ export const noteStored = async ({ sql, touched }: Transaction, receipt: string)
   touched.add("queue");
 };
 
-type Sent = Pick<Version, "id" | "data"> & { receipt: string };
-const SENT_FIELDS = { receipt: "receipt", id: "id", data: { json: "data" } };
+type Sent = Omit<Version, "kind"> & { receipt: string };
+const SENT_FIELDS = {
+  receipt: "receipt",
+  id: "id",
+  updatedAt: "updated_at",
+  data: { json: "data" },
+};
 
 /** Once a pull shows that the marker has moved, each unanswered push was stored or never will be. */
 export const settleUnanswered = async (
@@ -81,12 +86,17 @@ export const settleUnanswered = async (
   if (stored) return noteStored(transaction, stored.receipt);
 
   // The first release passes no receipts on. A version that comes back unchanged is known even so.
-  const pulledData = new Map(pulled.map(({ id, data }) => [id, data]));
-  const echoes = unanswered.filter(({ id, data }) => data && equal(data, pulledData.get(id)));
-  for (const { id, data } of echoes) {
-    await sql.runAsync("UPDATE records SET base = json_set(base, '$.data', json(?)) WHERE id = ?", [
-      JSON.stringify(data),
+  const pulledById = new Map(pulled.map((version) => [version.id, version]));
+  const echoes = unanswered.flatMap(({ id, updatedAt, data }) => {
+    const echo = pulledById.get(id);
+    // The first release noted no stamp of what it sent.
+    return data && equal(data, echo?.data) && [0, echo!.updatedAt].includes(updatedAt) ? echo! : [];
+  });
+  for (const { id, updatedAt, data } of echoes) {
+    await sql.runAsync("UPDATE records SET base = ? WHERE id = ? AND base ->> 'updatedAt' <= ?", [
+      JSON.stringify({ updatedAt, data }),
       id,
+      updatedAt,
     ]);
   }
   await sql.runAsync("DELETE FROM sent_versions", []);

@@ -1,0 +1,94 @@
+import { describe, expect, test } from "@jest/globals";
+
+import { HOUR_MS } from "@/domain/days";
+import { deleteAttack } from "@/services/database/diary/attackWrites";
+import {
+  DOSE,
+  backlogOf,
+  editApart,
+  editAttack,
+  editDose,
+  goOffline,
+  notesOn,
+  recordsOn,
+  sharedAttack,
+  sync,
+} from "@/testing/cloudKit/scenario";
+import { drain } from "@/testing/VirtualClock";
+
+const amountsOn = async (device) => (await device.diary()).doses.map(({ dose }) => dose).sort();
+
+const withTwoDoses = () =>
+  sharedAttack({ doses: ["1 mg", "2 mg"].map((dose) => ({ ...DOSE, dose, id: "" })) });
+
+const expectAmounts = async ({ phone, tablet }, amounts) => {
+  expect(await notesOn(phone)).toHaveLength(1);
+  expect(await amountsOn(phone)).toEqual(amounts);
+  expect(await recordsOn(tablet)).toEqual(await recordsOn(phone));
+  expect(await backlogOf(tablet)).toEqual({ waiting: 0, setAside: 0 });
+};
+
+describe.each(["phone", "tablet"])("the tablet deletes, and the %s syncs first", (first) => {
+  const deleteThen = async (edit) => {
+    const scene = await withTwoDoses();
+    const edits = {
+      tablet: (device) => deleteAttack(device.database, scene.id),
+      phone: (device) => edit(device, scene),
+    };
+    await editApart(scene, edits, first);
+    return scene;
+  };
+
+  test("a dose added an hour after the unseen delete keeps the attack and every dose", async () => {
+    const scene = await deleteThen(async (device, { id, clock, random }) => {
+      clock.leap(HOUR_MS);
+      const { doses } = await device.diary();
+      await editAttack(device, id, { doses: [...doses, { ...DOSE, id: random.uuid() }] });
+    });
+    await expectAmounts(scene, ["1 mg", "2 mg", DOSE.dose]);
+  });
+
+  test("so does a later relief", async () => {
+    const scene = await deleteThen((device, { id }) => editDose(device, id, { relief: 3 }));
+    await expectAmounts(scene, ["1 mg", "2 mg"]);
+  });
+
+  test("a later note brings the attack back with its doses", async () => {
+    const scene = await deleteThen((device, { id }) => editAttack(device, id, { notes: "later" }));
+    await expectAmounts(scene, ["1 mg", "2 mg"]);
+  });
+});
+
+test("the doses stay although their tombstones come a push after the attack's", async () => {
+  const scene = await withTwoDoses();
+  const { clock, cloud, phone, tablet, id } = scene;
+  goOffline(phone);
+  cloud.maxItems = 2;
+  let pushes = 0;
+  tablet.connection.mishap = (call) =>
+    call === "modifyRecords" && ++pushes === 2 ? { delayBefore: 2000 } : undefined;
+  clock.leap(1000);
+  await deleteAttack(tablet.database, id);
+  await clock.advance(1000);
+  await editAttack(phone, id, { notes: "later" });
+  // The phone meets the attack's tombstone, and loses the race to push.
+  phone.connection.once("modifyRecords", { delayBefore: 2000 });
+  await sync(phone);
+  await clock.advance(HOUR_MS);
+  await expectAmounts(scene, ["1 mg", "2 mg"]);
+});
+
+test("a dose that she removed by itself stays removed when its attack comes back", async () => {
+  const scene = await withTwoDoses();
+  const edits = {
+    tablet: async (device) => {
+      const doses = (await device.diary()).doses.filter(({ dose }) => dose === "2 mg");
+      await editAttack(device, scene.id, { doses });
+      await deleteAttack(device.database, scene.id);
+      await drain();
+    },
+    phone: (device) => editAttack(device, scene.id, { notes: "later" }),
+  };
+  await editApart(scene, edits, "phone");
+  await expectAmounts(scene, ["2 mg"]);
+});
