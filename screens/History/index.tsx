@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { MonthBar } from "@/components/diary/MonthBar";
 import { Page } from "@/components/ui/Page";
-import { dayOf, includesDay, monthOf, rangeOfMonths, type Day } from "@/domain/days";
+import { dayOf, includesDay, monthOf, rangeOfMonths } from "@/domain/days";
 import { attacksTouching } from "@/domain/statistics";
 import { useMonthOfAttacks } from "@/hooks/diary/calendar";
 import { useChosenMonth } from "@/hooks/useChosenMonth";
@@ -32,7 +32,12 @@ export const History = ({ route }: Props) => {
   const visit = route.params;
   const askedDay = dayAskedFor(visit);
   const { month, step } = useChosenMonth(visit, monthOf(askedDay ?? today));
-  const [tap, setTap] = useState<{ day: Day; visit: typeof visit }>();
+  const [wantedDay, setWantedDay] = useState(askedDay);
+  const [lastVisit, setLastVisit] = useState(visit);
+  if (lastVisit !== visit) {
+    setLastVisit(visit);
+    setWantedDay(askedDay);
+  }
   const shown = useMonthOfAttacks(month);
 
   const swipe = Gesture.Pan()
@@ -46,8 +51,8 @@ export const History = ({ route }: Props) => {
   // The month turns with its attacks, so a grid never shows another month's dots.
   const shownMonth = shown?.month ?? month;
   const range = rangeOfMonths(shownMonth);
-  const wantedDay = tap && tap.visit === visit ? tap.day : (askedDay ?? today);
-  const chosenDay = [wantedDay, today].find((day) => includesDay(range, day)) ?? range.from;
+  const chosenDay =
+    [wantedDay ?? today, today].find((day) => includesDay(range, day)) ?? range.from;
 
   return (
     <Page
@@ -60,7 +65,7 @@ export const History = ({ route }: Props) => {
                 month={range}
                 attacks={shown.attacks}
                 chosenDay={chosenDay}
-                onChoose={(day) => setTap({ day, visit })}
+                onChoose={setWantedDay}
               />
             )}
             <Legend />

@@ -65,7 +65,7 @@ export const CycleCard = ({ today, typical }: Props) => {
 };
 
 const useStyles = themedStyles((colors) => ({
-  card: { padding: 12, gap: 12, borderRadius: 16, backgroundColor: colors.card },
+  card: { padding: 12, gap: 8, borderRadius: 16, backgroundColor: colors.card },
   head: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1, gap: 2 },
 }));
