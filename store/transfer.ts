@@ -15,7 +15,7 @@ export const useTransfer = create<TransferState>(() => ({ running: null, outcome
 export const setOutcome = (outcome: Outcome | null) => useTransfer.setState({ outcome });
 
 /** Each new figure draws the card again, which takes time from the work itself. */
-const PERCENT_STEP = 5;
+const PERCENT_STEP = 10;
 
 export const withProgress = async <Result>(
   job: "import" | "export",

@@ -1,4 +1,5 @@
 import { dateOf, dayOf, laterOf, type Day, type Timestamp } from "@/domain/days";
+import { DOSE_TOO_FAR, isNearAttack } from "@/domain/doses";
 import { entryProblems } from "@/domain/problems";
 import {
   RECORD_KINDS,
@@ -16,9 +17,9 @@ import { yieldToScreen } from "@/utils/yieldToScreen";
 import { AttackLinks } from "./AttackLinks";
 import { BadCell } from "./BadCell";
 import { dateReaderFor, instantFrom, timestampFrom, type DateReader } from "./dates";
-import type { Column } from "./format";
+import { plainDigits, type Column } from "./format";
 import { checkPeriodEnd, joinBleedingDays } from "./periodRows";
-import type { Table, TableRow } from "./readTables";
+import type { Cells, Table, TableRow } from "./readTables";
 import { RecordFinder, aliasFor, type Draft } from "./RecordFinder";
 import { ROW_READERS } from "./rowReaders";
 import { numberIn, uuidIn } from "./sheetIds";
@@ -40,6 +41,9 @@ type FileInHand<Kind extends RecordKind> = FilePlan & {
 };
 
 const ROWS_PER_STEP = 500;
+
+const isDateAlone = (cell?: string) => !!cell && !plainDigits(cell).includes(":");
+const hasDateAlone = ({ startAt, endAt }: Cells) => isDateAlone(startAt) || isDateAlone(endAt);
 
 /** Checks each row and finds the record that it stands for. It writes nothing. */
 export class ImportPlanner {
@@ -175,6 +179,30 @@ export class ImportPlanner {
     return numbered && !this.claims.has(numbered) ? numbered : this.newId();
   }
 
+  /** The checks that a form would make. `isOwn` marks a row with a UUID, such as an export's. */
+  private checkEntry<Kind extends RecordKind>(
+    { kind, finder }: FileInHand<Kind>,
+    cells: Cells,
+    id: string,
+    fields: FieldsOf[Kind],
+    isOwn: boolean,
+  ) {
+    // An export must come back whole, also with what the app would no longer accept.
+    const entered = kind === "tag" && isOwn ? {} : fields;
+    const now = hasDateAlone(cells) ? this.noonOrLater : this.now;
+    const [problem] = Object.entries(entryProblems(kind, fields, now, entered));
+    if (problem) {
+      const [field, message] = problem;
+      throw new BadCell(field, cells[field as Column] ?? "as it is in the app", message);
+    }
+    if (isOwn) return;
+    if ("endDate" in fields && cells.endDate) checkPeriodEnd(fields, this.periodStarts, this.today);
+    if ("takenAt" in fields && !finder.live.has(id)) {
+      const isNear = isNearAttack(fields.takenAt, this.attacks.fieldsOf(fields.attackId), this.now);
+      if (!isNear) throw new BadCell("takenAt", cells.takenAt, DOSE_TOO_FAR);
+    }
+  }
+
   /** `draft` is given for a row without a UUID. */
   private accept<Kind extends RecordKind>(
     file: FileInHand<Kind>,
@@ -184,26 +212,15 @@ export class ImportPlanner {
     draft?: Draft<Kind>,
   ) {
     const { kind, readDate } = file;
-    const isUntimed = (["startAt", "endAt"] as const).some(
-      (column) => cells[column] && !readDate(column, cells[column]).time,
-    );
-    // An export must come back whole, also with a name that the app would no longer accept.
-    const entered = kind === "tag" && !draft ? {} : fields;
-    const [problem] = Object.entries(
-      entryProblems(kind, fields, isUntimed ? this.noonOrLater : this.now, entered),
-    );
-    if (problem) {
-      const [field, message] = problem;
-      throw new BadCell(field, cells[field as Column] ?? "as it is in the app", message);
-    }
-    if (draft && cells.endDate && "endDate" in fields) {
-      checkPeriodEnd(fields, this.periodStarts, this.today);
-    }
+    const isUntimed = hasDateAlone(cells);
+    this.checkEntry(file, cells, id, fields, !draft);
     const claim = this.claims.get(id);
     if (claim) {
       const where = `row ${claim.row}${claim.file === file.name ? "" : ` of ${claim.file}`}`;
-      const remedy = isUntimed ? "For two attacks on one day, give their times." : "";
-      throw new BadCell("it repeats", where, remedy || "Only one of them is imported.");
+      const remedy = isUntimed
+        ? "For two attacks on one day, give their times."
+        : "Only one of them is imported.";
+      throw new BadCell("it repeats", where, remedy);
     }
     if ((this.kindOf.get(id) ?? kind) !== kind) {
       throw new BadCell("id", cells.id, "A record of another kind has this id.");

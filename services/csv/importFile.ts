@@ -55,7 +55,10 @@ export const importFile = async (
   const plans = await planner.plan(tables);
   const rows = plans.flatMap((plan) => plan.rows);
 
-  const standings = await database.read((sql) => readStandings(sql, rows, now()));
+  // In an empty diary only a starter tag can be there already, and nothing is asked.
+  const isEmpty = await database.read(isDiaryEmpty);
+  const compared = isEmpty ? rows.filter(({ kind }) => kind === "tag") : rows;
+  const standings = await database.read((sql) => readStandings(sql, compared, now()));
   const standingOf = ({ id, data }: Imported) =>
     // A dose shares the fate of a deleted attack, even one that the diary never had.
     standings.get(data.attackId as string) === "deleted" ? "deleted" : standings.get(id);
@@ -64,7 +67,7 @@ export const importFile = async (
   const overtaken = { older: countKinds(older), deleted: countKinds(deleted) };
 
   let choice: Overtaken | null = "keep";
-  if (await database.read(isDiaryEmpty)) choice = "refill";
+  if (isEmpty) choice = "refill";
   else if (older.length + deleted.length > 0) choice = await askAboutOvertaken(overtaken);
   if (choice === null) return null;
   const kept = new Set<Imported>(choice === "keep" ? [...older, ...deleted] : []);

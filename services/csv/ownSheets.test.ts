@@ -108,6 +108,15 @@ describe("numbered rows", () => {
     expect(summary.skipped).toMatchObject([{ row: 4, cause: expect.stringMatching(/No attack/) }]);
   });
 
+  test("a dose that lies days from its attack is skipped, as the form would refuse it", async () => {
+    const { device } = await imported(THIS_YEAR);
+    const { skipped } = await load(
+      device,
+      "attackId,medication,takenAt\n1,Aspirin,2026-02-25 06:00",
+    );
+    expect(skipped).toMatchObject([{ cause: expect.stringContaining("within a day") }]);
+  });
+
   test("a time that was corrected in the sheet updates its attack", async () => {
     const { device, attacks } = await imported(THIS_YEAR);
     await load(device, THIS_YEAR.replace("05:00", "05:30"));

@@ -100,7 +100,6 @@ const diaries = fc.tuple(tags, fc.integer(), instant).chain(([unstored, seed, up
 
 const recordsIn = ({ tags, attacks, doses, periods }) =>
   [...tags, ...attacks, ...doses, ...periods].sort((a, b) => (a.id < b.id ? -1 : 1));
-const unstamped = (diary) => recordsIn(diary).map((record) => ({ ...record, updatedAt: 0 }));
 
 const expectRoundTrip = async (diary) => {
   const device = await install();
@@ -113,8 +112,7 @@ const expectRoundTrip = async (diary) => {
 
   await deleteAll(device.database, "device");
   expect((await load(device, zip)).skipped).toEqual([]);
-  // Over its tombstone a row is a new edit, so here the stamps move on.
-  expect(unstamped(await device.diary())).toEqual(unstamped(before));
+  expect(recordsIn(await device.diary())).toEqual(recordsIn(before));
 };
 
 test("an export returns every record exactly, on a new install and after Delete all", () =>

@@ -38,7 +38,7 @@ export type Overtaken = "replace" | "keep" | "refill";
 /** How a row stands to the diary. It has been overtaken if it is "older" or "deleted". */
 export type Standing = "new" | "same" | "update" | "older" | "deleted";
 
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 1000;
 
 /**
  * A row with no stamp is stored with stamp 1, and each import that changes it adds 1. So it stays
