@@ -55,8 +55,12 @@ export class TagResolver {
     return id ? this.inApp.byId.get(id) : undefined;
   }
 
-  idFor(column: string, kind: TagKind, name: string) {
-    return this.find(kind, name) ?? this.make(column, { kind, name, archived: false });
+  /** `held` are the record's own tags. One that had the name is meant, even if another has it now. */
+  idFor(column: string, kind: TagKind, name: string, held: readonly string[] = []) {
+    const id = this.find(kind, name) ?? this.make(column, { kind, name, archived: false });
+    if (held.length === 0 || held.includes(id)) return id;
+    const former = this.formerlyNamed(kind, name);
+    return former?.ids.some((each) => held.includes(each)) ? former.id : id;
   }
 
   /** `current` where the list names the same tags, so that importing an export changes nothing. */
@@ -64,7 +68,7 @@ export class TagResolver {
     const names = namesIn(list, LIST_SEPARATOR).flatMap((text) =>
       this.find(kind, text) ? text : namesIn(text, ","),
     );
-    const ids = [...new Set(names.map((name) => this.idFor(column, kind, name)))];
+    const ids = [...new Set(names.map((name) => this.idFor(column, kind, name, current)))];
     if (!current) return ids;
     const tags = tagsWithIds(current, this.list);
     const isSame = tags.length === ids.length && tags.every(({ id }) => ids.includes(id));

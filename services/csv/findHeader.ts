@@ -21,10 +21,10 @@ const SEARCHED_CHARACTERS = 16_000;
 const SEARCHED_ROWS = 30;
 const LISTED_TITLES = 12;
 
-const STARTS = ["start date", "start", "started", "date", "day"];
-const ENDS = ["end date", "end", "ended"];
+const STARTS = ["startdate", "start", "started", "date", "day"];
+const ENDS = ["enddate", "end", "ended"];
 
-/** Where a sheet has several names for one column, ours is read, and after it the first of these. */
+/** In `plain` spelling. Of several names for one column, ours is read, or else the first here. */
 const EVERYDAY_NAMES: Partial<Record<Column, string[]>> = {
   startAt: STARTS,
   startDate: STARTS,
@@ -51,8 +51,8 @@ const plain = (title: string) =>
 const positionsFor = (kind: RecordKind, names: string[]) => {
   const positions = new Map<Column, number>();
   for (const column of CSV_FILES[kind].columns) {
-    const position = [column, ...(EVERYDAY_NAMES[column] ?? [])]
-      .map((name) => names.indexOf(plain(name)))
+    const position = [column.toLowerCase(), ...(EVERYDAY_NAMES[column] ?? [])]
+      .map((name) => names.indexOf(name))
       .find((index) => index >= 0);
     if (position !== undefined) positions.set(column, position);
   }

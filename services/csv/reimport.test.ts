@@ -5,7 +5,7 @@ import { DAY_MS } from "@/domain/days";
 import { inTimeZone } from "@/domain/examples.test.support";
 import { deleteAttack } from "@/services/database/diary/attackWrites";
 import { deleteAll } from "@/services/database/diary/deleteAll";
-import { renameTag } from "@/services/database/diary/tagWrites";
+import { addTag, renameTag } from "@/services/database/diary/tagWrites";
 import { purgeIfNeverSynced } from "@/services/database/replication/outbox";
 import { readReplacedEdits } from "@/services/database/replication/replacedEdits";
 import {
@@ -86,6 +86,16 @@ describe("on one device", () => {
     expect(describeSummary(summary).lines).toContain(
       "“Heat” was read as “hot weather”, its name in the app.",
     );
+  });
+
+  test("an attack keeps its renamed tag after the old name has gone to a new one", async () => {
+    const { device } = await imported(SHEET);
+    const heat = (await tagsOn(device)).find(({ name }) => name === "heat");
+    await renameTag(device.database, heat, "hot weather");
+    await addTag(device.database, "trigger", "heat");
+    const before = await recordsOn(device);
+    await load(device, SHEET);
+    expect(await recordsOn(device)).toEqual(before);
   });
 
   test("a row that is left out brings neither its new tag nor its new dose", async () => {

@@ -91,7 +91,9 @@ export const ROW_READERS: { [Kind in RecordKind]: RowReader<FieldsOf[Kind]> } = 
     const isSame = current && medicationName(current.medicationId, tags.list) === name;
     return {
       attackId: attacks.idFor(cells.attackId ?? "", takenAt),
-      medicationId: isSame ? current.medicationId : tags.idFor("medication", "medication", name),
+      medicationId: isSame
+        ? current.medicationId
+        : tags.idFor("medication", "medication", name, current && [current.medicationId]),
       dose: cells.dose ?? current?.dose ?? "",
       takenAt,
       relief: optional(cells.relief, current?.relief, numberFrom),

@@ -21,6 +21,9 @@ const tooLarge = () =>
   new Refusal("This file holds more than 50 MB. Split it, and import the parts one by one.");
 const damaged = () => new Refusal("This zip is damaged or has a password. Export or zip it again.");
 
+const unreadable = (name: string) =>
+  new Refusal(`${name} could not be read. Copy it to this device, then try again.`);
+
 const decode = (name: string, bytes: Uint8Array): TextFile => {
   const notText = () => new Refusal(`${name} is not UTF-8 text. ${SAVE_AS_CSV}`);
   // No header holds a null, but UTF-16 without its mark does, and would pass for UTF-8.
@@ -78,7 +81,7 @@ const ZIP_SIGNATURE = [0x50, 0x4b];
 /** The text of a single CSV file, or of each one in a zip. */
 export const unpack = async (file: PickedFile): Promise<TextFile[]> => {
   if (file.size > MAX_BYTES) throw tooLarge();
-  const bytes = await file.bytes();
+  const bytes = await file.bytes().catch(() => Promise.reject(unreadable(file.name)));
   const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte) && bytes[2]! < 0x20;
   return isZip ? unzip(bytes) : [decode(file.name, bytes)];
 };
