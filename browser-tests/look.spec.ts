@@ -110,6 +110,9 @@ for (const { name, width, colorScheme, isCalm } of LOOKS) {
       await app.open(path);
       await inspect(landmark);
     }
+    await app.open("/periods");
+    await app.id("period").first().click();
+    await inspect(app.id("save-period-changes"));
   });
 }
 

@@ -13,8 +13,8 @@ import { useNow } from "@/store/clock";
 import type { TabRoutes } from "@/types/routes";
 
 import { Calendar } from "./components/Calendar";
+import { CalendarLegend } from "./components/CalendarLegend";
 import { DayList } from "./components/DayList";
-import { Legend } from "./components/Legend";
 
 const SWIPE_DISTANCE = 48;
 
@@ -68,7 +68,7 @@ export const History = ({ route }: Props) => {
                 onChoose={setWantedDay}
               />
             )}
-            <Legend />
+            <CalendarLegend />
           </View>
         </GestureDetector>
       }

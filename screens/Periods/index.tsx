@@ -19,10 +19,15 @@ export const Periods = () => {
   const periods = usePeriods();
   // The rows are drawn just after the rest, so that no tap waits for them.
   const latestFirst = [...useDeferredValue(periods, [])].reverse();
-  const { form, problems, failure, hasChanges, saved, save } = usePeriodForm(null);
+  const { form, problems, failure, hasChanges, saved, saveCount, save } = usePeriodForm(null);
 
   const otherDates = (
-    <PeriodDates form={form} problems={problems} heading={<FormHeading saved={saved} />}>
+    <PeriodDates
+      saveCount={saveCount}
+      form={form}
+      problems={problems}
+      heading={<FormHeading saved={saved} />}
+    >
       <Problem message={failure} />
       <Button
         label="Save period"

@@ -23,7 +23,7 @@ const fieldsOf = ({ startDate, endDate }: Values) => ({ startDate: startDate ?? 
 /** With no `span` the form adds periods, and stays ready for the next. */
 export const usePeriodForm = (span: PeriodSpan | null) => {
   const action = useAction();
-  const [saved, setSaved] = useState<PeriodDays>();
+  const [saves, setSaves] = useState<PeriodDays[]>([]);
   const start = span?.start;
   // A mistyped end is shown as it was typed, not as it is cut on reading.
   const end = span?.uncutEnd ?? span?.end ?? null;
@@ -51,7 +51,7 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
       const onSaved = (period: PeriodDays) => {
         if (span) return leave();
         formApi.reset();
-        setSaved(period);
+        setSaves((earlier) => [...earlier, period]);
       };
       await savePeriodOrAsk({ fields: fieldsOf(value), edited: span, changes }, { onSaved });
     },
@@ -77,7 +77,8 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
     leave,
     hasChanges,
     /** What was last saved, until she begins the next entry. */
-    saved: hasChanges ? undefined : saved,
+    saved: hasChanges ? undefined : saves.at(-1),
+    saveCount: saves.length,
     problems: useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? {},
     failure: action.problem,
     save: () => action.run(() => form.handleSubmit()),

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 
 import { SeverityDot } from "@/components/diary/SeverityDot";
+import { Legend } from "@/components/ui/Legend";
 import { SEVERITY_BANDS, bandOf } from "@/domain/attacks";
 import { PHASE_NAMES } from "@/domain/phaseWording";
 import { themedStyles } from "@/theme/look";
 
 import { PERIOD_TINT } from "./CycleRows";
-import { Legend } from "./Legend";
 
 export const CycleLegend = () => {
   const styles = useStyles();

@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { Legend } from "@/components/ui/Legend";
 import type { Month } from "@/domain/days";
 import type { Statistics } from "@/domain/statistics";
 import { BEFORE_FIRST_ATTACK, FIGURE_NAMES, counted, describeMonth } from "@/domain/wording";
 import { useLook } from "@/theme/look";
 
 import { Bars } from "./Bars";
-import { Legend } from "./Legend";
 
 type TrendMonth = { month: Month; statistics: Statistics | null; isUnfinished: boolean };
 type Props = { months: TrendMonth[] };

@@ -7,14 +7,22 @@ import { currentTime } from "@/store/clock";
 
 import type { PeriodFormApi } from "../usePeriodForm";
 
-type Props = { form: PeriodFormApi; problems: Problems; heading?: ReactNode; children?: ReactNode };
+type Props = {
+  /** Each save starts the fields afresh, which folds away an open picker. */
+  saveCount?: number;
+  form: PeriodFormApi;
+  problems: Problems;
+  heading?: ReactNode;
+  children?: ReactNode;
+};
 
-export const PeriodDates = ({ form, problems, heading, children }: Props) => (
+export const PeriodDates = ({ saveCount, form, problems, heading, children }: Props) => (
   <Card>
     {heading}
     <form.Field name="startDate">
       {(field) => (
         <MomentField
+          key={saveCount}
           dateOnly
           label="First day"
           value={field.state.value}
@@ -26,6 +34,7 @@ export const PeriodDates = ({ form, problems, heading, children }: Props) => (
     <form.Field name="endDate">
       {(field) => (
         <MomentField
+          key={saveCount}
           dateOnly
           label="Last day"
           value={field.state.value}

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "./AppText";
 
-type Props = { entries: { label: string; mark: ReactNode }[] };
+type Props = { entries: { label: string; mark: ReactNode }[]; style?: StyleProp<ViewStyle> };
 
-export const Legend = ({ entries }: Props) => (
-  <View style={styles.legend} aria-hidden>
+export const Legend = ({ entries, style }: Props) => (
+  <View style={[styles.legend, style]} aria-hidden>
     {entries.map(({ label, mark }) => (
       <View key={label} style={styles.entry}>
         {mark}
