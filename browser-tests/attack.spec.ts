@@ -310,3 +310,12 @@ test("in Calm Mode, Finish appears exactly where Save was, and stays there", asy
   });
   expect(tops).toEqual([Math.round(y)]);
 });
+
+test("on a small phone, the whole ongoing card is in sight", async ({ newApp }) => {
+  const app = await newApp({ viewport: { width: 375, height: 647 } });
+  await app.start(today("14:00"));
+  await importUsual(app);
+  await app.quickLog(7);
+  await expect(app.id("end-attack")).toBeVisible();
+  await expect(app.id("ongoing-card")).toBeInViewport({ ratio: 1 });
+});

@@ -43,7 +43,7 @@ export const DateInput = ({ label, withTime, value, before, after, onChange }: D
           flex: 1,
           minWidth: 0,
           minHeight: TARGET_SIZE,
-          padding: "8px 2px 8px 10px",
+          padding: after ? "8px 2px 8px 10px" : "8px 10px",
           border: `1px solid ${colors.line}`,
           borderRadius: 12,
           background: colors.page,

@@ -65,6 +65,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.line,
   },
-  half: { flexBasis: "40%" },
+  half: { minWidth: "40%", paddingHorizontal: 6 },
   chosen: { backgroundColor: colors.action, borderColor: colors.accent },
 }));

@@ -8,6 +8,7 @@ import type { Sql } from "@/services/database/sql";
 import { useNow } from "@/store/clock";
 import { useDiary } from "@/store/diary";
 
+import { useOpenDoses } from "./doses";
 import { onDiary } from "./onDiary";
 import { useDiaryQuery } from "./useDiaryQuery";
 
@@ -20,6 +21,13 @@ export const useOpenAttacks = () =>
     useDiary(({ openAttacks }) => openAttacks),
     useNow(),
   );
+
+/** A recent attack with no end is in memory already, so its form need not wait for a query. */
+export const useOpenAttackDraft = (id: string) => {
+  const attack = useDiary(({ openAttacks }) => openAttacks.find((each) => each.id === id));
+  const doses = useOpenDoses(id);
+  return attack && draftOf(attack, doses);
+};
 
 /** An attack with its doses. Undefined while it is being read, and null if there is none. */
 export const useAttack = (id: string) =>

@@ -8,7 +8,7 @@ import { Page } from "@/components/ui/Page";
 import { BackBar } from "@/components/ui/TitleBar";
 import { draftOf } from "@/domain/attackDraft";
 import { FIRST_SEVERITY, blankAttack } from "@/domain/attacks";
-import { useAttack } from "@/hooks/diary/attacks";
+import { useAttack, useOpenAttackDraft } from "@/hooks/diary/attacks";
 import { currentTime } from "@/store/clock";
 import type { StackRoutes } from "@/types/routes";
 
@@ -18,18 +18,20 @@ type Props = NativeStackScreenProps<StackRoutes, "Attack">;
 
 const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
   const stored = useAttack(id);
+  const inMemory = useOpenAttackDraft(id);
   // Once shown, the form stays even if another device deletes the attack, with all that was typed.
-  const [first, setFirst] = useState(stored);
+  const [first, setFirst] = useState(inMemory);
   if (stored && !first) setFirst(stored);
 
-  if (first) return <AttackForm id={id} initial={first} stored={stored ?? null} />;
+  if (first)
+    return <AttackForm id={id} initial={first} stored={stored === undefined ? first : stored} />;
+  // Drawing an empty page would only keep the attack waiting.
+  if (stored === undefined) return null;
   return (
     <Page header={<BackBar title="Attack" />}>
-      {stored === null && (
-        <EmptyState icon={NoticeIcon} title="This attack has been deleted">
-          <Button label="Go back" kind="soft" onPress={onLeave} />
-        </EmptyState>
-      )}
+      <EmptyState icon={NoticeIcon} title="This attack has been deleted">
+        <Button label="Go back" kind="soft" onPress={onLeave} />
+      </EmptyState>
     </Page>
   );
 };

@@ -56,7 +56,9 @@ export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
   const [companion] = useState(() =>
     createStore<Companion>(() => ({ base: initial, length: null, moves: {}, isDone: false })),
   );
-  const { base, length, moves, tried } = useZustand(companion);
+  const base = useZustand(companion, (state) => state.base);
+  const length = useZustand(companion, (state) => state.length);
+  const moves = useZustand(companion, (state) => state.moves);
 
   const write = async (draft: AttackDraft, first?: Ending) => {
     if (id) await updateAttack(id, companion.getState().base, draft, first);
@@ -100,7 +102,6 @@ export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
   });
 
   const isEdited = useStore(form.store, ({ values }) => hasEdits(base, values));
-  const isAsTried = useStore(form.store, ({ values }) => values === tried);
   const leave = useLeaveGuard(isEdited || isHandedOver);
 
   useEffect(() => {
@@ -122,14 +123,22 @@ export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
     form.setFieldValue("endAt", times.endAt);
   };
 
+  const problems = useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? NO_PROBLEMS;
+  const refusedSaves = useStore(form.store, (state) =>
+    state.errorMap.onChange ? state.submissionAttempts : 0,
+  );
+  const failure = useStore(form.store, ({ values }) =>
+    values === companion.getState().tried ? action.problem : undefined,
+  );
+
   return {
     form,
     base,
     length,
     moves,
-    problems: useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? NO_PROBLEMS,
-    saveAttempts: useStore(form.store, ({ submissionAttempts }) => submissionAttempts),
-    failure: isAsTried ? action.problem : undefined,
+    problems,
+    refusedSaves,
+    failure,
     setTimes,
     leave,
     save: () => action.run(() => form.handleSubmit({ isEnding: false })),

@@ -20,7 +20,7 @@ import { InsightsCard } from "./components/InsightsCard";
 import { LastWeek } from "./components/LastWeek";
 import { LogButton } from "./components/LogButton";
 import { MonthCard } from "./components/MonthCard";
-import { OngoingCard, useHasRoomAtFoot } from "./components/OngoingCard";
+import { OngoingCard, useIsCardInPage } from "./components/OngoingCard";
 import { UnendedAttacks } from "./components/UnendedAttacks";
 
 export const Today = () => {
@@ -28,12 +28,19 @@ export const Today = () => {
   const today = useToday();
   const { textScale, isCalm } = useLook();
   const typical = useTypicalLengths();
-  const hasRoomAtFoot = useHasRoomAtFoot();
+  const isCardInPage = useIsCardInPage();
 
   const week = { from: today - 6, to: today };
   const month = rangeOfMonths(monthOf(today));
   // One query serves the week and the month, since launch waits for it.
   const attacks = useAttacksNear({ from: Math.min(week.from, month.from), to: month.to })?.attacks;
+
+  const attackControls = (
+    <>
+      <OngoingCard />
+      <LogButton />
+    </>
+  );
 
   return (
     <Page
@@ -46,14 +53,9 @@ export const Today = () => {
         />
       }
       lead={!isCalm && <LastWeek week={week} attacks={attacks} />}
-      footer={
-        <>
-          {hasRoomAtFoot && <OngoingCard />}
-          <LogButton />
-        </>
-      }
+      footer={!isCardInPage && attackControls}
     >
-      {!hasRoomAtFoot && <OngoingCard />}
+      {isCardInPage && attackControls}
       <UnendedAttacks />
       <DamagedDiaryCard />
       <SyncQuestionCard />

@@ -16,7 +16,6 @@ import { BackBar } from "@/components/ui/TitleBar";
 import { MAX_NOTES_LENGTH } from "@/domain/limits";
 import { useOpenAttacks, deleteAttack } from "@/hooks/diary/attacks";
 import { showDialog } from "@/store/dialog";
-import { isEmpty } from "@/utils/fields";
 
 import { useAttackForm, type AttackSource } from "../useAttackForm";
 import { Doses } from "./Doses";
@@ -32,9 +31,9 @@ export const AttackForm = (source: AttackSource) => {
   const { id, initial, stored } = source;
   const page = useRef<PageHandle>(null);
   const editor = useAttackForm(source, () => page.current?.scrollToTop());
-  const { form, base, length, moves, problems, saveAttempts, failure } = editor;
+  const { form, base, length, moves, problems, refusedSaves, failure } = editor;
   const { setTimes, save, end, leave } = editor;
-  const wasSubmitted = saveAttempts > 0;
+  const wasRefused = refusedSaves > 0;
   const isOngoing = useOpenAttacks().ongoing?.id === id;
   const hasEnd = useStore(form.store, ({ values }) => values.endAt !== null);
 
@@ -56,10 +55,7 @@ export const AttackForm = (source: AttackSource) => {
   const footer = (
     <>
       <Problem
-        message={
-          failure ??
-          (wasSubmitted && !isEmpty(problems) ? "Correct the marked field to save." : undefined)
-        }
+        message={failure ?? (wasRefused ? "Correct the marked field to save." : undefined)}
       />
       <View style={styles.actions}>
         {isOngoing && !hasEnd && (
@@ -89,7 +85,7 @@ export const AttackForm = (source: AttackSource) => {
     <Doses
       form={form}
       storedDoses={base.doses}
-      problems={wasSubmitted ? problems : {}}
+      problems={wasRefused ? problems : {}}
       awaitsLength={!id && length !== "noEnd"}
     />
   );
@@ -97,7 +93,7 @@ export const AttackForm = (source: AttackSource) => {
   return (
     <Page
       ref={page}
-      saveAttempts={saveAttempts}
+      saveAttempts={refusedSaves}
       header={<BackBar title={id ? "Attack" : "Add attack"} />}
       footer={footer}
     >
@@ -116,7 +112,7 @@ export const AttackForm = (source: AttackSource) => {
         isNew={!id}
         isOngoing={isOngoing}
         storedEnd={base.endAt}
-        wasSubmitted={wasSubmitted}
+        wasRefused={wasRefused}
       />
       {/* A stored attack has its severity, and is mostly opened for its doses and their relief. */}
       {id ? doses : severity}

@@ -113,7 +113,7 @@ export const DoseEntry = ({ attackDay, isStored, ...fields }: Props) => {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", marginTop: -8 },
-  opener: { flexGrow: 1, flexBasis: 200, flexDirection: "row", alignItems: "center", gap: 8 },
+  opener: { flexGrow: 1, flexBasis: 160, flexDirection: "row", alignItems: "center", gap: 8 },
   words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
   shrink: { flexShrink: 1 },
   fields: { gap: 12, paddingVertical: 12 },

@@ -27,7 +27,7 @@ type Props = Pick<AttackEditor, "form" | "length" | "moves" | "problems" | "setT
   isNew: boolean;
   isOngoing: boolean;
   storedEnd: Timestamp | null;
-  wasSubmitted: boolean;
+  wasRefused: boolean;
 };
 
 const hoursBetween = (from: Timestamp, to: Timestamp) =>
@@ -91,7 +91,7 @@ export const Times = (props: Props) => {
         <HowLong
           answer={length}
           offersNoEnd={isNew}
-          problem={props.wasSubmitted ? problems.length : undefined}
+          problem={props.wasRefused ? problems.length : undefined}
           timesFor={timesFor}
           onAnswer={(answer) => setTimes(timesFor(answer), answer)}
         />

@@ -19,16 +19,22 @@ import { feelSaved, feelStep } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import { useNow } from "@/store/clock";
+import { useQuickLog } from "@/store/quickLog";
 import { LARGE_TEXT_SCALE, themedStyles, useLook } from "@/theme/look";
 
 /** The least height that leaves some of the page in sight above the card. */
 const ROOM_AT_FOOT = 720;
 
-/** The card stays at the foot, in thumb reach. Without room for that, it scrolls with the page. */
-export const useHasRoomAtFoot = () => {
+/**
+ * The card stays at the foot, in thumb reach. Without room for that it scrolls with the page, and
+ * so does "Log migraine", which would otherwise hide End.
+ */
+export const useIsCardInPage = () => {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  return useLook().textScale < LARGE_TEXT_SCALE && height - top - bottom >= ROOM_AT_FOOT;
+  const { textScale } = useLook();
+  const { ongoing } = useOpenAttacks();
+  return !!ongoing && (textScale >= LARGE_TEXT_SCALE || height - top - bottom < ROOM_AT_FOOT);
 };
 
 const Controls = ({ attack }: { attack: Attack }) => {
@@ -37,6 +43,8 @@ const Controls = ({ attack }: { attack: Attack }) => {
   const { navigate } = useNavigation();
   const { uses24Hours } = useDeviceCalendar();
   const now = useNow();
+  // The sheet has its own chips. Drawing these unseen as well would slow each of its taps.
+  const isUnderSheet = useQuickLog(({ isOpen }) => isOpen);
   const { attempt, problem } = useAction();
 
   const step = (by: number) => {
@@ -88,9 +96,11 @@ const Controls = ({ attack }: { attack: Attack }) => {
           />
         </View>
         <Problem message={problem} />
-        <QuickDoses attackId={id}>
-          <Button label="End" spokenLabel="End attack" testID="end-attack" onPress={end} />
-        </QuickDoses>
+        {!isUnderSheet && (
+          <QuickDoses attackId={id}>
+            <Button label="End" spokenLabel="End attack" testID="end-attack" onPress={end} />
+          </QuickDoses>
+        )}
       </View>
     </View>
   );

@@ -8,7 +8,12 @@ import { Device, makeWorld } from "@/testing/Device";
 
 import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attackWrites";
 import { deleteDose, takeDose } from "./doseWrites";
-import { readAttackWithDoses, readDosePairs, readOpenAttacksWithDoses } from "./queries";
+import {
+  readAttackWithDoses,
+  readDosePairs,
+  readOpenAttacks,
+  readOpenAttacksWithDoses,
+} from "./queries";
 
 const PILL = { medicationId: "pill", dose: "50 mg" };
 
@@ -39,7 +44,7 @@ test.each([
   const save = (first) => updateAttack(database, id, base, { ...base, ...changes }, first);
   await expect(save()).rejects.toThrow(AnotherIsOpen);
   await save({ id: ongoing });
-  expect((await database.read(readOpenAttacksWithDoses)).attacks).toMatchObject([{ id }]);
+  expect(await database.read(readOpenAttacks)).toMatchObject([{ id }]);
 });
 
 test("an old attack loses its end, and the ongoing one moves its start, unasked", async () => {
@@ -48,7 +53,7 @@ test("an old attack loses its end, and the ongoing one moves its start, unasked"
   await updateAttack(database, await logAttack(device, old), old, { ...old, endAt: null });
   const base = draftOf(await attackOn(device, ongoing));
   await updateAttack(database, ongoing, base, { ...base, startAt: at("05-31 20:00") });
-  expect((await database.read(readOpenAttacksWithDoses)).attacks).toHaveLength(2);
+  expect(await database.read(readOpenAttacks)).toHaveLength(2);
 });
 
 test("quick steps of severity add up, and stop at 10", async () => {
@@ -102,7 +107,7 @@ test("pairs come latest first by their instants, once each, and go with an undon
 
 test.each([
   ["an attack with its doses", (sql) => readAttackWithDoses(sql, "any")],
-  ["the open attacks with theirs", readOpenAttacksWithDoses],
+  ["the open attacks with theirs", (sql) => readOpenAttacksWithDoses(sql, 0)],
   ["the pairs", readDosePairs],
 ])("reading %s is one statement that passes over no whole table", async (_, read) => {
   const { database } = await withOngoing();

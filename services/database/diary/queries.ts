@@ -1,5 +1,5 @@
 import { byStart, type AttackTimes } from "@/domain/attacks";
-import { dateOf, dayOf, instantOf, type DayRange, type PlainDate } from "@/domain/days";
+import { dateOf, dayOf, instantOf, type Day, type DayRange, type PlainDate } from "@/domain/days";
 import type { DosePair } from "@/domain/doses";
 import { MAX_ATTACK_DAYS } from "@/domain/limits";
 import {
@@ -117,7 +117,8 @@ export const readAttackWithDoses = async (sql: Sql, id: string) => {
   return { attack: attacks[0] ?? null, doses };
 };
 
-export const readOpenAttacksWithDoses = (sql: Sql) => selectWithDoses(sql, "is_open = 1");
+export const readOpenAttacksWithDoses = (sql: Sql, since: Day) =>
+  selectWithDoses(sql, `is_open = 1 AND ${live("attack")} AND day >= ?`, [dateOf(since)]);
 
 /** Each medicine with each amount of it that was ever taken, the most recent first. */
 export const readDosePairs = (sql: Sql) =>
