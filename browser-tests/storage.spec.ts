@@ -1,23 +1,10 @@
 import { chooseImport } from "@/testing/preview/steps";
 import { openSqlite, selectFrom } from "@/testing/sqlJs";
 
-import { attacksCsv, expect, test } from "./fixtures";
+import { NOW, attacksCsv, expect, test } from "./fixtures";
+import { damagePage, storedFiles } from "./storedFiles";
 
 const SIGNATURE = "SQLite format 3";
-
-/** Every file that the browser holds for the app, the journal included. */
-const storedFiles = async (app) => {
-  await app.open("/metadata.json");
-  const files = await app.page.evaluate(async () => {
-    const read = async (entry) => {
-      if (entry.kind === "file")
-        return [new Uint8Array(await (await entry.getFile()).arrayBuffer())];
-      return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).flat();
-    };
-    return read(await navigator.storage.getDirectory());
-  });
-  return files.map((bytes) => Buffer.from(bytes));
-};
 
 const storedText = async (app) => (await storedFiles(app)).join();
 
@@ -55,4 +42,47 @@ test("a page that is closed in mid-import leaves the file wholly in or wholly ou
   const [{ rows }] = selectFrom(sqlite, "SELECT count(*) AS rows FROM records");
   // On a fast machine the import may have ended first.
   expect([1, 1 + days.length]).toContain(rows);
+});
+
+test("with one page damaged, a failed export offers a new file, and the old one is kept", async ({
+  app,
+}) => {
+  const days = Array.from(
+    { length: 28 },
+    (_, day) => `2020-02-${String(day + 1).padStart(2, "0")}`,
+  );
+  await app.import("attacks.csv", attacksCsv(days, "private words ".repeat(100)));
+  await damagePage(app, '"endAt":"2020-02-14');
+
+  await app.open("/settings");
+  await app.id("export-csv").click();
+  await app.id("set-aside").click();
+  await app.id("set-aside-confirm").click();
+  await expect(app.id("damaged-diary")).toHaveCount(0);
+  await app.import("attacks.csv", attacksCsv(["2026-04-01"]));
+  await app.open("/");
+  await expect(app.id("month-line")).toContainText("1 attack");
+  expect(await storedText(app)).toContain("private words");
+
+  await app.open("/settings");
+  await app.id("delete-all").click();
+  await app.id("delete-all-input").fill("DELETE");
+  await app.id("delete-all-confirm").click();
+  await expect(app.text("Your diary has been deleted.")).toBeVisible();
+  expect((await storedText(app)).includes("private words")).toBe(false);
+});
+
+test("a first launch that was reloaded after SQLite had made one file opens all the same", async ({
+  newApp,
+}) => {
+  const app = await newApp();
+  await app.open("/metadata.json");
+  await app.page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
+    await pool.getFileHandle("only", { create: true });
+  });
+  await app.start(NOW);
+  await app.quickLog(4);
+  await expect(app.id("ongoing-card")).toContainText("Severity 4");
 });

@@ -4,6 +4,7 @@ import { deleteFilesSetAside } from "@/services/database/openOnDevice";
 import { readBinding } from "@/services/database/replication/binding";
 import { readBacklog } from "@/services/database/replication/outbox";
 import * as replaced from "@/services/database/replication/replacedEdits";
+import { whenIdle } from "@/utils/whenIdle";
 
 import { onDiary } from "./onDiary";
 import { useDiaryQuery } from "./useDiaryQuery";
@@ -15,8 +16,9 @@ const BACKLOG_TOPICS = [...RECORD_KINDS, "queue", "setAside"] as const;
 const REPLACED_TOPICS = [...RECORD_KINDS, "replaced"] as const;
 
 export const useBacklog = () => useDiaryQuery(readBacklog, BACKLOG_TOPICS);
+/** There is rarely one, so no launch or tap waits for the answer. */
 export const useReplacedEdits = () =>
-  useDiaryQuery(replaced.readReplacedEdits, REPLACED_TOPICS) ?? [];
+  useDiaryQuery(replaced.readReplacedEdits, REPLACED_TOPICS, whenIdle) ?? [];
 
 export const restoreReplacedEdit = onDiary(replaced.restoreReplacedEdit);
 export const dismissReplacedEdit = onDiary(replaced.dismissReplacedEdit);

@@ -7,26 +7,30 @@ import { Fault } from ".";
 
 type Props = { children: ReactNode };
 
-export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
-  override state = { hasCrashed: false };
+type State = { phase: "running" | "crashed" | "showingFault" };
+
+export class CrashGuard extends Component<Props, State> {
+  override state: State = { phase: "running" };
 
   static getDerivedStateFromError() {
-    // The dialog may be what failed, and it would be shown again over the fault.
-    closeDialog();
-    return { hasCrashed: true };
+    return { phase: "crashed" };
   }
 
   override componentDidCatch(error: unknown) {
     reportFault("screen", error);
+    // A dialog may be what failed, and the fault's screen would show it again.
+    closeDialog();
+    this.setState({ phase: "showingFault" });
   }
 
   override render() {
-    if (!this.state.hasCrashed) return this.props.children;
+    if (this.state.phase === "running") return this.props.children;
+    if (this.state.phase === "crashed") return null;
     return (
       <Fault
         title="This screen could not be shown"
         detail="Nothing has been deleted."
-        onRetry={() => this.setState({ hasCrashed: false })}
+        onRetry={() => this.setState({ phase: "running" })}
       />
     );
   }

@@ -73,7 +73,7 @@ export const MIGRATIONS: readonly string[] = [
   `
   -- Every kind of record is merged field by field. A base now holds its stamp beside its fields.
   UPDATE records SET base = '{"updatedAt":0,"data":' || base || '}' WHERE base IS NOT NULL;
-  -- In a dose's unsent tombstone: the attack that took the dose with it.
+  -- In a dose's tombstone: the attack that took the dose with it.
   ALTER TABLE records ADD COLUMN deleted_with TEXT;
   CREATE INDEX provisional_rows ON records (id) WHERE provisional = 1;
 

@@ -123,7 +123,7 @@ export class DeviceWatch {
       const isOwnAffair = !before.bound && !was?.fields;
       demand(!is && (isUnsendable || isOwnAffair), "a binding changed a row", was, is);
     }
-    const { began, imported, provisional, storedUnheard, inDoubt, wentWith } = this.memory;
+    const { began, imported, provisional, storedUnheard, inDoubt, wentWith, leftOut } = this.memory;
     const kept = [...after.facts.values()].filter(({ fields }) => fields || before.bound);
     this.lastBound = after.bound;
     this.memory = {
@@ -138,6 +138,7 @@ export class DeviceWatch {
       inDoubt: new Set([...inDoubt, ...after.inDoubt]),
       provisional,
       storedUnheard,
+      leftOut,
       wentWith: before.bound ? wentWith : new Map(),
     };
   }

@@ -20,6 +20,8 @@ export const newMemory = () => ({
   storedUnheard: new Set<string>(),
   /** Doses that went only because their attack did, with that attack. */
   wentWith: new Map<string, string>(),
+  /** Of those, the ones that she left out as she made their attack anew. */
+  leftOut: new Set<string>(),
   /** Doses whose attack outlived a delete here, with the stamp of that delete. */
   spared: new Map<string, number>(),
   /** When Delete all was confirmed for everywhere, until a pull has carried it out. */

@@ -23,6 +23,7 @@ const judgeErasure = (pull: Pull) => {
     if (!isErased(pull, fact.id) && !after.unfetched.has(fact.id)) continue;
     if (memory.erasedAt !== null && fact.flaw) memory.erasedUnread.add(fact.id);
     ledger.deletedByUser.add(fact.id);
+    memory.claims.add(fact.id);
     if (!had.has(fact.id)) ledger.reached.add("Delete all reached an unseen record");
     const [was, is] = [had.get(fact.id), after.facts.get(fact.id)];
     if (was?.fields) memory.began.delete(fact.id);
@@ -131,7 +132,8 @@ const judgeTaken = ({ ledger, memory, after }: Pull, was: Fact | undefined, is: 
   const isSpared = is.stamp <= (memory.spared.get(is.id) ?? -1);
   const hasAttack = after.facts.get(String(attackOf(was)))?.fields;
   demand(is.fields || !isSpared || !hasAttack, "an attack came back without its dose", was);
-  for (const each of [memory.began, memory.wentWith, memory.spared]) each.delete(is.id);
+  for (const each of [memory.began, memory.spared]) each.delete(is.id);
+  if (is.fields) memory.wentWith.delete(is.id);
 };
 
 /** Sync itself may only raise a row's stamp, or delete what a person's delete covers. */
@@ -140,6 +142,8 @@ const judgeOwnMaking = (pull: Pull, was: Fact | undefined, is: Fact) => {
   memory.claims.add(is.id);
   if (is.fields) {
     const isSame = was && isDeepStrictEqual(was.fields, is.fields);
+    // Where a sheet's row had several matches, this may be the one that it joined.
+    if (!was && memory.inDoubt.has(is.id)) return;
     demand(isSame, "a row came from outside the bound diary", was, is);
     if (!isErased(pull, is.id) && !memory.began.has(is.id)) {
       memory.began.set(is.id, { stamp: was.stamp, fields: is.fields });

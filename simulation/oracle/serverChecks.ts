@@ -32,7 +32,7 @@ const noteStored = (memory: Memory, watch: DeviceWatch, fact: Fact) => {
   if (memory.provisional.has(id)) memory.storedUnheard.add(id);
   if (memory !== watch.memory) return;
   if (watch.state.facts.get(id)?.key === fact.key) {
-    for (const each of [memory.began, memory.claims, memory.wentWith]) each.delete(id);
+    for (const each of [memory.began, memory.claims]) each.delete(id);
   } else if (fields && stamp >= (memory.began.get(id)?.stamp ?? Infinity)) {
     memory.began.set(id, { stamp, fields });
   }
@@ -73,7 +73,11 @@ export const judgeSave = (
     }
     const attackId = attackOf(fact);
     demand(!attackId || latest(attackId)?.fields, "a dose was sent ahead of its attack", fact);
-    const attack = attackOf(old) && !fact.fields && latest(memory.wentWith.get(fact.id));
+    const attack =
+      attackOf(old) &&
+      !fact.fields &&
+      !memory.leftOut.has(fact.id) &&
+      latest(memory.wentWith.get(fact.id));
     demand(!attack || !attack.fields || attack.flaw, "took the dose of a live attack", old);
     diary.held.set(fact.key, fact);
   }

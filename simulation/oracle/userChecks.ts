@@ -37,10 +37,8 @@ const noteWrite = (commit: Commit, was: Fact | undefined, is: Fact, file?: File)
   else if (fields && !memory.began.has(id))
     memory.began.set(id, { stamp: was?.stamp ?? 0, fields });
   if (own === null && !was) memory.provisional.add(id);
-  // She has made it anew, as she wants it.
-  for (const [doseId, attackId] of was?.fields ? [] : memory.wentWith) {
-    if (doseId === id || attackId === id) memory.wentWith.delete(doseId);
-  }
+  memory.wentWith.delete(id);
+  for (const [doseId, attackId] of memory.wentWith) if (attackId === id) memory.leftOut.add(doseId);
 };
 
 export const judgeUserCommit = (commit: Commit, file?: File) => {

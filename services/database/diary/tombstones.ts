@@ -1,8 +1,14 @@
 import type { Transaction } from "@/services/database/DiaryDatabase";
 import { nextStamp, putRows, tombstoneOf } from "@/services/database/rows";
-import { selectObjects, type SqlValue } from "@/services/database/sql";
+import { asBoolean, selectObjects, type SqlValue } from "@/services/database/sql";
 
-type Doomed = { id: string; kind: string; updatedAt: number; attackId: string | null };
+type Doomed = {
+  id: string;
+  kind: string;
+  updatedAt: number;
+  attackId: string | null;
+  hasAttack: boolean;
+};
 
 const DOOMED_FIELDS = {
   id: "id",
@@ -10,6 +16,9 @@ const DOOMED_FIELDS = {
   // A delete must also outrank a later version that this release could not read.
   updatedAt: "max(updated_at, ifnull((SELECT updated_at FROM set_aside WHERE id = records.id), 0))",
   attackId: "attack_id",
+  hasAttack: asBoolean(
+    "(SELECT data NOT NULL FROM records AS attack WHERE id = records.attack_id)",
+  ),
 };
 
 /**
@@ -20,7 +29,8 @@ export const buryRecords = async (transaction: Transaction, where: string, param
   const from = `records WHERE (${where}) AND +data IS NOT NULL`;
   const doomed = await selectObjects<Doomed>(transaction.sql, DOOMED_FIELDS, from, params);
   const ids = new Set(doomed.map(({ id }) => id));
-  const ownerOf = ({ attackId }: Doomed) => (attackId && ids.has(attackId) ? attackId : null);
+  const ownerOf = ({ attackId, hasAttack }: Doomed) =>
+    attackId && (ids.has(attackId) || !hasAttack) ? attackId : null;
 
   const now = transaction.now();
   const stamps = new Map<string, number>();

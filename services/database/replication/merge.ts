@@ -14,6 +14,7 @@ const adopt = (local: Row | undefined, remote: Pulled): Row => ({
   ...settled(remote),
   importMark: remote.data ? (local?.importMark ?? null) : null,
   serverDate: remote.data ? null : remote.serverDate,
+  deletedWith: remote.data ? null : (local?.deletedWith ?? null),
 });
 
 /** An unsent row meets iCloud's version. */

@@ -43,7 +43,6 @@ const ACKNOWLEDGE = `
   UPDATE records SET
     queued = records.updated_at <> sent.updated_at,
     provisional = 0,
-    deleted_with = iif(records.updated_at = sent.updated_at, NULL, deleted_with),
     base = CASE
       WHEN records.updated_at = sent.updated_at THEN NULL
       WHEN base ->> 'updatedAt' <= sent.updated_at AND sent.data IS NOT NULL
