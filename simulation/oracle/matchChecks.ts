@@ -9,8 +9,9 @@ const startOf = (fields: Fields | null | undefined) => fields?.startAt ?? fields
  */
 export const followMatches = ({ ledger, memory, before, after }: Commit, server: ServerFacts) => {
   const { provisional, began } = memory;
-  for (const id of provisional)
-    if (server.has(id) || !before.queued.has(id)) provisional.delete(id);
+  const isPulled = (id: string) =>
+    server.has(id) && !server.get(id)!.flaw && !after.unfetched.has(id);
+  for (const id of provisional) if (isPulled(id) || !before.queued.has(id)) provisional.delete(id);
   if (provisional.size === 0) return before.facts;
 
   const facts: Facts = new Map(before.facts);
@@ -27,6 +28,7 @@ export const followMatches = ({ ledger, memory, before, after }: Commit, server:
   for (const id of ids.filter((each) => !after.facts.has(each))) {
     const { kind, stamp, fields } = facts.get(id)!;
     const matches = matchesOf(id);
+    if (matches.length === 0 && memory.storedUnheard.has(id)) continue;
     demand(matches.length > 0, "a sheet's row vanished", facts.get(id));
     // Two records can share a start. Which of them it joins is the app's choice.
     if (matches.length > 1) for (const match of matches) memory.inDoubt.add(match.id);
@@ -50,7 +52,7 @@ export const followMatches = ({ ledger, memory, before, after }: Commit, server:
   }
   for (const id of memory.erasedAt === null ? provisional : []) {
     demand(
-      memory.storedUnheard.has(id) || matchesOf(id).length === 0,
+      memory.storedUnheard.has(id) || server.has(id) || matchesOf(id).length === 0,
       "a sheet's row was doubled",
       facts.get(id),
     );

@@ -11,12 +11,17 @@ export type File = Map<string, number | null>;
 
 const BELOW_ANY_EDIT = Date.UTC(1971, 0);
 
-const noteDelete = ({ ledger, memory, after }: Commit, was: Fact | undefined, id: string) => {
+const noteDelete = (
+  { ledger, memory, after }: Commit,
+  was: Fact | undefined,
+  id: string,
+  file?: File,
+) => {
   ledger.deletedByUser.add(id);
   const { overruled, began, provisional, spared, imported } = memory;
   for (const each of [overruled, began, provisional, spared, imported]) each.delete(id);
   // An import can bring a dose and tidy it away in one commit.
-  const attackId = attackOf(was) ?? ledger.attackOfDose.get(id);
+  const attackId = attackOf(was) ?? (file && ledger.attackOfDose.get(id));
   if (attackId && after.facts.get(attackId)?.fields === null) memory.wentWith.set(id, attackId);
 };
 
@@ -47,6 +52,6 @@ export const judgeUserCommit = (commit: Commit, file?: File) => {
     demand(!was || is.stamp > was.stamp, "an edit does not outrank", was, is);
     commit.memory.claims.add(is.id);
     if (is.fields) noteWrite(commit, was, is, file);
-    else noteDelete(commit, was, is.id);
+    else noteDelete(commit, was, is.id, file);
   }
 };

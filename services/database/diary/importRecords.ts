@@ -80,7 +80,8 @@ const rowToStore = (record: Imported, local: Row | undefined, choice: Overtaken,
   const { id, kind, data, isProvisional = false } = record;
   const current = liveFields(id, local);
   // A row that keeps its own stamp, or has none, is nobody's edit, and so can raise no notice.
-  const queue = updatedAt > Math.min(record.updatedAt ?? EARLIEST_EDIT, now) ? queuedAfter : queuedCopy;
+  const queue =
+    updatedAt > Math.min(record.updatedAt ?? EARLIEST_EDIT, now) ? queuedAfter : queuedCopy;
   const row = queue(local, { id, kind, updatedAt, data: { ...current, ...data } });
   return local || current ? row : { ...row, isProvisional };
 };
