@@ -19,7 +19,7 @@ import {
 export const CYCLES_NEEDED = 3;
 export const ATTACKS_NEEDED = 6;
 /** One bad week is no pattern, however unlikely: starts must fall in the row this many times. */
-export const REPEATS_NEEDED = 3;
+const REPEATS_NEEDED = 3;
 
 /** Together these flag at most about 1 in 20 diaries whose attacks are unrelated to the cycle. */
 const CONSISTENT_BELOW = { phase: 0.006, window: 0.03 };
@@ -56,6 +56,8 @@ export type PhaseComparison = {
   /** The row in which attacks cluster. Null while there is not enough data to say. */
   answer: RowKey | "noLink" | null;
   count: PeriodCount | null;
+  /** The day of the diary's first attack, whatever the range. */
+  firstAttack: Day | null;
   window: Breakdown;
   phases: Breakdown;
 };
@@ -69,16 +71,25 @@ type Input = {
   range?: DayRange;
 };
 
-type MarkedAttacks = { span: DayRange; each: DayRange[]; days: DayMarks; starts: DayMarks };
+type MarkedAttacks = {
+  span: DayRange;
+  each: DayRange[];
+  days: DayMarks;
+  starts: DayMarks;
+  /** Infinity without attacks. */
+  firstAttack: Day;
+};
 
 const markAttacks = ({ attacks, now }: Input, span: DayRange): MarkedAttacks => {
   const each = attacks.map((attack) => daysOf(attack, now));
   const [days, starts] = [new DayMarks(span), new DayMarks(span)];
+  let firstAttack = Infinity;
   for (const { from, to } of each) {
+    if (from < firstAttack) firstAttack = from;
     days.mark(from, to);
     starts.mark(from);
   }
-  return { span, each, days, starts };
+  return { span, each, days, starts, firstAttack };
 };
 
 const sumOf = (ranges: readonly DayRange[], measure: (range: DayRange) => number) =>
@@ -163,9 +174,8 @@ const breakDown = <Key extends RowKey>(
 const countPeriods = (
   { periods, now, range }: Input,
   tracked: readonly DayRange[],
-  { span, each, starts }: MarkedAttacks,
+  { span, starts, firstAttack }: MarkedAttacks,
 ): PeriodCount | null => {
-  const firstAttack = each.reduce((first, { from }) => Math.min(first, from), Infinity);
   const hasStart = (window: DayRange) => starts.count(window) > 0;
   // A window that is still running, or that a report's range cuts, may have an attack out of sight.
   const isInSight = ({ from, to }: DayRange) =>
@@ -216,6 +226,7 @@ export const comparePhases = (input: Input): PhaseComparison => {
   return {
     answer,
     count: answer && countPeriods(input, windowDays, marked),
+    firstAttack: input.attacks.length === 0 ? null : marked.firstAttack,
     window,
     phases,
   };

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 
 import { daysOf } from "@/domain/attacks";
 import { dayOf, rangeOfMonths, type Month } from "@/domain/days";
@@ -24,7 +24,8 @@ export const useNowForDays = () => {
   const days = [dayOf(now), ...open.map((attack) => daysOf(attack, now).to)].join();
   const [held, setHeld] = useState({ days, now });
   if (held.days !== days) setHeld({ days, now });
-  return held.now;
+  // A save changes the open attacks, and must not wait for what is counted from them.
+  return useDeferredValue(held.now);
 };
 
 const useComparisonQuery = () => {
@@ -38,10 +39,23 @@ const useComparisonQuery = () => {
   );
 };
 
-/** Of the whole diary. Undefined while it is being made, and null with cycle tracking off. */
-export const useComparison = () => useDiaryQuery(useComparisonQuery(), ATTACKS);
+/** What Insights opens on, from one query. The comparison is null with cycle tracking off. */
+export const useOverview = () => {
+  const compare = useComparisonQuery();
+  return useDiaryQuery(
+    useCallback(
+      async (sql: Sql) => {
+        const comparison = await compare(sql);
+        const firstAttack = comparison ? comparison.firstAttack : (await readFirstDays(sql)).attack;
+        return { comparison, firstAttack };
+      },
+      [compare],
+    ),
+    ATTACKS,
+  );
+};
 
-/** The same for a screen whose launch and saves must not wait for it. */
+/** The whole diary's comparison, for a screen whose launch and saves must not wait for it. */
 export const useComparisonWhenIdle = () => useDiaryQuery(useComparisonQuery(), ATTACKS, whenIdle);
 
 export const useFirstDays = () => useDiaryQuery(readFirstDays, DATED_KINDS);

@@ -3,7 +3,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { InsightsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TitleBar } from "@/components/ui/TitleBar";
-import { useComparison, useFirstDays } from "@/hooks/diary/insights";
+import { useOverview } from "@/hooks/diary/insights";
 import { usePeriods } from "@/hooks/diary/periods";
 
 import { Answer } from "./components/Answer";
@@ -14,12 +14,11 @@ import { PhaseCard } from "./components/PhaseCard";
 import { PictureCard } from "./components/PictureCard";
 
 const Contents = () => {
-  const firstDays = useFirstDays();
-  const comparison = useComparison();
+  const overview = useOverview();
   const hasPeriods = usePeriods().length > 0;
-  if (firstDays === undefined || comparison === undefined) return null;
+  if (!overview) return null;
 
-  const firstAttack = firstDays.attack;
+  const { comparison, firstAttack } = overview;
   if (firstAttack === null && !(comparison && hasPeriods)) {
     return (
       <EmptyState

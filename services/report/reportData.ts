@@ -38,6 +38,7 @@ export const readReportData = async (sql: Sql, options: ReportOptions) => {
   const entries = await readEntries(sql, range);
   const attacks = attacksTouching(entries.attacks, range, now);
   const attackIds = attacks.map(({ id }) => id);
+  const cycles = typical && (await readCycles(sql, typical, options));
   return {
     ...options,
     attacks,
@@ -46,7 +47,7 @@ export const readReportData = async (sql: Sql, options: ReportOptions) => {
     /** Of the listed attacks, whenever they were taken. */
     attackDoses: await readDosesOf(sql, attackIds),
     tags: listTags(await readTags(sql)),
-    firstAttack: (await readFirstDays(sql)).attack,
-    cycles: typical && (await readCycles(sql, typical, options)),
+    firstAttack: cycles ? cycles.comparison.firstAttack : (await readFirstDays(sql)).attack,
+    cycles,
   };
 };
