@@ -47,6 +47,10 @@ const rowsOf = ({ rows, enough, trackedDays, attackDays }: Breakdown) =>
 
 export const phaseBreakdown = ({ comparison }: CycleData) => {
   const { answer, window, phases } = comparison;
+  const title = "Cycle phases";
+  if (window.trackedDays + phases.trackedDays === 0) {
+    return section(title, [markup`<p>No cycle recorded on these dates</p>`]);
+  }
   const headings = ["", "Tracked days", "Attack days", answer && "Against an average day"];
   const notes = [
     answer && AVERAGE_NOTE,
@@ -58,7 +62,7 @@ export const phaseBreakdown = ({ comparison }: CycleData) => {
     describePhaseGaps(comparison),
   ];
   return section(
-    "Cycle phases",
+    title,
     tables("phases", headings, [...rowsOf(window), ...rowsOf(phases)]),
     notes.filter(Boolean).join(" "),
   );

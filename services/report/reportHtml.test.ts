@@ -30,6 +30,6 @@ test("notes appear only on request, escaped", async () => {
 });
 
 test("with tracking off, the page says nothing of cycles", async () => {
-  expect(await report()).toContain("Cycle phases");
+  expect(await report()).toContain("No cycle recorded");
   expect((await report({ typical: null })).split("<body>")[1]).not.toMatch(/cycle|period|phase/i);
 });

@@ -11,8 +11,9 @@ import { usePreferences } from "@/store/preferences";
 import { CONTENT_WIDTH, LARGE_TEXT_SCALE, useLook } from "@/theme/look";
 import { typeStyle } from "@/theme/typeScale";
 
-/** In points: the longest sentence at the usual text size, and what the card keeps from its text. */
-const SENTENCE_WIDTH = 340;
+/** The width of the longest sentence, in multiples of the font's size. */
+const SENTENCE_EMS = 24;
+/** The points of the screen's width that the card does not leave to its text. */
 const CARD_MARGINS = { withTile: 148, withoutTile: 88 };
 
 const describe = (comparison: PhaseComparison) => {
@@ -27,7 +28,8 @@ const useSentenceHeight = () => {
   const { textScale } = useLook();
   const margins = CARD_MARGINS[textScale < LARGE_TEXT_SCALE ? "withTile" : "withoutTile"];
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - margins;
-  return Math.ceil((SENTENCE_WIDTH * textScale) / width) * typeStyle("small", textScale).lineHeight;
+  const { fontSize, lineHeight } = typeStyle("small", textScale);
+  return Math.ceil((SENTENCE_EMS * fontSize) / width) * lineHeight;
 };
 
 export const InsightsCard = () => {
