@@ -54,7 +54,7 @@ export const Trend = ({ months }: Props) => {
           <View key={index} accessible role="img" aria-label={spoken(each)} style={styles.month}>
             <View style={styles.numbers}>
               {SERIES.map(({ figure }) => (
-                <AppText key={figure} type="cellNote" centered style={styles.number}>
+                <AppText key={figure} type="axis" centered style={styles.number}>
                   {each.statistics?.[figure] ?? "\u00a0"}
                 </AppText>
               ))}
