@@ -57,8 +57,7 @@ const describeProgress = ({ cycles, attacks }: Breakdown, kindOfCycle: string) =
   lacksCycles: cycles < CYCLES_NEEDED,
 });
 
-export const progressToPhases = ({ phases }: PhaseComparison) =>
-  describeProgress(phases, COMPLETE);
+export const progressToPhases = ({ phases }: PhaseComparison) => describeProgress(phases, COMPLETE);
 
 const stepsTaken = ({ cycles, attacks }: Breakdown) => Math.min(cycles, CYCLES_NEEDED) + attacks;
 
