@@ -9,7 +9,7 @@ import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { UnopenedDiary } from "./screens/Fault";
 import { CrashGuard } from "./screens/Fault/CrashGuard";
-import { launch, launchAgain, useLaunchAttempt, type Launch } from "./store/launch";
+import { launch, launchAgain, startChores, useLaunchAttempt, type Launch } from "./store/launch";
 import { LookProvider } from "./theme/LookProvider";
 import { FONT_FILES } from "./theme/typeScale";
 import { reportFault } from "./utils/reportFault";
@@ -26,6 +26,8 @@ export const App = () => {
     void Promise.all([launching, fonts]).then(([launched]) => setOutcome({ ...launched, attempt }));
     return () => void launching.then(({ stop }) => stop());
   }, [attempt]);
+
+  useEffect(() => (outcome && !outcome.fault ? startChores() : undefined), [outcome]);
 
   // The dark splash stays until the preferences are known, so no bright frame can slip through.
   if (!outcome) return null;

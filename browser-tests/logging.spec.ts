@@ -161,3 +161,13 @@ test("a second tab says calmly why it cannot open the diary", async ({ app }) =>
   await second.getByRole("button", { name: "Try again" }).click();
   await expect(second.getByTestId("log-migraine")).toBeVisible();
 });
+
+test("Today counts the right month once a clock that ran ahead is put back", async ({ app }) => {
+  await app.quickLog(6);
+  await app.returnAt("2026-08-08T14:00:00+02:00");
+  await app.open("/");
+  await expect(app.id("month-line")).toHaveText("No attacks this month");
+  await app.returnAt("2026-04-08T15:00:00+02:00");
+  await expect(app.id("month-line")).toHaveText("1 attack, avg 6.0");
+  await expect(app.id("ongoing-card")).toBeVisible();
+});

@@ -13,6 +13,10 @@ export const useToday = () => useClock(({ now }) => dayOf(now));
 
 export const tick = () => useClock.setState({ now: currentTime() });
 
+/** As after a flight west, or when a wrong clock is put right. */
+export const onDateGoingBack = (listener: () => void) =>
+  useClock.subscribe(({ now }, last) => dayOf(now) < dayOf(last.now) && listener());
+
 /**
  * Hermes notices a new time zone only when its cache of 32 offsets misses, so after a flight it
  * would keep the old one for weeks. Asking about more far-off dates than that refills the cache.

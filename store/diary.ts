@@ -7,8 +7,8 @@ import { joinPeriods, type PeriodSpan } from "@/domain/periods";
 import type { Attack, Dose } from "@/domain/records";
 import { listTags, type TagList } from "@/domain/tags";
 import {
+  readAttacksWithDosesFrom,
   readDosePairs,
-  readOpenAttacksWithDoses,
   readPeriods,
   readTags,
 } from "@/services/database/diary/queries";
@@ -17,21 +17,24 @@ import type { Sql } from "@/services/database/sql";
 import { changedFields } from "@/utils/fields";
 import { reportFault } from "@/utils/reportFault";
 
-import { currentTime, tick } from "./clock";
+import { currentTime, onDateGoingBack, tick } from "./clock";
 
 /** The little that most screens need. Other attacks and doses stay in SQLite and are read by range. */
 type DiaryState = {
-  /** The attacks with no end that Today shows or asks about, and their doses. */
+  /** The attacks that Today counts, shows or asks about, and their doses. */
+  recentAttacks: Attack[];
+  recentDoses: Dose[];
+  /** Those of them that have no end. */
   openAttacks: Attack[];
-  openDoses: Dose[];
   dosePairs: DosePair[];
   periods: PeriodSpan[];
   tags: TagList;
 };
 
 export const useDiary = create<DiaryState>(() => ({
+  recentAttacks: [],
+  recentDoses: [],
   openAttacks: [],
-  openDoses: [],
   dosePairs: [],
   periods: [],
   tags: listTags([]),
@@ -44,22 +47,29 @@ export const diaryDatabase = () => {
   return opened;
 };
 
-const readOpen = async (sql: Sql) => {
-  const since = dayOf(currentTime()) - END_ASKED_DAYS;
-  const { attacks, doses } = await readOpenAttacksWithDoses(sql, since);
-  return { openAttacks: attacks, openDoses: doses };
+/** On the last day of a month, Today counts from this many days back. */
+const MONTH_REACH_DAYS = 30;
+const RECENT_DAYS = Math.max(MONTH_REACH_DAYS, END_ASKED_DAYS);
+
+const readRecent = async (sql: Sql) => {
+  const { attacks, doses } = await readAttacksWithDosesFrom(
+    sql,
+    dayOf(currentTime()) - RECENT_DAYS,
+  );
+  const openAttacks = attacks.filter(({ endAt }) => endAt === null);
+  return { recentAttacks: attacks, recentDoses: doses, openAttacks };
 };
 
 /** The reads are sent together, since each is a trip to another thread. */
 const readState = async (sql: Sql, topics: ReadonlySet<Topic>): Promise<Partial<DiaryState>> => {
-  const [open, dosePairs, periods, tags] = await Promise.all([
-    (topics.has("attack") || topics.has("dose")) && readOpen(sql),
+  const [recent, dosePairs, periods, tags] = await Promise.all([
+    (topics.has("attack") || topics.has("dose")) && readRecent(sql),
     topics.has("dose") && readDosePairs(sql),
     topics.has("period") && readPeriods(sql),
     topics.has("tag") && readTags(sql),
   ]);
   return {
-    ...open,
+    ...recent,
     ...(dosePairs && { dosePairs }),
     ...(periods && { periods: joinPeriods(periods) }),
     ...(tags && { tags: listTags(tags) }),
@@ -77,7 +87,14 @@ const refresh: Mirror = async (sql, topics) => {
 export const followDiary = async (database: DiaryDatabase) => {
   await database.read((sql) => refresh(sql, new Set(["attack", "dose", "period", "tag"] as const)));
   opened = database;
-  database.mirror = (sql, topics) =>
+  const mirror: Mirror = (sql, topics) =>
     refresh(sql, topics).catch((error: unknown) => reportFault("refresh", error));
-  return () => void (database.mirror = null);
+  database.mirror = mirror;
+  const stopWatchingDate = onDateGoingBack(
+    () => void database.read((sql) => mirror(sql, new Set(["attack"] as const))),
+  );
+  return () => {
+    stopWatchingDate();
+    database.mirror = null;
+  };
 };

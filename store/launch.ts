@@ -7,7 +7,7 @@ import { faultCause, faultKind } from "@/utils/faultCause";
 import { reportFault } from "@/utils/reportFault";
 
 import { startClock } from "./clock";
-import { followDiary } from "./diary";
+import { diaryDatabase, followDiary } from "./diary";
 import { setPreferences, usePreferences } from "./preferences";
 import { startSync } from "./sync";
 
@@ -30,29 +30,15 @@ export const startNewDiaryFile = async () => {
   launchAgain();
 };
 
-/** Long enough for the first screen to have its data. */
-const PURGE_DELAY_MS = 1000;
-
-/** Never rejects, and never wipes a database that will not open. */
+/** All that the first screen needs. Never rejects, and never wipes a database that will not open. */
 export const launch = async (): Promise<Launch> => {
   const preferences = usePreferences.persist.rehydrate();
   try {
     const database = await openOnDevice();
-    const stopFollowing = await followDiary(database);
+    const stops = [await followDiary(database), startClock()];
     useLaunches.setState({ isDamaged: false });
     database.onDamage = noteDamage;
     await preferences;
-    // At once, before a new report or export can exist. A leftover is no reason not to open.
-    try {
-      removeTemporaryFiles();
-    } catch (error) {
-      reportFault("temporary files", error);
-    }
-    const timer = setTimeout(
-      () => purgeIfNeverSynced(database).catch((error: unknown) => reportFault("purge", error)),
-      PURGE_DELAY_MS,
-    );
-    const stops = [stopFollowing, startClock(), startSync(database), () => clearTimeout(timer)];
     return { stop: () => stops.forEach((stop) => stop()) };
   } catch (error) {
     reportFault("launch", error);
@@ -60,4 +46,17 @@ export const launch = async (): Promise<Launch> => {
     if (faultKind(error) === "damaged") noteDamage();
     return { fault: faultCause(error), stop: () => undefined };
   }
+};
+
+/** Sync and tidying up, which can wait until the first screen is drawn. Returns how to stop them. */
+export const startChores = () => {
+  const database = diaryDatabase();
+  // Now, before a new report or export can exist.
+  try {
+    removeTemporaryFiles();
+  } catch (error) {
+    reportFault("temporary files", error);
+  }
+  purgeIfNeverSynced(database).catch((error: unknown) => reportFault("purge", error));
+  return startSync(database);
 };

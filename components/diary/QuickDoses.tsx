@@ -14,7 +14,7 @@ import {
   repeatedDose,
   type DosePair,
 } from "@/domain/doses";
-import { deleteDose, takeDose, useOpenDoses, useUsualDoses } from "@/hooks/diary/doses";
+import { deleteDose, takeDose, useRecentDoses, useUsualDoses } from "@/hooks/diary/doses";
 import { useTags } from "@/hooks/diary/tags";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
@@ -39,7 +39,7 @@ type Props = {
 export const QuickDoses = ({ attackId, children }: Props) => {
   const now = useNow();
   const tags = useTags();
-  const doses = useOpenDoses(attackId);
+  const doses = useRecentDoses(attackId);
   const hasUsual = useUsualDoses().length > 0;
   const hasLargeText = useLook().textScale >= LARGE_TEXT_SCALE;
   const { attempt, problem } = useAction();

@@ -8,7 +8,7 @@ import type { Sql } from "@/services/database/sql";
 import { useNow } from "@/store/clock";
 import { useDiary } from "@/store/diary";
 
-import { useOpenDoses } from "./doses";
+import { useRecentDoses } from "./doses";
 import { onDiary } from "./onDiary";
 import { useDiaryQuery } from "./useDiaryQuery";
 
@@ -22,10 +22,10 @@ export const useOpenAttacks = () =>
     useNow(),
   );
 
-/** A recent attack with no end is in memory already, so its form need not wait for a query. */
-export const useOpenAttackDraft = (id: string) => {
-  const attack = useDiary(({ openAttacks }) => openAttacks.find((each) => each.id === id));
-  const doses = useOpenDoses(id);
+/** A recent attack is in memory already, so its form need not wait for a query. */
+export const useRecentAttack = (id: string) => {
+  const attack = useDiary(({ recentAttacks }) => recentAttacks.find((each) => each.id === id));
+  const doses = useRecentDoses(id);
   return attack && draftOf(attack, doses);
 };
 

@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { rangeOfMonths, type DayRange, type Month } from "@/domain/days";
 import { readAttacksNear, readAttacksWithMedicines } from "@/services/database/diary/queries";
 import type { Sql } from "@/services/database/sql";
+import { useDiary } from "@/store/diary";
 
 import { useDiaryQuery } from "./useDiaryQuery";
 
@@ -10,6 +11,9 @@ export type { AttackWithMedicines } from "@/services/database/diary/queries";
 
 const ATTACKS = ["attack"] as const;
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
+
+/** At least those that reach into this month or the last seven days, with no wait. */
+export const useRecentAttacks = () => useDiary(({ recentAttacks }) => recentAttacks);
 
 /**
  * The attacks that may reach into a range. The last range's stay until the next's are read, so

@@ -16,9 +16,9 @@ export const useMedicineChange = () => {
   return (dose: DosePair, medicationId: string) => withMedicine(dose, medicationId, pairs, tags);
 };
 
-/** The doses of an attack that has no end, in the order taken. */
-export const useOpenDoses = (attackId: string) =>
-  useDiary(({ openDoses }) => openDoses).filter((dose) => dose.attackId === attackId);
+/** The doses of a recent attack, in the order taken. */
+export const useRecentDoses = (attackId: string) =>
+  useDiary(({ recentDoses }) => recentDoses).filter((dose) => dose.attackId === attackId);
 
 export const takeDose = onDiary(writes.takeDose);
 export const deleteDose = onDiary(writes.deleteDose);

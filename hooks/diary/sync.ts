@@ -1,4 +1,3 @@
-import { RECORD_KINDS } from "@/domain/records";
 import { deleteAll as deleteAllIn, type Reach } from "@/services/database/diary/deleteAll";
 import { deleteFilesSetAside } from "@/services/database/openOnDevice";
 import { readBinding } from "@/services/database/replication/binding";
@@ -11,14 +10,10 @@ import { useDiaryQuery } from "./useDiaryQuery";
 
 export type { ReplacedEdit } from "@/services/database/replication/replacedEdits";
 
-const BACKLOG_TOPICS = [...RECORD_KINDS, "queue", "setAside"] as const;
-/** A replaced edit is shown beside its record, and goes with it. */
-const REPLACED_TOPICS = [...RECORD_KINDS, "replaced"] as const;
-
-export const useBacklog = () => useDiaryQuery(readBacklog, BACKLOG_TOPICS);
+export const useBacklog = () => useDiaryQuery(readBacklog, "any");
 /** There is rarely one, so no launch or tap waits for the answer. */
 export const useReplacedEdits = () =>
-  useDiaryQuery(replaced.readReplacedEdits, REPLACED_TOPICS, whenIdle) ?? [];
+  useDiaryQuery(replaced.readReplacedEdits, "any", whenIdle) ?? [];
 
 export const restoreReplacedEdit = onDiary(replaced.restoreReplacedEdit);
 export const dismissReplacedEdit = onDiary(replaced.dismissReplacedEdit);

@@ -15,7 +15,7 @@ const atOnce = (read: () => void) => read();
  */
 export const useDiaryQuery = <Result>(
   query: (sql: Sql) => Promise<Result>,
-  topics: readonly Topic[],
+  topics: readonly Topic[] | "any",
   schedule: (read: () => void) => void = atOnce,
 ) => {
   const [result, setResult] = useState<Result>();
@@ -36,7 +36,7 @@ export const useDiaryQuery = <Result>(
         );
       schedule(read);
       const unsubscribe = database.onCommit((commit) => {
-        if (topics.some((topic) => commit.topics.has(topic))) schedule(read);
+        if (topics === "any" || topics.some((topic) => commit.topics.has(topic))) schedule(read);
       });
       return () => {
         isCurrent = false;

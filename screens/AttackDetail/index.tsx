@@ -8,7 +8,7 @@ import { Page } from "@/components/ui/Page";
 import { BackBar } from "@/components/ui/TitleBar";
 import { draftOf } from "@/domain/attackDraft";
 import { FIRST_SEVERITY, blankAttack } from "@/domain/attacks";
-import { useAttack, useOpenAttackDraft } from "@/hooks/diary/attacks";
+import { useAttack, useRecentAttack } from "@/hooks/diary/attacks";
 import { currentTime } from "@/store/clock";
 import type { StackRoutes } from "@/types/routes";
 
@@ -18,7 +18,7 @@ type Props = NativeStackScreenProps<StackRoutes, "Attack">;
 
 const StoredAttack = ({ id, onLeave }: { id: string; onLeave(): void }) => {
   const stored = useAttack(id);
-  const inMemory = useOpenAttackDraft(id);
+  const inMemory = useRecentAttack(id);
   // Once shown, the form stays even if another device deletes the attack, with all that was typed.
   const [first, setFirst] = useState(inMemory);
   if (stored && !first) setFirst(stored);

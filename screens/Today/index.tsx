@@ -10,7 +10,7 @@ import { TileCard } from "@/components/ui/TileCard";
 import { TitleBar } from "@/components/ui/TitleBar";
 import { monthOf, rangeOfMonths } from "@/domain/days";
 import { describeDay } from "@/domain/wording";
-import { useAttacksNear } from "@/hooks/diary/calendar";
+import { useRecentAttacks } from "@/hooks/diary/calendar";
 import { useToday } from "@/store/clock";
 import { useTypicalLengths } from "@/store/preferences";
 import { LARGE_TEXT_SCALE, useLook } from "@/theme/look";
@@ -32,8 +32,7 @@ export const Today = () => {
 
   const week = { from: today - 6, to: today };
   const month = rangeOfMonths(monthOf(today));
-  // One query serves the week and the month, since launch waits for it.
-  const attacks = useAttacksNear({ from: Math.min(week.from, month.from), to: month.to })?.attacks;
+  const attacks = useRecentAttacks();
 
   const attackControls = (
     <>

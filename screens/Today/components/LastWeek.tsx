@@ -7,12 +7,12 @@ import { calendarOf, dateOf, type Day, type DayRange } from "@/domain/days";
 import type { Attack } from "@/domain/records";
 import { useDayMarks } from "@/hooks/useDayMarks";
 
-type Props = { week: DayRange; attacks?: Attack[] };
+type Props = { week: DayRange; attacks: Attack[] };
 
 /** The seven days up to today. Each opens that day in History. */
 export const LastWeek = ({ week, attacks }: Props) => {
   const { navigate } = useNavigation();
-  const days = useDayMarks(week, attacks ?? []);
+  const days = useDayMarks(week, attacks);
   const open = (day: Day) => navigate("Tabs", { screen: "History", params: { date: dateOf(day) } });
   return (
     <View style={styles.strip} testID="week-strip">

@@ -8,7 +8,7 @@ import { statisticsFor, type Statistics } from "@/domain/statistics";
 import { counted, describeMean, describeDay } from "@/domain/wording";
 import { useNow } from "@/store/clock";
 
-type Props = { month: DayRange; attacks?: Attack[] };
+type Props = { month: DayRange; attacks: Attack[] };
 
 const describe = ({ attacks, meanSeverity }: Statistics) =>
   attacks === 0
@@ -18,14 +18,12 @@ const describe = ({ attacks, meanSeverity }: Statistics) =>
 export const MonthCard = ({ month, attacks }: Props) => {
   const { navigate } = useNavigation();
   const now = useNow();
-  const line = attacks && describe(statisticsFor({ attacks, doses: [] }, month, now));
   return (
     <TileCard
       icon={HistoryIcon}
       title={`${describeDay(month.from, "MMMM")} so far`}
-      // A blank line holds the card's height until the count is read.
-      detail={line ?? "\u00a0"}
-      detailID={line && "month-line"}
+      detail={describe(statisticsFor({ attacks, doses: [] }, month, now))}
+      detailID="month-line"
       onPress={() => navigate("Tabs", { screen: "History", params: {} })}
     />
   );

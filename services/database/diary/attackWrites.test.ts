@@ -12,7 +12,7 @@ import {
   readAttackWithDoses,
   readDosePairs,
   readOpenAttacks,
-  readOpenAttacksWithDoses,
+  readAttacksWithDosesFrom,
 } from "./queries";
 
 const PILL = { medicationId: "pill", dose: "50 mg" };
@@ -107,7 +107,7 @@ test("pairs come latest first by their instants, once each, and go with an undon
 
 test.each([
   ["an attack with its doses", (sql) => readAttackWithDoses(sql, "any")],
-  ["the open attacks with theirs", (sql) => readOpenAttacksWithDoses(sql, 0)],
+  ["the recent attacks with theirs", (sql) => readAttacksWithDosesFrom(sql, 0)],
   ["the pairs", readDosePairs],
 ])("reading %s is one statement that passes over no whole table", async (_, read) => {
   const { database } = await withOngoing();

@@ -117,8 +117,9 @@ export const readAttackWithDoses = async (sql: Sql, id: string) => {
   return { attack: attacks[0] ?? null, doses };
 };
 
-export const readOpenAttacksWithDoses = (sql: Sql, since: Day) =>
-  selectWithDoses(sql, `is_open = 1 AND ${live("attack")} AND day >= ?`, [dateOf(since)]);
+/** The attacks that may reach `day` or a later one, and their doses. */
+export const readAttacksWithDosesFrom = (sql: Sql, day: Day) =>
+  selectWithDoses(sql, `${live("attack")} AND day >= ?`, [dateOf(day - LONGEST_REACH_DAYS)]);
 
 /** Each medicine with each amount of it that was ever taken, the most recent first. */
 export const readDosePairs = (sql: Sql) =>
