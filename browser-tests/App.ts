@@ -71,7 +71,7 @@ export class App {
   async import(name, content) {
     await this.open("/settings");
     await chooseImport(this.page, name, content);
-    await expect(this.id("import-summary")).toBeVisible();
+    await expect(this.id("import-summary")).toBeInViewport();
   }
 
   async export() {

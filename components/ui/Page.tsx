@@ -4,9 +4,8 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useKeptInView } from "@/hooks/useKeptInView";
+import { RevealContext } from "@/hooks/useReveal";
 import { CONTENT_WIDTH, themedStyles } from "@/theme/look";
-
-import { ProblemViewContext } from "./Problem";
 
 export type PageHandle = { scrollToTop(): void };
 
@@ -55,7 +54,7 @@ export const Page = ({ ref, saveAttempts, header, lead, footer, list, children }
           {lead && <View style={panelLayout.column}>{lead}</View>}
           <View style={[styles.panel, styles.grow]}>
             <View style={[panelLayout.column, panelLayout.cards]}>
-              <ProblemViewContext value={{ reveal, saveAttempts }}>{children}</ProblemViewContext>
+              <RevealContext value={{ reveal, saveAttempts }}>{children}</RevealContext>
             </View>
           </View>
         </ScrollView>

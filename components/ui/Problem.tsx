@@ -1,20 +1,12 @@
-import { createContext, useContext, useEffect, useEffectEvent, useRef } from "react";
 import { View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useReveal } from "@/hooks/useReveal";
 
 import { AppText } from "./AppText";
 
-type ProblemView = { reveal(view: View): void; saveAttempts?: number };
-
-/** Given by the page that a fault scrolls in. */
-export const ProblemViewContext = createContext<ProblemView | null>(null);
-
 const Message = ({ text }: { text: string }) => {
-  const page = useContext(ProblemViewContext);
-  const view = useRef<View>(null);
-  const reveal = useEffectEvent(() => view.current && page?.reveal(view.current));
-  useEffect(() => void reveal(), [text, page?.saveAttempts]);
+  const view = useReveal(text);
   useAnnouncement(text);
   return (
     <View ref={view} collapsable={false}>

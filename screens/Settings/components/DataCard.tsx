@@ -24,6 +24,7 @@ export const DataCard = () => {
   const action = useAction("That did not work.");
   const running = useTransfer((state) => state.running);
   const outcome = useTransfer((state) => state.outcome);
+  const [earlierOutcome] = useState(outcome);
   const [isDeleted, setDeleted] = useState(false);
 
   useAnnouncement(isDeleted ? DELETED : undefined);
@@ -59,7 +60,7 @@ export const DataCard = () => {
         disabled={running?.job === "export"}
         onPress={() => running || start(() => importIntoDiary(askAboutOvertaken))}
       />
-      {outcome && <ImportOutcome {...outcome} />}
+      {outcome && <ImportOutcome {...outcome} isFresh={outcome !== earlierOutcome} />}
       <OptionLine
         label="Delete all data"
         tone="caution"

@@ -4,18 +4,23 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useReveal } from "@/hooks/useReveal";
 import type { Outcome } from "@/store/transfer";
 import { themedStyles } from "@/theme/look";
 
 /** A file can have 200,000 bad rows, and drawing them all at once would freeze the screen. */
 const LINES_PER_STEP = 100;
 
-export const ImportOutcome = ({ headline, lines }: Outcome) => {
+/** `isFresh` is false for an outcome that was there when she opened the screen. */
+type Props = Outcome & { isFresh: boolean };
+
+export const ImportOutcome = ({ headline, lines, isFresh }: Props) => {
   const styles = useStyles();
   const [shown, setShown] = useState(LINES_PER_STEP);
   useAnnouncement(headline);
+  const view = useReveal(isFresh ? headline : null);
   return (
-    <View testID="import-summary" style={styles.frame}>
+    <View ref={view} testID="import-summary" style={styles.frame}>
       <AppText type="strong" role="alert">
         {headline}
       </AppText>
