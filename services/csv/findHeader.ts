@@ -40,7 +40,6 @@ const EVERYDAY_NAMES: Partial<Record<Column, string[]>> = {
 const KINDS_BY_PRECEDENCE = ["attack", "dose", "tag", "period"] as const;
 
 const SEVERITY_WORDS = /severity|intensity|pain(?!kill)/;
-const PERIOD_WORDS = /period|flow|cycle|bleed|menstr/;
 
 /** Without case, spacing, or a hint in brackets such as "(0–10)". */
 const plain = (title: string) =>
@@ -117,18 +116,23 @@ const lacksColumns = (name: string, readings: Reading[]) => {
 export const isSpeltAsPeriods = ({ titles }: Header) =>
   titles.some((title) => title.toLowerCase() === "startdate");
 
+/**
+ * A column such as "Cycle day" or "Period?" proves nothing, since headache diaries have them too.
+ * Nor does "Flow" beside a single date, which may list the days without any.
+ */
 const isSurelyPeriods = (header: Reading) => {
-  const named = header.names.filter(Boolean);
-  return (
-    isSpeltAsPeriods(header) ||
-    named.some((name) => PERIOD_WORDS.test(name)) ||
-    (named.includes("startdate") && named.length === header.positions.size)
-  );
+  if (isSpeltAsPeriods(header)) return true;
+  const { names, positions } = header;
+  const read = [...positions.values()];
+  const unread = names.filter((name, position) => name && !read.includes(position));
+  return unread.length === 0
+    ? names.includes("startdate")
+    : positions.has("endDate") && unread.every((name) => name === "flow");
 };
 
 export const couldBeEither = (name: string, { titles }: Header) =>
   new Refusal(
-    `${name} could hold attacks or periods. ${describeTitles(titles)} For attacks, add a severity column. For periods, name the first day’s column startDate.`,
+    `${name} could hold attacks or periods. ${describeTitles(titles)} For attacks, add a severity column. For periods, keep only their dates, under startDate and endDate.`,
   );
 
 /** Which of the four files this is, known by its header and not by its name. */

@@ -53,6 +53,12 @@ describe("headers", () => {
     ["Start Date,End Date,Notes", "2026-05-04,2026-05-05,bad night"],
     ["Start Date,End Date,Stärke", "2026-05-04,2026-05-05,6"],
     ["Start Date,End Date", "2026-05-04 09:00,2026-05-04 15:00"],
+    ["startDate,endDate,Level", "2026-05-04 09:00,2026-05-04 15:00,6"],
+    ["Date,Headache,Cycle day", "2026-05-04,7,12"],
+    ["Start Date,End Date,Level,On period?", "2026-05-04,2026-05-04,7,yes"],
+    ["Start,End,Level,Flow", "2026-05-04,2026-05-04,7,light"],
+    ["Date,Period", "2026-05-04,no"],
+    ["Date,Flow", "2026-05-04,none"],
   ])("%s over %s could be either, and is refused", async (header, row) => {
     const device = await install();
     await expect(load(device, sheet(header, row))).rejects.toThrow(

@@ -56,15 +56,15 @@ const readTable = async (sheet: Sheet): Promise<Table> => {
     rows.push({ number, cells, overflows: !values.slice(titles.length).every(isBlank) });
   });
 
-  const isTimed = ({ cells }: TableRow) => TIME_OF_DAY.test(cells.startDate ?? "");
-  if (kind === "period" && !isSpeltAsPeriods(header) && rows.some(isTimed)) {
-    throw couldBeEither(name, header);
-  }
   const unreadColumns = titles.flatMap((title, position) =>
     emptyColumns.has(position) || positions.some(([, read]) => read === position)
       ? []
       : shortened(title) || `column ${position + 1}`,
   );
+  // Times of day suggest attacks, unless the header is that of our own periods.csv and no more.
+  const isOwnHeader = isSpeltAsPeriods(header) && unreadColumns.length === 0;
+  const isTimed = ({ cells }: TableRow) => TIME_OF_DAY.test(cells.startDate ?? "");
+  if (kind === "period" && !isOwnHeader && rows.some(isTimed)) throw couldBeEither(name, header);
   return { name, kind, rows, unreadColumns };
 };
 
