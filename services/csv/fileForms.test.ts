@@ -1,6 +1,7 @@
 import { describe, expect, test } from "@jest/globals";
 
 import { inTimeZone } from "@/domain/examples.test.support";
+import { listTags, tagNames } from "@/domain/tags";
 
 import { imported, load, storedRows, zipOf } from "./importing.test.support";
 
@@ -59,6 +60,17 @@ test.each([
   expect(attacks).toMatchObject(ATTACKS);
   await load(device, content);
   expect((await device.diary()).attacks).toEqual(attacks);
+});
+
+test.each([",", ";", "\t"])("spaces between %j and a quoted cell are passed over", async (mark) => {
+  const notes = `she said${mark} "rest" ${mark}\n "now"`;
+  const rows = [
+    ["start", `"sun${mark} rain"`, "pain", "symptoms", "notes"],
+    ['"2026-03-14 08:00"', "sun", "7", '"nausea, aura"', `"${notes.replaceAll('"', '""')}" `],
+  ];
+  const { attacks, tags } = await imported(written(rows, ` ${mark} `));
+  expect(attacks).toMatchObject([{ severity: 7, notes }]);
+  expect(tagNames(attacks[0].symptomIds, listTags(tags))).toEqual(["nausea", "aura"]);
 });
 
 test.each([

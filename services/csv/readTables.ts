@@ -15,10 +15,22 @@ export type Table = { name: string; kind: RecordKind; rows: TableRow[]; unreadCo
 /** Any time but midnight, which a spreadsheet may add to a date by itself. */
 const TIME_OF_DAY = /[ T](?!0?0:00|12:00(:00)?\s*am)\d\d?:\d\d/i;
 
+/**
+ * Papa Parse takes a quote for text once a space precedes it, as in `7, "nausea, aura"`. Every
+ * quoted cell is matched whole, so nothing inside one is changed.
+ */
+const trimQuotedCells = (text: string, delimiter: string) => {
+  const quotedCell = `(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[\n${delimiter}]|$)`;
+  return text.replace(new RegExp(quotedCell, "g"), "$1$2");
+};
+
 const sheetOf = ({ name, text: raw }: TextFile): Sheet => {
   // A spreadsheet obeys a `sep=` line and does not show it as a row.
   const text = raw.replace(/\r\n?/g, "\n").replace(/^"?sep=.*\n/i, "");
-  return { name, text, header: findHeader(name, text) };
+  const header = findHeader(name, text);
+  if (!text.includes(' "')) return { name, text, header };
+  const trimmed = trimQuotedCells(text, header.delimiter);
+  return { name, text: trimmed, header: findHeader(name, trimmed) };
 };
 
 const countLineEnds = (text: string) => {
