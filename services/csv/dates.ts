@@ -26,6 +26,8 @@ const NAME_THEN_DAY = /^([a-z]{3,9})\.? (\d\d?),? (\d{4})/i;
 const TIME =
   /^(?:T|,?\s+)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(?:(Z|UTC)|([+-])(\d\d)(?::?(\d\d))?)?$/i;
 
+/** `Date` reads an earlier year, such as 0026, as one of the 1900s. */
+const FIRST_SAFE_YEAR = 100;
 const SHORTEST_MONTH_DAYS = 28;
 /** No zone lies further from UTC. The phone's `Date.parse` would take any two digits. */
 const MAX_OFFSET_MINUTES = 14 * 60;
@@ -38,6 +40,7 @@ const monthNamed = (name: string) =>
   MONTHS.findIndex((month) => month.startsWith(name.toLowerCase())) + 1;
 
 const isRealDate = (year: number, month: number, day: number) =>
+  year >= FIRST_SAFE_YEAR &&
   month >= 1 &&
   month <= MONTHS.length &&
   day >= 1 &&
@@ -45,23 +48,36 @@ const isRealDate = (year: number, month: number, day: number) =>
 
 type Order = "dayFirst" | "monthFirst";
 
-/** Dots always put the day first. With slashes, only a number above 12 tells. */
-const orderShownBy = ([, first, separator, second]: RegExpExecArray): Order | null => {
-  if (separator === "." || Number(first) > 12) return "dayFirst";
+/** Only a number above 12 tells. */
+const orderShownBy = ([, first, , second]: RegExpExecArray): Order | null => {
+  if (Number(first) > 12) return "dayFirst";
   return Number(second) > 12 ? "monthFirst" : null;
 };
 
-const orderOfFile = (rows: readonly TableRow[]) => {
-  const orders = new Set<Order | null>();
+/** The order of the dates that do not show their own, or null where the file leaves it open. */
+type FileOrders = Record<"dots" | "slashes", Order | null>;
+
+const ordersOfFile = (rows: readonly TableRow[]): FileOrders => {
+  const [dots, slashes] = [new Set<Order>(), new Set<Order>()];
   for (const { cells } of rows) {
     for (const column of DATE_COLUMNS) {
       const match = YEAR_LAST.exec(plainDigits(cells[column] ?? ""));
-      const isPossible = match && Math.min(Number(match[1]), Number(match[3])) <= 12;
-      if (isPossible && match[2] !== ".") orders.add(orderShownBy(match));
+      if (!match || Math.min(Number(match[1]), Number(match[3])) > 12) continue;
+      const order = orderShownBy(match);
+      if (order) (match[2] === "." ? dots : slashes).add(order);
     }
   }
-  orders.delete(null);
-  return orders.size === 1 ? [...orders][0]! : null;
+  return {
+    // Dots put the day first, unless all that the file shows speaks against it.
+    dots: dots.has("monthFirst") && !dots.has("dayFirst") ? null : "dayFirst",
+    slashes: slashes.size === 1 ? [...slashes][0]! : null,
+  };
+};
+
+const orderOf = (match: RegExpExecArray, file: FileOrders): Order | null => {
+  const [, first, separator, second] = match;
+  if (Number(first) === Number(second)) return "dayFirst";
+  return separator === "." ? file.dots : (orderShownBy(match) ?? file.slashes);
 };
 
 /** What a cell says, and no more: a part that it leaves out is undefined. */
@@ -99,7 +115,7 @@ export type DateReader = (column: Column, text: string) => Written;
 
 /** Reads the dates of one file, in which any one value can settle day against month for all. */
 export const dateReaderFor = (rows: readonly TableRow[]): DateReader => {
-  let fileOrder: Order | null | undefined;
+  let fileOrders: FileOrders | undefined;
 
   const partsOf = (column: Column, text: string) => {
     let match = YEAR_FIRST.exec(text);
@@ -108,11 +124,12 @@ export const dateReaderFor = (rows: readonly TableRow[]): DateReader => {
       return [match[0], match[3], two(monthNamed(match[2]!)), match[1]];
     if ((match = NAME_THEN_DAY.exec(text)))
       return [match[0], match[3], two(monthNamed(match[1]!)), match[2]];
+    if (TIME.test(` ${text}`))
+      throw new BadCell(column, text, "Put date and time in one cell, as in 2026-03-14 21:30.");
     if (!(match = YEAR_LAST.exec(text)))
       throw new BadCell(column, text, "Write the date as 2026-03-14.");
-    if (fileOrder === undefined) fileOrder = orderOfFile(rows);
     const [whole, first, , second, year] = match;
-    const order = orderShownBy(match) ?? (two(first) === two(second) ? "dayFirst" : fileOrder);
+    const order = orderOf(match, (fileOrders ??= ordersOfFile(rows)));
     if (!order) {
       throw new BadCell(
         column,

@@ -109,6 +109,25 @@ test.each([
   expect(periods.map(({ startDate }) => startDate)).toEqual(["2026-01-05", "2026-03-02"]);
 });
 
+test.each([
+  ["0026-03-14", "no such date"],
+  ["09:00", "date and time in one cell"],
+])("an attack that starts at %s is skipped", async (start, cause) => {
+  const { summary } = await imported(`start,pain\n${start},5`);
+  expect(summary.skipped).toMatchObject([{ cause: expect.stringContaining(cause) }]);
+});
+
+test("dotted dates are not read day first in a file that shows only the other order", async () => {
+  const { summary } = await imported("startDate\n01.14.2026\n03.02.2026");
+  const cause = expect.stringContaining("ambiguous");
+  expect(summary).toMatchObject({ imported: 0, skipped: [{ cause }, { cause }] });
+});
+
+test("one slip among dotted dates that put the day first costs only its own row", async () => {
+  const { periods } = await imported("startDate\n14.01.2026\n02.13.2026\n03.04.2026");
+  expect(periods.map(({ startDate }) => startDate)).toEqual(["2026-01-14", "2026-04-03"]);
+});
+
 test("slash dates in both orders settle nothing", async () => {
   const { summary } = await imported("startDate\n14/1/2026\n2/20/2026\n4/5/2026");
   expect(summary.skipped).toMatchObject([{ row: 4, cause: expect.stringContaining("ambiguous") }]);
