@@ -3,7 +3,7 @@ import { MAX_ATTACK_DAYS } from "@/domain/limits";
 import type { Attack, AttackFields } from "@/domain/records";
 import type { Aliases } from "@/services/database/diary/aliases";
 
-import { BadCell } from "./BadCell";
+import { BadCell } from "./BadRow";
 import { firstReleaseId, numberIn, numberKey, uuidIn } from "./sheetIds";
 
 /** The days that an attack can have begun before its dose, the likeliest first. */
@@ -36,6 +36,7 @@ export class AttackLinks {
   }
 
   idFor(cell: string, takenAt: Timestamp) {
+    // The quick way, which every dose of an export takes.
     if (this.imported.has(cell.toLowerCase())) return cell.toLowerCase();
     const uuid = uuidIn(cell);
     const name = nameOf(cell);

@@ -15,7 +15,7 @@ import { batches } from "@/utils/batches";
 import { yieldToScreen } from "@/utils/yieldToScreen";
 
 import { AttackLinks } from "./AttackLinks";
-import { BadCell } from "./BadCell";
+import { BadCell, BadRow } from "./BadRow";
 import { dateReaderFor, instantFrom, timestampFrom, type DateReader } from "./dates";
 import { plainDigits, type Column } from "./format";
 import { checkPeriodEnd, joinBleedingDays } from "./periodRows";
@@ -100,11 +100,7 @@ export class ImportPlanner {
     const unmatched: TableRow[] = [];
     await this.forEachRow(file, rows, (row) => {
       if (row.overflows) {
-        throw new BadCell(
-          "it has",
-          "more cells than the header",
-          "Put text with commas in quotes.",
-        );
+        throw new BadRow("it has more cells than the header. Put text with commas in quotes.");
       }
       const id = uuidIn(row.cells.id);
       if (id) return this.accept(file, row, id, this.read(file, row, id));
@@ -133,7 +129,7 @@ export class ImportPlanner {
         try {
           work(row);
         } catch (error) {
-          if (!(error instanceof BadCell)) throw error;
+          if (!(error instanceof BadRow)) throw error;
           file.skipped.push({ file: file.name, row: row.number, cause: error.message });
           if (file.kind === "attack" && row.cells.id) this.attacks.skip(row.cells.id);
         }
@@ -173,7 +169,7 @@ export class ImportPlanner {
     if (former) {
       const claim = this.claims.get(former);
       if (!claim) return former;
-      throw new BadCell("it was", "changed in the app", `Row ${claim.row} is what it is now.`);
+      throw new BadRow(`it was changed in the app. Row ${claim.row} is what it is now.`);
     }
     const numbered = finder.numbered(draft);
     return numbered && !this.claims.has(numbered) ? numbered : this.newId();
@@ -220,7 +216,7 @@ export class ImportPlanner {
       const remedy = isUntimed
         ? "For two attacks on one day, give their times."
         : "Only one of them is imported.";
-      throw new BadCell("it repeats", where, remedy);
+      throw new BadRow(`it repeats ${where}. ${remedy}`);
     }
     if ((this.kindOf.get(id) ?? kind) !== kind) {
       throw new BadCell("id", cells.id, "A record of another kind has this id.");

@@ -12,7 +12,7 @@ import {
 import type { Aliases } from "@/services/database/diary/aliases";
 import type { Imported } from "@/services/database/diary/importRecords";
 
-import { BadCell } from "./BadCell";
+import { BadCell } from "./BadRow";
 import { LIST_SEPARATOR } from "./format";
 
 const namesIn = (list: string, separator: string) =>

@@ -1,6 +1,6 @@
 import { timestampFromWallClock, type PlainDate, type Timestamp } from "@/domain/days";
 
-import { BadCell } from "./BadCell";
+import { BadCell } from "./BadRow";
 import { plainDigits, type Column } from "./format";
 import type { TableRow } from "./readTables";
 

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import type { RecordKind } from "@/domain/records";
 import { Refusal } from "@/utils/Refusal";
 
-import { shortened } from "./BadCell";
+import { shortened } from "./BadRow";
 import { CSV_FILES, plainDigits, type Column } from "./format";
 
 export type Header = {

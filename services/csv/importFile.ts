@@ -85,6 +85,7 @@ export const importFile = async (
       (id) => waitingTags.get(id) ?? [],
     );
     for (const { id } of tags) waitingTags.delete(id);
+    // An older row leaves its record as it is, but still gives it the import's mark and its number.
     const records = plan.rows.filter((row) => !kept.has(row) || standingOf(row) === "older");
     try {
       await importRecords(database, [...tags, ...records], choice, advance);

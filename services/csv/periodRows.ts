@@ -9,7 +9,7 @@ import {
 import type { PeriodFields } from "@/domain/records";
 import { describeDay } from "@/domain/wording";
 
-import { BadCell } from "./BadCell";
+import { BadCell } from "./BadRow";
 import type { DateReader } from "./dates";
 import type { TableRow } from "./readTables";
 import { uuidIn } from "./sheetIds";

@@ -1,6 +1,6 @@
 import type { RecordKind } from "@/domain/records";
 
-import { shortened } from "./BadCell";
+import { shortened } from "./BadRow";
 import { couldBeEither, findHeader, isSpeltAsPeriods } from "./findHeader";
 import { MAX_ROWS, unguardFormulas, type Column } from "./format";
 import { isBlank, scanRows, tooManyRows, type Sheet } from "./scanRows";

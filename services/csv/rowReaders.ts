@@ -3,7 +3,7 @@ import type { AttackFields, FieldsOf, RecordKind } from "@/domain/records";
 import { type TagKind, medicationName } from "@/domain/tags";
 
 import type { AttackLinks } from "./AttackLinks";
-import { BadCell } from "./BadCell";
+import { BadCell } from "./BadRow";
 import { instantFrom, timestampFrom, type DateReader } from "./dates";
 import { plainDigits, type Column } from "./format";
 import type { Cells } from "./readTables";

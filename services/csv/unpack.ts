@@ -76,12 +76,12 @@ const unzip = async (bytes: Uint8Array) => {
   return files;
 };
 
-const ZIP_SIGNATURE = [0x50, 0x4b];
+/** A zip opens with "PK" and a control character, which tells it from a header that begins so. */
+const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2]! < 0x20;
 
 /** The text of a single CSV file, or of each one in a zip. */
 export const unpack = async (file: PickedFile): Promise<TextFile[]> => {
   if (file.size > MAX_BYTES) throw tooLarge();
   const bytes = await file.bytes().catch(() => Promise.reject(unreadable(file.name)));
-  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte) && bytes[2]! < 0x20;
-  return isZip ? unzip(bytes) : [decode(file.name, bytes)];
+  return isZip(bytes) ? unzip(bytes) : [decode(file.name, bytes)];
 };
