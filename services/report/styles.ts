@@ -16,8 +16,9 @@ export const STYLES = new Markup(`
   th { font-size: 8.5pt; border-bottom: 1pt solid #000; vertical-align: bottom; }
   td { border-bottom: 0.5pt solid #000; vertical-align: baseline; }
   .summary td { font-size: 15pt; }
-  .answer { margin-top: 8pt; padding: 7pt 9pt; border: 1pt solid #000; }
+  .answer { margin: 8pt 1pt 0 0; padding: 7pt 9pt; border: 1pt solid #000; }
   .answer b { font-size: 12.5pt; }
+  .months th { padding-right: 10pt; }
   .months th:first-child { width: 28%; }
   .months td:nth-child(2):not(.blank), .months td:nth-child(3) { font-weight: bold; }
   .medication th:first-child { width: 29%; }
