@@ -35,13 +35,14 @@ export const cycleAnswer = ({ comparison }: CycleData, today: Day) => {
   return markup`<div class="answer"><b>${describeAnswer(comparison)}</b> <p>${detail}</p></div>`;
 };
 
-const rowsOf = ({ rows, enough, trackedDays, attackDays }: Breakdown) =>
+/** With no answer at all, the column of ratios is left empty. */
+const rowsOf = ({ rows, enough, trackedDays, attackDays }: Breakdown, hasAnswer: boolean) =>
   rows.map((each) =>
     row([
       PHASE_NAMES[each.key],
       `${each.days} of ${trackedDays}`,
       `${each.attackDays} of ${attackDays}`,
-      enough && describeRatio(each),
+      enough ? describeRatio(each) : hasAnswer && NOT_ENOUGH_DATA,
     ]),
   );
 
@@ -63,7 +64,11 @@ export const phaseBreakdown = ({ comparison }: CycleData) => {
   ];
   return section(
     title,
-    tables("phases", headings, [...rowsOf(window), ...rowsOf(phases)]),
+    tables(
+      "phases",
+      headings,
+      [window, phases].flatMap((part) => rowsOf(part, answer !== null)),
+    ),
     notes.filter(Boolean).join(" "),
   );
 };

@@ -185,3 +185,22 @@ describe("with one attack, in March, that was never ended", () => {
     expect(months.map((table) => table.includes("<th>Month</th>"))).toEqual([true, true, true]);
   });
 });
+
+test("where only the window has enough data, each phase says that it has not", async () => {
+  const { database } = await Device.install(makeWorld());
+  for (const start of ["01-05", "02-24", "04-18", "06-05"])
+    await addPeriod(database, period(start));
+  for (const date of ["01-06", "02-03", "02-23", "03-20", "04-18", "05-11", "06-06"]) {
+    await addAttack(database, attack(at(`${date} 09:00`), at(`${date} 15:00`), { doses: [] }));
+  }
+  const html = await reportHtml(database, {
+    range: range("01-01", "06-20"),
+    now: at("06-20"),
+    typical: TYPICAL,
+  });
+  expect(
+    tableIn(html, "phases")
+      .slice(1)
+      .map((cells) => cells.at(-1)),
+  ).toEqual(["×5.3 more likely. Consistent pattern", ...Array(4).fill("Not enough data")]);
+});
