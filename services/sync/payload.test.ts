@@ -7,6 +7,7 @@ import {
   DOSE,
   backlogOf,
   editAttack,
+  goOffline,
   inCloud,
   logAttack,
   notesOn,
@@ -14,6 +15,7 @@ import {
   sync,
   zoneOf,
 } from "@/testing/cloudKit/scenario";
+import { storeDiary } from "@/testing/storeDiary";
 import { drain } from "@/testing/VirtualClock";
 
 /** Stores a record as a later release of the app might. */
@@ -123,4 +125,21 @@ test("delete all never lowers the stamp of a waiting delete of such an attack", 
   await deleteAll(phone.database, "everywhere");
   await sync(phone);
   expect(inCloud(world)[id].updatedAt).toBeGreaterThanOrEqual(clock.now + 60_000);
+});
+
+test.each([
+  ["is imported", ({ phone }, dose) => storeDiary(phone.database, { doses: [dose] })],
+  ["arrives", ({ world }, { id, ...data }) => putNewer(world, id, { kind: "dose", data })],
+])("a dose that %s after such an attack was deleted here goes with it", async (_, bring) => {
+  const scene = await phoneAndTablet();
+  const { world, clock, random, phone } = scene;
+  const attackId = await logAttack(phone);
+  putNewer(world, attackId, { format: 2, data: { shape: "new" } });
+  await sync(phone);
+  goOffline(phone);
+  await deleteAttack(phone.database, attackId);
+  const id = random.uuid();
+  await bring(scene, { ...DOSE, id, attackId, updatedAt: clock.now });
+  await sync(phone);
+  expect(inCloud(world)).toMatchObject({ [attackId]: { deleted: true }, [id]: { deleted: true } });
 });
