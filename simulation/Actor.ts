@@ -48,7 +48,7 @@ export class Actor {
   }
 
   turnOn() {
-    if (!this.watch.state.bound) this.watch.agreedAccounts.add(this.device.connection.account);
+    if (!this.watch.state.bound) this.noteConsent();
     this.isSyncOn = true;
     this.device.sync.turnOn();
   }
@@ -65,7 +65,7 @@ export class Actor {
 
   answerYes() {
     if (this.device.status.state !== "question") return;
-    this.watch.agreedAccounts.add(this.device.connection.account);
+    this.noteConsent();
     this.device.sync.agree();
   }
 
@@ -129,6 +129,11 @@ export class Actor {
       const onServer = facts.get(id);
       if (isOwn && onServer && !onServer.fields) memory.overruled.set(id, onServer.key);
     }
+  }
+
+  /** She agrees to the account that she knows of, never to one that is signed in for a moment. */
+  private noteConsent() {
+    this.watch.agreedAccounts.add(this.homeAccount ?? this.device.connection.account);
   }
 
   private observe() {
