@@ -20,6 +20,8 @@ export class Actor {
   isInFront = true;
   /** What is being imported. */
   file?: File;
+  /** Picks the rows that she has just asked to delete. */
+  isMeantToGo?: (fact: Fact) => boolean;
   /** Saves the form that the user has left open. */
   saveOpenForm?: () => Promise<unknown>;
   isSavingInPull = false;
@@ -108,6 +110,7 @@ export class Actor {
     const doomed = [...this.watch.state.facts.values()].filter(
       (fact) => fact.fields && isMeant(fact),
     );
+    this.isMeantToGo = isMeant;
     await action();
     this.watch.afterDeleting(doomed);
   }
@@ -142,8 +145,9 @@ export class Actor {
       this.guard(() => {
         if (origin === "sync") return watch.afterSyncCommit();
         // Nothing else that she does touches every kind at once.
-        if (!RECORD_KINDS.every((kind) => topics.has(kind)))
-          return watch.afterUserCommit(this.file);
+        if (!RECORD_KINDS.every((kind) => topics.has(kind))) {
+          return watch.afterUserCommit(this.file, this.isMeantToGo);
+        }
         watch.afterDeleteAll(this.isDeletingEverywhere ? device.now() : null);
       }),
     );

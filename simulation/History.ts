@@ -22,6 +22,9 @@ const SETTLING_MS = 8 * MINUTE_MS;
 
 const LEFT_OVER = "SELECT count(*) AS pages, (SELECT id FROM sent_versions) AS sent FROM inbox";
 
+/** Part of a statement that runs only while a pull is being applied. */
+const IN_A_PULL = "FROM sent_versions ORDER BY";
+
 const BUILT_IN = new Map(
   STARTER_TAGS.map(({ id, kind, name, archived }) => [id, { kind, name, archived }]),
 );
@@ -124,7 +127,7 @@ export class History {
       return;
     }
     if (source === "COMMIT") actor.isSavingInPull = false;
-    if (saveOpenForm && watch.heard && source.includes("FROM sent_versions ORDER BY")) {
+    if (saveOpenForm && watch.heard && source.includes(IN_A_PULL)) {
       actor.isSavingInPull = true;
       this.saveOpenForm(actor);
     }
@@ -182,7 +185,10 @@ export class History {
       await actor.relaunch();
     }
     await this.pass(random.pick([0, 0, 500, 5_000, 35_000]));
-    for (const each of this.actors) each.file = undefined;
+    for (const each of this.actors) {
+      each.file = undefined;
+      each.isMeantToGo = undefined;
+    }
   }
 
   /** The faults end, and nothing tells the devices: each must find that out by itself. */

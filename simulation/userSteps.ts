@@ -12,6 +12,7 @@ import {
   timestampAt,
 } from "@/domain/days";
 import { joinPeriods } from "@/domain/periods";
+import type { DoseFields } from "@/domain/records";
 import { listTags } from "@/domain/tags";
 import {
   addAttack,
@@ -19,6 +20,7 @@ import {
   endAttack,
   updateAttack,
 } from "@/services/database/diary/attackWrites";
+import { takeDose } from "@/services/database/diary/doseWrites";
 import { addPeriod, deletePeriod, updatePeriod } from "@/services/database/diary/periodWrites";
 import { addTag, renameTag, setTagArchived } from "@/services/database/diary/tagWrites";
 import {
@@ -65,6 +67,9 @@ const editAttack: Step = async (scene) => {
     attack,
     diary.doses.filter(({ attackId }) => attackId === attack.id),
   );
+  const eachDose = (changes: Partial<DoseFields>) => ({
+    doses: base.doses.map((dose) => ({ ...dose, ...changes })),
+  });
   const change = random.pick([
     { notes: random.uuid() },
     { notes: random.uuid() },
@@ -73,12 +78,22 @@ const editAttack: Step = async (scene) => {
     { triggerIds: toggled(base.triggerIds, random.pick(["a", "b", "c"])) },
     { startAt: timestampAfter(base.startAt, random.pick([-50, 50]) * MINUTE_MS) },
     { endAt: timestampAfter(base.startAt, random.between(1, 90) * MINUTE_MS) },
-    { doses: base.doses.map((dose) => ({ ...dose, dose: random.uuid() })) },
     { doses: [...base.doses, newDose(scene)] },
     { doses: base.doses.slice(1) },
-    { doses: base.doses.map((dose) => ({ ...dose, relief: random.between(0, 3) })) },
+    eachDose({ medicationId: random.uuid() }),
+    eachDose({ dose: random.uuid() }),
+    eachDose({ takenAt: timestampAfter(base.startAt, random.between(1, 90) * MINUTE_MS) }),
+    eachDose({ relief: random.between(0, 3) }),
   ]);
-  return updateAttack(actor.device.database, attack.id, base, { ...base, ...change });
+  const draft = { ...base, ...change };
+  const isIn = ({ doses }: typeof base, id: string) => doses.some((dose) => dose.id === id);
+  actor.isMeantToGo = ({ id }) => isIn(base, id) && !isIn(draft, id);
+  return updateAttack(actor.device.database, attack.id, base, draft);
+};
+
+const tapDose: Step = async ({ actor: { device }, diary, random }) => {
+  const attack = random.pick(diary.attacks.slice(-2));
+  return attack && takeDose(device.database, attack.id, { medicationId: "pill", dose: "1 tablet" });
 };
 
 /** The form is saved while some later push or pull is under way, by when the attack may have changed. */
@@ -146,6 +161,7 @@ const settleReplacedEdit: Step = async ({ actor: { device }, random }) => {
 export const USER_STEPS: [number, Step][] = [
   [8, logAttack],
   [26, editAttack],
+  [2, tapDose],
   [5, leaveFormOpen],
   [5, removeAttack],
   [4, changePeriod],

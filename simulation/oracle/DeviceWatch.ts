@@ -51,8 +51,16 @@ export class DeviceWatch {
     this.lastBound = this.state.bound;
   }
 
-  afterUserCommit(file?: File) {
-    judgeUserCommit(this.takeCommit(), file);
+  afterUserCommit(file?: File, isMeantToGo?: (fact: Fact) => boolean) {
+    const commit = this.takeCommit();
+    const { facts } = commit.after;
+    for (const [was, is] of changesBetween(commit.before.facts, facts)) {
+      if (!was?.fields || is?.fields) continue;
+      const attackId = attackOf(was);
+      const isTidied = file && attackId && !facts.get(attackId)?.fields;
+      demand(isTidied || isMeantToGo?.(was), "a delete took more than she meant", was);
+    }
+    judgeUserCommit(commit, file);
   }
 
   /** `erasedAt` is null where the confirmation spoke of this device alone. */
