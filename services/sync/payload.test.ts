@@ -140,6 +140,7 @@ test.each([
   await deleteAttack(phone.database, attackId);
   const id = random.uuid();
   await bring(scene, { ...DOSE, id, attackId, updatedAt: clock.now });
+  await drain();
   await sync(phone);
   expect(inCloud(world)).toMatchObject({ [attackId]: { deleted: true }, [id]: { deleted: true } });
 });

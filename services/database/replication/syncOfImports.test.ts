@@ -95,3 +95,13 @@ test.each([
   await sync(phone, tablet);
   expect(await notesOn(tablet)).toEqual([notes]);
 });
+
+test("a row with no stamp ranks below an earlier edit on another device", async () => {
+  const { world, phone, id } = await exported();
+  const fresh = await Device.install(world);
+  const row = { id, kind: "attack", updatedAt: null, data: { ...ATTACK, notes: "no stamp" } };
+  await importRecords(fresh.database, [row], "keep");
+  fresh.sync.turnOn();
+  await sync(fresh, phone);
+  for (const device of [phone, fresh]) expect(await notesOn(device)).toEqual(["in the file"]);
+});
