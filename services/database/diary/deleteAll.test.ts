@@ -129,3 +129,20 @@ test("it is not carried out on another account's diary", async () => {
   expect([await notesOn(phone), await notesOn(stranger)]).toEqual([["theirs"], ["theirs"]]);
   expect((await backlogOf(phone)).waiting).toBe(0);
 });
+
+test("it takes a record that outlived her earlier delete and could not be fetched", async () => {
+  const { world, clock, cloud, phone, tablet, id } = await sharedAttack();
+  goOffline(phone);
+  await deleteAttack(phone.database, id);
+  clock.leap(1000);
+  await editAttack(tablet, id, { notes: "later" });
+  cloud.failingIds.add(id);
+  await sync(phone);
+  await clock.advance(3 * MINUTE_MS);
+  await deleteAll(phone.database, "everywhere");
+  await clock.advance(MINUTE_MS);
+  cloud.failingIds.clear();
+  await clock.advance(3 * MINUTE_MS);
+  expect(liveInCloud(world)).toEqual([]);
+  expect([await notesOn(phone), await notesOn(tablet)]).toEqual([[], []]);
+});

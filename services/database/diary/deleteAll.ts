@@ -1,6 +1,7 @@
 import { RECORD_KINDS, type Version } from "@/domain/records";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { readBinding } from "@/services/database/replication/binding";
+import { UNFETCHED_IDS } from "@/services/database/replication/setAside";
 import { nextStamp, putRows, tombstoneOf } from "@/services/database/rows";
 import { selectObjects } from "@/services/database/sql";
 
@@ -25,6 +26,12 @@ const emptyTablesExcept = async ({ sql }: Transaction, kept: readonly string[]) 
 const deleteEverywhere = async (transaction: Transaction, erasedBefore: number | null) => {
   const { sql } = transaction;
   const now = transaction.now();
+  // An earlier delete may yet lose to a version that could not be fetched, so it is made again.
+  await sql.runAsync(
+    `UPDATE records SET queued = 1, server_date = NULL, updated_at = max(updated_at + 1, ?)
+     WHERE data IS NULL AND id IN (${UNFETCHED_IDS})`,
+    [now],
+  );
   await buryRecords(transaction, "1", []);
   const unread = await selectObjects<Omit<Version, "data">>(
     sql,

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { DAY_MS } from "@/domain/days";
+import { DAY_MS, MINUTE_MS } from "@/domain/days";
 import { STARTER_TAGS } from "@/domain/tags";
 import { deleteAttack } from "@/services/database/diary/attackWrites";
 import { deleteAll } from "@/services/database/diary/deleteAll";
@@ -8,6 +8,7 @@ import { addPeriod } from "@/services/database/diary/periodWrites";
 import { addTag } from "@/services/database/diary/tagWrites";
 import { rowsWithIds } from "@/services/database/rows";
 import {
+  editAttack,
   goOffline,
   inCloud,
   logAttack,
@@ -16,6 +17,7 @@ import {
   phoneAndTablet,
   recordsOn,
   relaunch,
+  sharedAttack,
   sync,
 } from "@/testing/cloudKit/scenario";
 import { Device, makeWorld } from "@/testing/Device";
@@ -99,4 +101,19 @@ test("delete all while offline empties iCloud and the other device on reconnecti
 
   expect(Object.values(inCloud(world)).map(({ deleted }) => deleted)).toEqual(Array(8).fill(true));
   for (const device of [phone, tablet]) expect(await recordsOn(device)).toEqual(STARTER_TAGS);
+});
+
+test("an old tombstone is not purged while iCloud's version of it cannot be fetched", async () => {
+  const { world, clock, cloud, phone, tablet, id } = await sharedAttack();
+  goOffline(tablet);
+  await deleteAttack(phone.database, id);
+  await clock.advance(MINUTE_MS);
+  await editAttack(tablet, id, { notes: "back" });
+  await sync(tablet);
+  cloud.failingIds.add(id);
+  await clock.advance(3 * MINUTE_MS);
+  clock.leap(100 * DAY_MS);
+  await logAttack(phone);
+  await clock.advance(MINUTE_MS);
+  expect(inCloud(world)[id]).toMatchObject({ data: { notes: "back" } });
 });

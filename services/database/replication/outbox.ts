@@ -44,7 +44,7 @@ const readBatch = async (sql: Sql, size: number, refused: string[]): Promise<Bat
   const purge = await selectObjects<{ id: string }>(
     sql,
     { id: "id" },
-    `${DUE_TOMBSTONES} AND id NOT ${IN_LIST} LIMIT ?`,
+    `${DUE_TOMBSTONES} AND id NOT ${HELD} LIMIT ?`,
     [held, size - versions.length],
   );
   return { versions, purge: purge.map(({ id }) => id) };

@@ -35,10 +35,12 @@ export const updateSetAside = async (transaction: Transaction, pull: Pull) => {
   }
   if (pull.unreadable.length === 0) return;
   await setAside(transaction, pull.unreadable);
-  // A tombstone that lost must go, or its push or purge would destroy the newer record.
+  // A tombstone that lost must go, or its push or purge would destroy the newer record. One whose
+  // record was not handed over has lost to nothing yet, and waits.
+  const received = pull.unreadable.filter(({ cause }) => cause !== "unfetched");
   await sql.runAsync(
     `DELETE FROM records WHERE id ${IN_LIST} AND data IS NULL
      AND (queued = 0 OR updated_at <= (SELECT updated_at FROM set_aside WHERE id = records.id))`,
-    [JSON.stringify(pull.unreadable.map(({ id }) => id))],
+    [JSON.stringify(received.map(({ id }) => id))],
   );
 };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "@jest/globals";
 
-import { HOUR_MS } from "@/domain/days";
+import { HOUR_MS, MINUTE_MS } from "@/domain/days";
 import { deleteAttack } from "@/services/database/diary/attackWrites";
 import {
   DOSE,
@@ -91,4 +91,26 @@ test("a dose that she removed by itself stays removed when its attack comes back
   };
   await editApart(scene, edits, "phone");
   await expectAmounts(scene, ["2 mg"]);
+});
+
+test("the doses stay in a new diary, although their tombstones once could not be fetched", async () => {
+  const scene = await withTwoDoses();
+  const { clock, cloud, phone, tablet, id } = scene;
+  goOffline(phone);
+  await deleteAttack(tablet.database, id);
+  await drain();
+  for (const dose of (await phone.diary()).doses) cloud.failingIds.add(dose.id);
+  await clock.advance(3 * MINUTE_MS);
+  cloud.failingIds.clear();
+  await clock.advance(MINUTE_MS);
+  await editAttack(phone, id, { notes: "later" });
+
+  cloud.loseZone("own", "keyReset");
+  for (const device of [phone, tablet]) {
+    await sync(device);
+    device.sync.agree();
+    await drain();
+  }
+  await sync(phone);
+  await expectAmounts(scene, ["1 mg", "2 mg"]);
 });
