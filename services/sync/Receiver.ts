@@ -42,6 +42,7 @@ export class Receiver {
       unfetchedIds: await readUnfetchedIds(sql),
     }));
     const isWhole = binding.token === null;
+    // In each of these cases even an empty pull must be applied.
     const hasWork = isWhole || kept.length > 0 || importMark !== null || binding.erasedAt !== null;
     // Fetched first, so that any later state in the feed takes their place.
     const refetched = isWhole ? [] : await store.fetch(unfetchedIds, binding);

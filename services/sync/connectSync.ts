@@ -8,6 +8,7 @@ import { SyncEngine } from "./SyncEngine";
 import { SyncSchedule } from "./SyncSchedule";
 import type { Timers } from "./timers";
 
+/** How long a pull holds back after a save, so that the screen shows that save first. */
 const SHOWING_A_SAVE_MS = 150;
 
 /** Joins the parts of sync. Nothing reaches iCloud until the schedule is turned on or resumed. */

@@ -19,9 +19,10 @@ const isErased = ({ memory, server, after }: Pull, id: string) => {
 /** The confirmation promised that nothing older would be left, unless she has made it anew. */
 const judgeErasure = (pull: Pull) => {
   const { ledger, memory, server, had, after } = pull;
-  for (const fact of memory.erasedAt === null ? [] : server.values()) {
+  if (memory.erasedAt === null) return;
+  for (const fact of server.values()) {
     if (!isErased(pull, fact.id) && !after.unfetched.has(fact.id)) continue;
-    if (memory.erasedAt !== null && fact.flaw) memory.erasedUnread.add(fact.id);
+    if (fact.flaw) memory.erasedUnread.add(fact.id);
     ledger.deletedByUser.add(fact.id);
     memory.claims.add(fact.id);
     if (!had.has(fact.id)) ledger.reached.add("Delete all reached an unseen record");

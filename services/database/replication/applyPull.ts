@@ -77,6 +77,7 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   const { doses, others } = await splitOffDoses(transaction.sql, pull.versions);
   const rewrites: Rewrite[] = [];
   const { outlived, revived } = await mergeVersions(transaction, others, rewrites);
+  // An unreadable version that has displaced a tombstone has brought its record back too.
   const unreadIds = pull.unreadable.map(({ id }) => id);
   if (unreadIds.length > 0) {
     const locals = await rowsWithIds(transaction.sql, unreadIds);

@@ -12,6 +12,8 @@ import type { Binding, MarkerState } from "./binding";
 
 const MAX_RECEIPTS = 16;
 const MAX_UNANSWERED_PUSHES = 20;
+/** The first release noted no stamp of what it sent, so its migration writes this one. */
+const UNKNOWN_STAMP = 0;
 
 const receiptsIn = (nonce: string | null) => nonce?.split(" ") ?? [];
 
@@ -88,8 +90,8 @@ export const settleUnanswered = async (
   const pulledById = new Map(pulled.map((version) => [version.id, version]));
   const echoes = unanswered.flatMap(({ id, updatedAt, data }) => {
     const echo = pulledById.get(id);
-    // The first release noted no stamp of what it sent.
-    return data && equal(data, echo?.data) && [0, echo!.updatedAt].includes(updatedAt) ? echo! : [];
+    if (!echo || !data || !equal(data, echo.data)) return [];
+    return updatedAt === echo.updatedAt || updatedAt === UNKNOWN_STAMP ? [echo] : [];
   });
   for (const { id, updatedAt, data } of echoes) {
     await sql.runAsync("UPDATE records SET base = ? WHERE id = ? AND base ->> 'updatedAt' <= ?", [
