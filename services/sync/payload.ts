@@ -3,7 +3,7 @@ import { z } from "zod";
 import { type Version, isRecordKind, schemaOf } from "@/domain/records";
 import { recordId } from "@/domain/schemas";
 import type { WireRecord } from "@/modules/diary-cloud/pipe";
-import type { Pulled, Unreadable } from "@/services/database/replication/pull";
+import { UNKNOWN_KIND, type Pulled, type Unreadable } from "@/services/database/replication/pull";
 
 /** Rises only when older releases would misread a record. New fields go into `data` without it. */
 const FORMAT = 1;
@@ -57,7 +57,7 @@ export const decodeVersion = ({ id, payload, modifiedAt }: WireRecord): Pulled |
   const envelope = envelopeSchema.safeParse(json).data;
   if (!envelope) {
     const cause = laterFormatSchema.safeParse(json).success ? "newer" : "damaged";
-    return { id, kind: "unknown", updatedAt: 0, serverDate, cause };
+    return { id, kind: UNKNOWN_KIND, updatedAt: 0, serverDate, cause };
   }
   const { kind, format, updatedAt, deleted, data } = envelope;
   if (deleted) return { id, kind, updatedAt, serverDate, data: null };

@@ -34,6 +34,16 @@ const judgeErasure = (pull: Pull) => {
   }
 };
 
+/** A dose that Delete all took unread returns with its attack only if it has been read by then. */
+const noteUnreadDoses = ({ memory, server, had, before, after }: Pull) => {
+  for (const { id, kind } of had.values()) {
+    const attackId = kind === "unknown" && !after.unfetched.has(id) && attackOf(server.get(id));
+    if (!attackId) continue;
+    if (!had.get(attackId)?.fields) memory.wentWith.set(id, attackId);
+    else if (before.unfetched.has(id)) memory.leftOut.add(id);
+  }
+};
+
 /** Returns the doses that the device had of each attack that has now outlived a delete. */
 const spareDoses = ({ ledger, memory, server, had, after }: Pull) => {
   const doses = new Set<string>();
@@ -161,6 +171,7 @@ const judgeOwnMaking = (pull: Pull, was: Fact | undefined, is: Fact) => {
 
 export const judgePull = (commit: Commit, server: ServerFacts) => {
   const pull = { ...commit, server, had: followMatches(commit, server) };
+  noteUnreadDoses(pull);
   judgeErasure(pull);
   const { lost, merged } = judgeMerges(pull);
   judgeNotices(pull, lost);

@@ -14,7 +14,7 @@ import { idsIn, type Pull, type Pulled } from "./pull";
 import { settleUnanswered } from "./receipts";
 import { keepLostEdit } from "./replacedEdits";
 import { UNFETCHED_IDS, updateSetAside } from "./setAside";
-import { raiseDoses, recallDoses } from "./survivingDoses";
+import { linkUnreadDoses, raiseDoses, recallDoses } from "./survivingDoses";
 
 const VERSIONS_PER_STEP = 100;
 
@@ -75,6 +75,7 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   await updateSetAside(transaction, pull);
   await adoptMatchingIds(transaction, pull.versions);
   const { doses, others } = await splitOffDoses(transaction.sql, pull.versions);
+  await linkUnreadDoses(transaction, doses);
   const rewrites: Rewrite[] = [];
   const { outlived, revived } = await mergeVersions(transaction, others, rewrites);
   // An unreadable version that has displaced a tombstone has brought its record back too.

@@ -28,9 +28,12 @@ export type Pull = {
   token: string;
 };
 
-export const unfetched = (id: string, kind = "unknown"): Unreadable => ({
+/** The kind of a record of which nothing could be read. */
+export const UNKNOWN_KIND = "unknown";
+
+export const unfetched = (id: string): Unreadable => ({
   id,
-  kind,
+  kind: UNKNOWN_KIND,
   updatedAt: 0,
   serverDate: null,
   cause: "unfetched",

@@ -2,6 +2,7 @@ import { describe, expect, test } from "@jest/globals";
 
 import { HOUR_MS, MINUTE_MS } from "@/domain/days";
 import { deleteAttack } from "@/services/database/diary/attackWrites";
+import { deleteAll } from "@/services/database/diary/deleteAll";
 import {
   DOSE,
   backlogOf,
@@ -9,7 +10,9 @@ import {
   editAttack,
   editDose,
   goOffline,
+  logAttack,
   notesOn,
+  phoneAndTablet,
   recordsOn,
   sharedAttack,
   sync,
@@ -113,4 +116,25 @@ test("the doses stay in a new diary, although their tombstones once could not be
   }
   await sync(phone);
   await expectAmounts(scene, ["1 mg", "2 mg"]);
+});
+
+test("an attack that outlives Delete all keeps a dose that at first could not be fetched", async () => {
+  const scene = await phoneAndTablet();
+  const { clock, cloud, phone, tablet } = scene;
+  goOffline(tablet);
+  const id = await logAttack(phone, { doses: [{ ...DOSE, id: "" }] });
+  cloud.failingIds.add((await phone.diary()).doses[0].id);
+  clock.leap(1000);
+  // A full account keeps the tablet's deletes unsent.
+  cloud.account("own").isFull = true;
+  await deleteAll(tablet.database, "everywhere");
+  await sync(tablet);
+  await clock.advance(MINUTE_MS);
+  cloud.failingIds.clear();
+  await clock.advance(MINUTE_MS);
+
+  cloud.account("own").isFull = false;
+  await editAttack(phone, id, { notes: "later" });
+  await clock.advance(HOUR_MS);
+  await expectAmounts(scene, [DOSE.dose]);
 });

@@ -1,8 +1,15 @@
 import type { Transaction } from "@/services/database/DiaryDatabase";
-import { attackIdOf, dropRows, putRows, restamped, selectRows } from "@/services/database/rows";
+import {
+  attackIdOf,
+  dropRows,
+  putRows,
+  restamped,
+  rowsWithIds,
+  selectRows,
+} from "@/services/database/rows";
 import { IN_LIST } from "@/services/database/sql";
 
-import { unfetched, type Pulled } from "./pull";
+import { UNKNOWN_KIND, unfetched, type Pulled } from "./pull";
 import { setAside } from "./setAside";
 
 // An attack that outlives a delete keeps its doses, whichever of the two devices syncs first.
@@ -17,6 +24,21 @@ export const raiseDoses = async (transaction: Transaction, deletes: Map<string, 
     restamped(dose, Math.max(deletes.get(attackIdOf(dose)!)!, dose.updatedAt + 1) + 1),
   );
   await putRows(transaction, raised);
+};
+
+/**
+ * Delete all also takes doses that could not be fetched. Once such a dose arrives, its tombstone
+ * learns which attack it went with, unless that attack is live: she may have imported it anew.
+ */
+export const linkUnreadDoses = async (transaction: Transaction, arriving: readonly Pulled[]) => {
+  if (arriving.length === 0) return;
+  const { sql } = transaction;
+  for (const tombstone of await selectRows(sql, "queued = 1 AND +kind = ?", [UNKNOWN_KIND])) {
+    const dose = arriving.find(({ id }) => id === tombstone.id);
+    const attackId = dose && attackIdOf(dose);
+    if (!attackId || (await rowsWithIds(sql, [attackId])).get(attackId)?.data) continue;
+    await putRows(transaction, [{ ...tombstone, deletedWith: attackId }]);
+  }
 };
 
 /**
@@ -37,7 +59,7 @@ export const recallDoses = async (
   const missing = recalled.filter(({ id }) => !arrivingIds.has(id));
   await setAside(
     transaction,
-    missing.map(({ id, kind }) => unfetched(id, kind)),
+    missing.map(({ id }) => unfetched(id)),
   );
   return missing.length > 0;
 };
