@@ -169,6 +169,14 @@ const judgeOwnMaking = (pull: Pull, was: Fact | undefined, is: Fact) => {
   if (isOrphan) memory.wentWith.set(is.id, attackId);
 };
 
+/** iCloud's version of a dose that has only now come, if its attack has outlived a delete here. */
+const lateDose = ({ server, had, after }: Pull, is: Fact) => {
+  const attackId = attackOf(is);
+  if (!attackId || had.get(is.id)?.fields) return undefined;
+  const hasOutlived = server.get(attackId)?.fields === null && after.facts.get(attackId)?.fields;
+  return hasOutlived ? server.get(is.id) : undefined;
+};
+
 export const judgePull = (commit: Commit, server: ServerFacts) => {
   const pull = { ...commit, server, had: followMatches(commit, server) };
   noteUnreadDoses(pull);
@@ -179,7 +187,11 @@ export const judgePull = (commit: Commit, server: ServerFacts) => {
     if (!is) judgeVanished(pull, was!);
     else if (merged.has(is.id)) continue;
     else if (is.key === server.get(is.id)?.key) judgeTaken(pull, was, is);
-    else judgeOwnMaking(pull, was, is);
+    else {
+      const taken = lateDose(pull, is);
+      if (taken) judgeTaken(pull, was, taken);
+      judgeOwnMaking(pull, taken ?? was, is);
+    }
   }
   if (commit.after.unfetched.size > 0) commit.ledger.reached.add("a record could not be fetched");
   commit.memory.erasedAt = null;

@@ -86,7 +86,9 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   }
   await raiseDoses(transaction, outlived);
   const needsMore = await recallDoses(transaction, revived, doses);
-  await mergeVersions(transaction, doses, rewrites);
+  const { revived: newDoses } = await mergeVersions(transaction, doses, rewrites);
+  // Their tombstones may come a push after their attack's.
+  await raiseDoses(transaction, outlived, newDoses);
   await notePulledRewrites(transaction, rewrites);
   return needsMore;
 };

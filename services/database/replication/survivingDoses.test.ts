@@ -138,3 +138,21 @@ test("an attack that outlives Delete all keeps a dose that at first could not be
   await clock.advance(HOUR_MS);
   await expectAmounts(scene, [DOSE.dose]);
 });
+
+test("a dose that arrives together with its attack's outlived tombstone stays too", async () => {
+  const scene = await sharedAttack();
+  const { clock, cloud, random, phone, tablet, id } = scene;
+  goOffline(phone);
+  await editAttack(tablet, id, { doses: [{ ...DOSE, id: random.uuid() }] });
+  cloud.maxItems = 2;
+  let pushes = 0;
+  tablet.connection.mishap = (call) =>
+    call === "modifyRecords" && ++pushes === 2 ? { delayBefore: 2000 } : undefined;
+  await deleteAttack(tablet.database, id);
+  await clock.advance(1000);
+  await editAttack(phone, id, { notes: "later" });
+  phone.connection.once("modifyRecords", { delayBefore: 2000 });
+  await sync(phone);
+  await clock.advance(HOUR_MS);
+  await expectAmounts(scene, [DOSE.dose]);
+});

@@ -14,11 +14,19 @@ import { setAside } from "./setAside";
 
 // An attack that outlives a delete keeps its doses, whichever of the two devices syncs first.
 
-/** On the device that edited. `deletes` holds the stamp of each tombstone that an attack outranked. */
-export const raiseDoses = async (transaction: Transaction, deletes: Map<string, number>) => {
+/**
+ * On the device that edited. `deletes` holds the stamp of each tombstone that an attack outranked.
+ * With `only`, any other dose is left as it is.
+ */
+export const raiseDoses = async (
+  transaction: Transaction,
+  deletes: Map<string, number>,
+  only?: ReadonlySet<string>,
+) => {
   if (deletes.size === 0) return;
   const ids = JSON.stringify([...deletes.keys()]);
-  const doses = await selectRows(transaction.sql, `attack_id ${IN_LIST}`, [ids]);
+  const held = await selectRows(transaction.sql, `attack_id ${IN_LIST}`, [ids]);
+  const doses = held.filter(({ id }) => !only || only.has(id));
   // A third device may have tidied the dose away as an orphan, 1 ms above its stamp.
   const raised = doses.map((dose) =>
     restamped(dose, Math.max(deletes.get(attackIdOf(dose)!)!, dose.updatedAt + 1) + 1),
