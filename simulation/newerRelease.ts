@@ -30,7 +30,9 @@ export const writeAsNewerRelease = ({ actor, ledger, cloud, clock, random }: Wor
     put(target, 2, { shape: "new" });
     const takenAt = timestampAt(clock.now);
     const dose = { attackId: target.id, medicationId: "pill", dose: "", takenAt, relief: null };
-    put({ id: random.uuid(), kind: "dose", stamp: 0 }, 1, dose);
+    const id = random.uuid();
+    put({ id, kind: "dose", stamp: 0 }, 1, dose);
+    ledger.attackOfDose.set(id, target.id);
   }
   // It has no receipt of its own to leave, and passes on the others in a new nonce.
   const { nonce } = decodeMarker({ id: MARKER_ID, ...zone.records.get(MARKER_ID) })!;
