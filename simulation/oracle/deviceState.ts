@@ -11,7 +11,8 @@ export type DeviceState = {
   queued: Set<string>;
   /** Records of which iCloud has not handed over the present version. */
   unfetched: Set<string>;
-  /** Records in a push whose outcome the device has not learnt. */
+  /** The versions in each push whose outcome the device has not learnt, and their records. */
+  unanswered: Fact[];
   inDoubt: string[];
 };
 
@@ -24,28 +25,31 @@ export const STATE_QUERY = `SELECT
      FROM replaced_edits, json_each(changed)) AS notices,
   (SELECT group_concat(id) FROM records WHERE queued = 1) AS queued,
   (SELECT group_concat(id) FROM set_aside WHERE cause = 'unfetched') AS unfetched,
-  (SELECT group_concat(id) FROM sent_versions) AS inDoubt`;
+  (SELECT group_concat(concat_ws(' ', id, 'sent', updated_at, ifnull(data, 'null')), char(10))
+     FROM sent_versions) AS unanswered`;
 
 export type RawState = Record<string, string | null>;
 
 /** `known` spares it from parsing the same row again at each commit. */
-export const stateOf = (raw: RawState, known: Map<string, Fact>): DeviceState => {
-  const facts: Facts = new Map();
-  for (const line of raw.records?.split("\n") ?? []) {
+const factsIn = (lines: string | null | undefined, known: Map<string, Fact>) =>
+  (lines?.split("\n") ?? []).map((line) => {
     if (!known.has(line)) {
       const [id = "", kind = "", stamp, ...data] = line.split(" ");
       known.set(line, factOf(id, kind, Number(stamp), JSON.parse(data.join(" "))));
     }
-    const fact = known.get(line)!;
-    facts.set(fact.id, fact);
-  }
+    return known.get(line)!;
+  });
+
+export const stateOf = (raw: RawState, known: Map<string, Fact>): DeviceState => {
+  const unanswered = factsIn(raw.unanswered, known);
   return {
-    facts,
+    facts: new Map(factsIn(raw.records, known).map((fact) => [fact.id, fact])),
     bound: raw.bound ?? "",
     notices: JSON.parse(raw.notices!),
     queued: new Set(raw.queued?.split(",")),
     unfetched: new Set(raw.unfetched?.split(",")),
-    inDoubt: raw.inDoubt?.split(",") ?? [],
+    unanswered,
+    inDoubt: unanswered.map(({ id }) => id),
   };
 };
 

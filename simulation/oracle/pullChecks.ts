@@ -62,7 +62,7 @@ const spareDoses = ({ ledger, memory, server, had, after }: Pull) => {
 
 /** Returns the values that have lost, and the records that were left to this judgement. */
 const judgeMerges = (pull: Pull) => {
-  const { ledger, memory, server, had, after } = pull;
+  const { ledger, memory, server, had, before, after } = pull;
   const raised = spareDoses(pull);
   const lost: string[] = [];
   const merged = new Set<string>();
@@ -79,7 +79,9 @@ const judgeMerges = (pull: Pull) => {
     } else if (began && theirs.stamp >= began.stamp) {
       merged.add(id);
       const later = raised.has(id) ? null : mine.stamp > theirs.stamp ? "mine" : "theirs";
-      const values = judgeIntent(ledger, { began: began.fields!, mine, theirs, result, later });
+      // Her own earlier version is no rival, even if it reached iCloud by way of an export.
+      const { fields } = before.unanswered.find(({ key }) => key === theirs.key) ?? began;
+      const values = judgeIntent(ledger, { began: fields!, mine, theirs, result, later });
       lost.push(...values.map(({ field, value }) => JSON.stringify([id, field, value])));
       if (result.key === theirs.key) memory.began.delete(id);
       else memory.began.set(id, { stamp: theirs.stamp, fields: theirs.fields });

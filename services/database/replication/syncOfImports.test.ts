@@ -9,6 +9,7 @@ import {
   goOffline,
   inCloud,
   notesOn,
+  replacedOn,
   sharedAttack,
   sync,
 } from "@/testing/cloudKit/scenario";
@@ -104,4 +105,17 @@ test("a row with no stamp ranks below an earlier edit on another device", async 
   fresh.sync.turnOn();
   await sync(fresh, phone);
   for (const device of [phone, fresh]) expect(await notesOn(device)).toEqual(["in the file"]);
+});
+
+test("her own version, from a push that failed, is no rival when it comes by way of a file", async () => {
+  const { world, phone, tablet, id } = await exported();
+  phone.connection.once("modifyRecords", { code: "networkFailure" });
+  await editAttack(phone, id, { notes: "exported" });
+  goOffline(phone);
+  await storeDiary(tablet.database, { attacks: (await phone.diary()).attacks });
+  await editAttack(phone, id, { notes: "rewritten" });
+  expect(inCloud(world)[id].data.notes).toBe("exported");
+  await sync(phone, tablet);
+  expect(await notesOn(tablet)).toEqual(["rewritten"]);
+  expect(await replacedOn(phone)).toEqual([]);
 });
