@@ -75,7 +75,6 @@ const mergePull = async (transaction: Transaction, pull: Pull) => {
   await updateSetAside(transaction, pull);
   await adoptMatchingIds(transaction, pull.versions);
   const { doses, others } = await splitOffDoses(transaction.sql, pull.versions);
-  await linkUnreadDoses(transaction, doses);
   const rewrites: Rewrite[] = [];
   const { outlived, revived } = await mergeVersions(transaction, others, rewrites);
   // An unreadable version that has displaced a tombstone has brought its record back too.
@@ -110,6 +109,7 @@ export const applyPull = (
       await settleUnanswered(transaction, pull.marker, pull.versions);
     }
     await removeMissing(transaction, pull);
+    await linkUnreadDoses(transaction, pull.versions);
     const rest = erasedAt === null ? pull : await eraseOlder(transaction, pull, erasedAt);
     const needsMore = await mergePull(transaction, rest);
     transaction.rollBackIfUserWaits();

@@ -156,3 +156,18 @@ test("a dose that arrives together with its attack's outlived tombstone stays to
   await clock.advance(HOUR_MS);
   await expectAmounts(scene, [DOSE.dose]);
 });
+
+test("so it does where the pull that carries out Delete all is the first to bring that dose", async () => {
+  const scene = await phoneAndTablet();
+  const { clock, cloud, phone, tablet } = scene;
+  const id = await logAttack(phone, { doses: [{ ...DOSE, id: "" }] });
+  cloud.failingIds.add((await phone.diary()).doses[0].id);
+  await clock.advance(3 * MINUTE_MS);
+  goOffline(tablet);
+  await deleteAll(tablet.database, "everywhere");
+  cloud.failingIds.clear();
+  await clock.advance(MINUTE_MS);
+  await editAttack(phone, id, { notes: "later" });
+  await sync(tablet, phone);
+  await expectAmounts(scene, [DOSE.dose]);
+});

@@ -35,7 +35,7 @@ export const raiseDoses = async (
 };
 
 /**
- * Delete all also takes doses that could not be fetched. Once such a dose arrives, its tombstone
+ * Delete all also takes doses that could not be read. Once such a dose arrives, its tombstone
  * learns which attack it went with, unless that attack is live: she may have imported it anew.
  */
 export const linkUnreadDoses = async (transaction: Transaction, arriving: readonly Pulled[]) => {
