@@ -5,3 +5,12 @@ import { History } from "./History";
 test.each([1, 2, 3, 4, 5, 6, 7, 8, 9])("random history %i breaks no invariant", async (seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });
+
+// Each once misled the oracle. A seed names its case only while the steps stay as they are.
+test.each([
+  ["a newer release's dose is taken back from a delete", 493820708],
+  ["her own version comes back through a file", 493825137],
+  ["an unanswered tombstone is purged, and an older one follows", 493828769],
+])("the oracle accepts a history in which %s", async (_, seed) => {
+  await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
+});

@@ -61,7 +61,9 @@ export const judgeSave = (
     const isTidied =
       !fact.fields && fact.stamp - 1 === old?.stamp && !latest(attackOf(old))?.fields;
     // A device that never heard of its tombstone's arrival sends it again once that is purged.
-    const isForgotten = !fact.fields && !old && diary.held.has(fact.key);
+    // By then an older tombstone may have come from another device.
+    const isPurged = diary.purged.has(fact.id) && !old?.fields;
+    const isForgotten = !fact.fields && isPurged && diary.held.has(fact.key);
     demand(claims.has(fact.id) || isTidied || isForgotten, "sent or revived without an edit", fact);
     demand(!old || fact.stamp > old.stamp, "iCloud went back or got the same again", old, fact);
     if (old?.flaw === "damaged") ledger.reached.add("a damaged record overwritten");
