@@ -11,6 +11,7 @@ test.each([
   ["a newer release's dose is taken back from a delete", 493820708],
   ["her own version comes back through a file", 493825137],
   ["an unanswered tombstone is purged, and an older one follows", 493828769],
+  ["an import is sent, deleted and purged before its next pull", 493829701],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

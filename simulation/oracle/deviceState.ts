@@ -9,6 +9,8 @@ export type DeviceState = {
   bound: string;
   notices: Notice[];
   queued: Set<string>;
+  /** Imported records that have yet to meet a complete pull. */
+  marked: Set<string>;
   /** Records of which iCloud has not handed over the present version. */
   unfetched: Set<string>;
   /** The versions in each push whose outcome the device has not learnt, and their records. */
@@ -24,6 +26,7 @@ export const STATE_QUERY = `SELECT
      'serial', serial, 'id', record_id, 'field', value, 'value', version -> value))
      FROM replaced_edits, json_each(changed)) AS notices,
   (SELECT group_concat(id) FROM records WHERE queued = 1) AS queued,
+  (SELECT group_concat(id) FROM records WHERE import_mark IS NOT NULL) AS marked,
   (SELECT group_concat(id) FROM set_aside WHERE cause = 'unfetched') AS unfetched,
   (SELECT group_concat(concat_ws(' ', id, 'sent', updated_at, ifnull(data, 'null')), char(10))
      FROM sent_versions) AS unanswered`;
@@ -47,6 +50,7 @@ export const stateOf = (raw: RawState, known: Map<string, Fact>): DeviceState =>
     bound: raw.bound ?? "",
     notices: JSON.parse(raw.notices!),
     queued: new Set(raw.queued?.split(",")),
+    marked: new Set(raw.marked?.split(",")),
     unfetched: new Set(raw.unfetched?.split(",")),
     unanswered,
     inDoubt: unanswered.map(({ id }) => id),

@@ -195,6 +195,10 @@ export const judgePull = (commit: Commit, server: ServerFacts) => {
       judgeOwnMaking(pull, taken ?? was, is);
     }
   }
+  // An import outlives the deletes of its next pull, even those that have been purged.
+  for (const id of commit.memory.imported) {
+    if (commit.before.marked.has(id) && !server.has(id)) commit.memory.claims.add(id);
+  }
   if (commit.after.unfetched.size > 0) commit.ledger.reached.add("a record could not be fetched");
   commit.memory.erasedAt = null;
 };
