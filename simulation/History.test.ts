@@ -6,12 +6,13 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9])("random history %i breaks no invariant", 
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });
 
-// Each once misled the oracle. A seed names its case only while the steps stay as they are.
+// Each once raised a false alarm. A seed names its case only while the steps stay as they are.
 test.each([
   ["a newer release's dose is taken back from a delete", 493820708],
   ["her own version comes back through a file", 493825137],
   ["an unanswered tombstone is purged, and an older one follows", 493828769],
   ["an import is sent, deleted and purged before its next pull", 493829701],
+  ["two records of one page fail, for different reasons", 493830349],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

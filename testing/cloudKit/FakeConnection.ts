@@ -94,7 +94,8 @@ export class FakeConnection {
     if (code) return failure(code, { retryAfterSeconds });
     const [spoiled, ...records] = answer.records ?? [];
     if (!mishap.spoilsOneRecord || !spoiled) return answer;
-    return { ...answer, records, ...failure("internalError", { id: spoiled.id }) };
+    const failures = [...(answer.failures ?? []), { code: "internalError", id: spoiled.id }];
+    return { ...answer, records, failures };
   }
 
   private serve(call: PipeCall, request: WireRequest) {
