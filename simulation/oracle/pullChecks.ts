@@ -37,7 +37,9 @@ const judgeErasure = (pull: Pull) => {
 /** A dose that Delete all took unread returns with its attack only if it has been read by then. */
 const noteUnreadDoses = ({ memory, server, had, before, after }: Pull) => {
   for (const { id, kind } of had.values()) {
-    const attackId = kind === "unknown" && !after.unfetched.has(id) && attackOf(server.get(id));
+    // A dose whose delete this pull has taken back is asked for again, although it was read.
+    const isRead = !after.unfetched.has(id) || !after.facts.has(id);
+    const attackId = kind === "unknown" && isRead && attackOf(server.get(id));
     if (!attackId) continue;
     if (!had.get(attackId)?.fields) memory.wentWith.set(id, attackId);
     else if (before.unfetched.has(id)) memory.leftOut.add(id);
