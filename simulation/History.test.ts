@@ -14,6 +14,7 @@ test.each([
   ["an import is sent, deleted and purged before its next pull", 493829701],
   ["two records of one page fail, for different reasons", 493830349],
   ["one pull reads a dose and takes it back from Delete all", 493832651],
+  ["a later pull takes such a dose back", 493833268],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

@@ -37,8 +37,8 @@ const judgeErasure = (pull: Pull) => {
 /** A dose that Delete all took unread returns with its attack only if it has been read by then. */
 const noteUnreadDoses = ({ memory, server, had, before, after }: Pull) => {
   for (const { id, kind } of had.values()) {
-    // A dose whose delete this pull has taken back is asked for again, although it was read.
-    const isRead = !after.unfetched.has(id) || !after.facts.has(id);
+    // The pull that carries out Delete all can read a dose and still leave it to be asked for.
+    const isRead = !after.unfetched.has(id) || after.facts.get(id)?.kind !== "unknown";
     const attackId = kind === "unknown" && isRead && attackOf(server.get(id));
     if (!attackId) continue;
     if (!had.get(attackId)?.fields) memory.wentWith.set(id, attackId);
