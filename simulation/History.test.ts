@@ -15,6 +15,8 @@ test.each([
   ["two records of one page fail, for different reasons", 493830349],
   ["one pull reads a dose and takes it back from Delete all", 493832651],
   ["a later pull takes such a dose back", 493833268],
+  ["a dose goes with its attack here, and by itself elsewhere", 493833046],
+  ["a dose is removed by itself just before Delete all", 493833130],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

@@ -20,7 +20,7 @@ export const newMemory = () => ({
   storedUnheard: new Set<string>(),
   /** Doses that went only because their attack did, with that attack. */
   wentWith: new Map<string, string>(),
-  /** Of those, the ones that she left out as she made their attack anew. */
+  /** Of those, the ones that need not return with it, as when she made it anew without them. */
   leftOut: new Set<string>(),
   /** Doses whose attack outlived a delete here, with the stamp of that delete. */
   spared: new Map<string, number>(),

@@ -149,6 +149,8 @@ const judgeTaken = ({ ledger, memory, after }: Pull, was: Fact | undefined, is: 
   demand(is.fields || !isSpared || !hasAttack, "an attack came back without its dose", was);
   for (const each of [memory.began, memory.spared]) each.delete(is.id);
   if (is.fields) memory.wentWith.delete(is.id);
+  // Another device's delete has replaced the one that was made with the attack.
+  else if (isTakenBack) memory.leftOut.add(is.id);
 };
 
 /** Sync itself may only raise a row's stamp, or delete what a person's delete covers. */
@@ -170,7 +172,9 @@ const judgeOwnMaking = (pull: Pull, was: Fact | undefined, is: Fact) => {
   const isOrphan =
     attackId && ledger.deletedByUser.has(attackId) && !after.facts.get(attackId)?.fields;
   demand(isOrphan || isErased(pull, is.id), "a delete that nobody confirmed", was, is);
-  if (isOrphan) memory.wentWith.set(is.id, attackId);
+  // Delete all only restamps the tombstone of a dose that had gone already.
+  const hadGone = was && !was.fields && isErased(pull, is.id);
+  if (isOrphan && !hadGone) memory.wentWith.set(is.id, attackId);
 };
 
 /** iCloud's version of a dose that has only now come, if its attack has outlived a delete here. */
