@@ -63,7 +63,8 @@ export const describeStatus = (
       if (status.refused === 0 || waiting === 0) return { title: "Up to date" };
       return {
         title: `iCloud refused ${counted(status.refused, "change")}`,
-        detail: "They are safe on this device, and the rest is up to date. Sync will try again.",
+        detail:
+          "Nothing is lost from this device, and the rest is up to date. Sync will try again.",
       };
   }
 };

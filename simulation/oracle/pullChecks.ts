@@ -46,6 +46,16 @@ const noteUnreadDoses = ({ memory, server, had, before, after }: Pull) => {
   }
 };
 
+/** A delete that the device only heard of, and now takes to a diary in which the dose is live. */
+const noteHeardDeletes = ({ memory, server, had, before, after }: Pull) => {
+  for (const { id, fields, stamp } of had.values()) {
+    if (fields || !before.queued.has(id) || after.unfetched.has(id)) continue;
+    const dose = server.get(id);
+    const attack = dose?.flaw ? undefined : had.get(String(attackOf(dose)));
+    if (attack?.fields === null && attack.stamp === stamp) memory.wentWith.set(id, attack.id);
+  }
+};
+
 /** Returns the doses that the device had of each attack that has now outlived a delete. */
 const spareDoses = ({ ledger, memory, server, had, after }: Pull) => {
   const doses = new Set<string>();
@@ -188,6 +198,7 @@ const lateDose = ({ server, had, after }: Pull, is: Fact) => {
 export const judgePull = (commit: Commit, server: ServerFacts) => {
   const pull = { ...commit, server, had: followMatches(commit, server) };
   noteUnreadDoses(pull);
+  noteHeardDeletes(pull);
   judgeErasure(pull);
   const { lost, merged } = judgeMerges(pull);
   judgeNotices(pull, lost);

@@ -14,7 +14,7 @@ import { idsIn, type Pull, type Pulled } from "./pull";
 import { settleUnanswered } from "./receipts";
 import { keepLostEdit } from "./replacedEdits";
 import { UNFETCHED_IDS, updateSetAside } from "./setAside";
-import { linkUnreadDoses, raiseDoses, recallDoses } from "./survivingDoses";
+import { linkDosesToAttacks, raiseDoses, recallDoses } from "./survivingDoses";
 
 const VERSIONS_PER_STEP = 100;
 
@@ -109,7 +109,7 @@ export const applyPull = (
       await settleUnanswered(transaction, pull.marker, pull.versions);
     }
     await removeMissing(transaction, pull);
-    await linkUnreadDoses(transaction, pull.versions);
+    await linkDosesToAttacks(transaction, pull.versions);
     const rest = erasedAt === null ? pull : await eraseOlder(transaction, pull, erasedAt);
     const needsMore = await mergePull(transaction, rest);
     transaction.rollBackIfUserWaits();

@@ -16,6 +16,7 @@ import {
   recordsOn,
   sharedAttack,
   sync,
+  syncingDevice,
 } from "@/testing/cloudKit/scenario";
 import { drain } from "@/testing/VirtualClock";
 
@@ -116,6 +117,28 @@ test("the doses stay in a new diary, although their tombstones once could not be
   }
   await sync(phone);
   await expectAmounts(scene, ["1 mg", "2 mg"]);
+});
+
+test("the doses stay in a new diary that is joined by a device that only heard of the delete", async () => {
+  const scene = await withTwoDoses();
+  const { clock, cloud, phone, tablet, id } = scene;
+  const third = await syncingDevice(scene);
+  goOffline(phone);
+  const kept = (await third.diary()).doses.filter(({ dose }) => dose === "2 mg");
+  await editAttack(third, id, { doses: kept });
+  await clock.advance(MINUTE_MS);
+  await deleteAttack(third.database, id);
+  await clock.advance(MINUTE_MS);
+  await editAttack(phone, id, { notes: "later" });
+
+  cloud.loseZone("own", "keyReset");
+  for (const device of [phone, tablet]) {
+    await sync(device);
+    device.sync.agree();
+    await drain();
+  }
+  await sync(phone);
+  await expectAmounts(scene, ["2 mg"]);
 });
 
 test("an attack that outlives Delete all keeps a dose that at first could not be fetched", async () => {

@@ -6,6 +6,7 @@ import {
   restamped,
   rowsWithIds,
   selectRows,
+  type Row,
 } from "@/services/database/rows";
 import { IN_LIST } from "@/services/database/sql";
 
@@ -35,19 +36,33 @@ export const raiseDoses = async (
 };
 
 /**
- * Delete all also takes doses that could not be read. Once such a dose arrives, its tombstone
- * learns which attack it went with, unless that attack is live: she may have imported it anew.
+ * An unsent tombstone does not know its attack if it came by a pull, or if Delete all took the dose
+ * unread. It learns that when the live dose arrives, provided that the two were deleted together.
  */
-export const linkUnreadDoses = async (transaction: Transaction, arriving: readonly Pulled[]) => {
-  if (arriving.length === 0) return;
+export const linkDosesToAttacks = async (transaction: Transaction, arriving: readonly Pulled[]) => {
+  const attackIds = new Map(
+    arriving.filter(attackIdOf).map((dose) => [dose.id, attackIdOf(dose)!]),
+  );
+  if (attackIds.size === 0) return;
   const { sql } = transaction;
-  for (const tombstone of await selectRows(sql, "queued = 1 AND +kind = ?", [UNKNOWN_KIND])) {
-    const dose = arriving.find(({ id }) => id === tombstone.id);
-    const attackId = dose && attackIdOf(dose);
-    if (!attackId || (await rowsWithIds(sql, [attackId])).get(attackId)?.data) continue;
-    await putRows(transaction, [{ ...tombstone, deletedWith: attackId }]);
-  }
+  const unlinked = await selectRows(sql, "queued = 1 AND +data IS NULL AND deleted_with IS NULL");
+  const linked = unlinked
+    .filter(({ id }) => attackIds.has(id))
+    .map((tombstone) => ({ ...tombstone, deletedWith: attackIds.get(tombstone.id)! }));
+  if (linked.length === 0) return;
+  const attacks = await rowsWithIds(
+    sql,
+    linked.map(({ deletedWith }) => deletedWith),
+  );
+  await putRows(
+    transaction,
+    linked.filter((dose) => wentTogether(dose, attacks.get(dose.deletedWith))),
+  );
 };
+
+/** An attack shares its tombstone's stamp with the doses that it could read. */
+const wentTogether = (dose: Row, attack: Row | undefined) =>
+  !attack?.data && (dose.kind === UNKNOWN_KIND || dose.updatedAt === attack?.updatedAt);
 
 /**
  * On the device that deleted. The unsent tombstones of the doses are taken back, and those doses
