@@ -6,7 +6,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9])("random history %i breaks no invariant", 
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });
 
-// Each once raised a false alarm. A seed names its case only while the steps stay as they are.
+// Each once failed. A seed names its case only while the steps stay as they are.
 test.each([
   ["a newer release's dose is taken back from a delete", 493820708],
   ["her own version comes back through a file", 493825137],
@@ -17,6 +17,8 @@ test.each([
   ["a later pull takes such a dose back", 493833268],
   ["a dose goes with its attack here, and by itself elsewhere", 493833046],
   ["a dose is removed by itself just before Delete all", 493833130],
+  ["a pulled tombstone of a dose is taken back in a new diary", 530371954],
+  ["Delete all takes a dose that cannot be fetched, after its attack", 664278204],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

@@ -10,7 +10,7 @@ import {
 } from "@/services/database/rows";
 import { batches } from "@/utils/batches";
 
-import type { Pull, Pulled, Unreadable } from "./pull";
+import { UNKNOWN_KIND, type Pull, type Pulled, type Unreadable } from "./pull";
 
 const RECORDS_PER_STEP = 100;
 
@@ -21,6 +21,8 @@ const erased = (local: Row | undefined, remote: Pulled | Unreadable, erasedAt: n
   }
   return {
     ...tombstoneOf(remote, Math.max(erasedAt, local?.updatedAt ?? 0)),
+    // An unreadable version names no kind, and a dose must still be sent after its attack.
+    kind: remote.kind === UNKNOWN_KIND && local ? local.kind : remote.kind,
     deletedWith: local ? local.deletedWith : attackIdOf({ data: null, ...remote }),
   };
 };
