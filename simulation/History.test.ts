@@ -19,6 +19,7 @@ test.each([
   ["a dose is removed by itself just before Delete all", 493833130],
   ["a pulled tombstone of a dose is taken back in a new diary", 530371954],
   ["Delete all takes a dose that cannot be fetched, after its attack", 664278204],
+  ["an edit made after Delete all is still merged by field", 664274461],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

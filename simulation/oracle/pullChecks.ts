@@ -27,7 +27,6 @@ const judgeErasure = (pull: Pull) => {
     memory.claims.add(fact.id);
     if (!had.has(fact.id)) ledger.reached.add("Delete all reached an unseen record");
     const [was, is] = [had.get(fact.id), after.facts.get(fact.id)];
-    if (was?.fields) memory.began.delete(fact.id);
     if (after.unfetched.has(fact.id)) continue;
     const isGone = is && is.stamp > fact.stamp && isDeepStrictEqual(is.fields, was?.fields ?? null);
     demand(isGone || (was?.fields && !is?.fields), "Delete all left a record", fact, is);

@@ -3,7 +3,6 @@ import {
   attackIdOf,
   nextStamp,
   putRows,
-  queuedCopy,
   rowsWithIds,
   tombstoneOf,
   type Row,
@@ -16,9 +15,7 @@ const RECORDS_PER_STEP = 100;
 
 /** A row that she has made or imported since the delete stays, and replaces iCloud's. */
 const erased = (local: Row | undefined, remote: Pulled | Unreadable, erasedAt: number): Row => {
-  if (local?.data) {
-    return queuedCopy(local, { ...local, updatedAt: nextStamp(remote, local.updatedAt) });
-  }
+  if (local?.data) return { ...local, queued: true, updatedAt: nextStamp(remote, local.updatedAt) };
   return {
     ...tombstoneOf(remote, Math.max(erasedAt, local?.updatedAt ?? 0)),
     // An unreadable version names no kind, and a dose must still be sent after its attack.
