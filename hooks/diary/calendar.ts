@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useDeferredValue } from "react";
 
 import { rangeOfMonths, type DayRange, type Month } from "@/domain/days";
 import { readAttacksNear, readAttacksWithMedicines } from "@/services/database/diary/queries";
@@ -12,8 +12,9 @@ export type { AttackWithMedicines } from "@/services/database/diary/queries";
 const ATTACKS = ["attack"] as const;
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
 
-/** At least those that reach into this month or the last seven days, with no wait. */
-export const useRecentAttacks = () => useDiary(({ recentAttacks }) => recentAttacks);
+/** Those that reach into this month or the last seven days. A save is shown before they follow it. */
+export const useRecentAttacks = () =>
+  useDeferredValue(useDiary(({ recentAttacks }) => recentAttacks));
 
 /**
  * The attacks that may reach into a range. The last range's stay until the next's are read, so

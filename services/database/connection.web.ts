@@ -10,6 +10,8 @@ const PATIENCE_MS = 1000;
 
 /** Where expo-sqlite's worker keeps its pool of files, and how many it makes. */
 const POOL = { folder: "expo-sqlite", size: 6 };
+/** Set once the pool is known to be whole, since listing it slows the launch. */
+const POOL_CHECKED_KEY = "poolChecked";
 
 let isHeld = false;
 let hasWorkerFailed = false;
@@ -55,8 +57,9 @@ export const connect: typeof Phone.connect = async (name) => {
   if (!window.isSecureContext) throw new Refusal("A browser stores it only on localhost or HTTPS.");
   if (!isHeld) await holdLock();
   isHeld = true;
-  await completePool();
+  if (!localStorage.getItem(POOL_CHECKED_KEY)) await completePool();
   const database = await open(name);
+  localStorage.setItem(POOL_CHECKED_KEY, "yes");
   // A browser opens and deletes files slowly, so the journal stays open and is emptied on commit.
   await database.execAsync(`
     PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA temp_store = MEMORY`);

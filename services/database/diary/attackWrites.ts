@@ -27,13 +27,10 @@ const refuseSecondOpen = async (transaction: Transaction, times: AttackTimes, id
 /** Without `endAt`, it ends now. An attack that has meanwhile ended keeps the end that it has. */
 export type Ending = { id: string; endAt?: Timestamp };
 
-const end = async (transaction: Transaction, { id, endAt }: Ending) => {
-  const attack = await readAttack(transaction.sql, id);
-  if (attack?.endAt !== null) return;
-  await writeFields(transaction, "attack", id, {
-    endAt: endAt ?? endingNow(attack.startAt, timestampAt(transaction.now())),
-  });
-};
+const end = (transaction: Transaction, { id, endAt }: Ending) =>
+  writeFields(transaction, "attack", id, (attack) => ({
+    endAt: attack.endAt ?? endAt ?? endingNow(attack.startAt, timestampAt(transaction.now())),
+  }));
 
 export const endAttack = (database: DiaryDatabase, ending: Ending) =>
   database.write((transaction) => end(transaction, ending));
@@ -77,12 +74,11 @@ export const updateAttack = (
 
 /** Counts from the stored value, so that quick taps add up. */
 export const stepSeverity = (database: DiaryDatabase, id: string, step: number) =>
-  database.write(async (transaction) => {
-    const attack = await readAttack(transaction.sql, id);
-    if (!attack) return;
-    const severity = Math.min(MAX_SEVERITY, Math.max(0, attack.severity + step));
-    await writeFields(transaction, "attack", id, { severity });
-  });
+  database.write((transaction) =>
+    writeFields(transaction, "attack", id, ({ severity }) => ({
+      severity: Math.min(MAX_SEVERITY, Math.max(0, severity + step)),
+    })),
+  );
 
 export const deleteAttack = (database: DiaryDatabase, id: string) =>
   database.write((transaction) => deleteRecords(transaction, [id]));

@@ -1,4 +1,4 @@
-import { type FieldsOf, type RecordKind, schemaOf } from "@/domain/records";
+import { type FieldsOf, type OpenFields, type RecordKind, schemaOf } from "@/domain/records";
 import { starterWithId } from "@/domain/tags";
 import type { Transaction } from "@/services/database/DiaryDatabase";
 import {
@@ -33,23 +33,18 @@ const withItsAttack = (row: Row, stored: readonly Row[]) => {
   return [restamped(attack, nextStamp(attack, row.updatedAt)), row];
 };
 
-/**
- * Writes `changes` onto the record as it is at this moment, stamps it and queues it. If there is no
- * live record, it is made from `whole`, or without that left alone.
- */
-export const writeFields = async <Kind extends RecordKind>(
+type Changes<Kind extends RecordKind> = Partial<FieldsOf[Kind]>;
+
+/** Validates, stamps and queues. `stored` holds the record's row and its attack's, where they exist. */
+const storeFields = async (
   transaction: Transaction,
-  kind: Kind,
-  id: string,
-  changes: Partial<FieldsOf[Kind]>,
-  whole?: FieldsOf[Kind],
+  { kind, id }: { kind: RecordKind; id: string },
+  fields: OpenFields,
+  stored: readonly Row[],
 ) => {
-  const attackId = attackIdOf({ kind, data: whole ?? null }) ?? id;
-  const stored = await selectRows(transaction.sql, RECORD_AND_ITS_ATTACK, [id, attackId, id]);
   const previous = stored.find((row) => row.id === id);
   const current = liveFields(id, previous);
-  if (!current && !whole) return;
-  const parsed = schemaOf(kind).safeParse(current ? { ...current, ...changes } : whole);
+  const parsed = schemaOf(kind).safeParse(fields);
   if (!parsed.success) throw new Refusal(parsed.error.issues[0]?.message);
   // The schema drops the fields that it does not know; a newer release's are put back.
   const data = { ...current, ...parsed.data };
@@ -62,13 +57,36 @@ export const writeFields = async <Kind extends RecordKind>(
   await noteFormerIdentities(transaction, [{ id, kind, before: current, after: data }]);
 };
 
+/**
+ * Writes `changes` onto the record as it is at this moment; as a function, they are worked out from
+ * it. If there is no live record, it is made from `whole`, or without that left alone.
+ */
+export const writeFields = async <Kind extends RecordKind>(
+  transaction: Transaction,
+  kind: Kind,
+  id: string,
+  changes: Changes<Kind> | ((current: FieldsOf[Kind]) => Changes<Kind>),
+  whole?: FieldsOf[Kind],
+) => {
+  const attackId = attackIdOf({ kind, data: whole ?? null }) ?? id;
+  const stored = await selectRows(transaction.sql, RECORD_AND_ITS_ATTACK, [id, attackId, id]);
+  const previous = stored.find((row) => row.id === id);
+  const current = liveFields(id, previous) as FieldsOf[Kind] | null;
+  const fields = current
+    ? { ...current, ...(typeof changes === "function" ? changes(current) : changes) }
+    : whole;
+  if (fields) await storeFields(transaction, { kind, id }, fields, stored);
+};
+
 export const createRecord = async <Kind extends RecordKind>(
   transaction: Transaction,
   kind: Kind,
   fields: FieldsOf[Kind],
 ) => {
   const id = transaction.newId();
-  await writeFields(transaction, kind, id, fields, fields);
+  const attackId = attackIdOf({ kind, data: fields });
+  const stored = attackId ? await selectRows(transaction.sql, "id = ?", [attackId]) : [];
+  await storeFields(transaction, { kind, id }, fields, stored);
   return id;
 };
 
