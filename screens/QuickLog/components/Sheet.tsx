@@ -1,33 +1,22 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { memo } from "react";
-import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Easing, ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { panelLayout } from "@/components/ui/Page";
 import { closeQuickLog } from "@/store/quickLog";
 import { themedStyles, useLook } from "@/theme/look";
-import { UNSEEN } from "@/theme/system";
 
 import { Entry } from "./Entry";
 
-type Props = { isOpen: boolean };
-
 /** Short and with no bounce: movement hurts, and the next tap should not have to wait. */
-const SLIDE = { duration: 160, easing: Easing.out(Easing.cubic) };
-const RISE = 64;
+export const SLIDE = { duration: 160, easing: Easing.out(Easing.cubic) };
 
 const Background = () => <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
 
 const Handle = () => <View style={useStyles().handle} />;
 
-/** To the library it is open from the start: it ignores a request to open while it is measuring. */
-const Panel = memo(function Panel() {
+export const Sheet = () => {
   const styles = useStyles();
   const { isStill } = useLook();
   const { top, bottom } = useSafeAreaInsets();
@@ -59,37 +48,9 @@ const Panel = memo(function Panel() {
       </BottomSheetScrollView>
     </BottomSheet>
   );
-});
-
-export const Sheet = ({ isOpen }: Props) => {
-  const styles = useStyles();
-  const { isStill } = useLook();
-  const rise = useAnimatedStyle(
-    () => ({ transform: [{ translateY: isStill ? 0 : withTiming(isOpen ? 0 : RISE, SLIDE) }] }),
-    [isOpen, isStill],
-  );
-  return (
-    <View
-      style={[styles.cover, !isOpen && UNSEEN]}
-      collapsable={false}
-      role="dialog"
-      aria-label="Quick log"
-      aria-hidden={!isOpen}
-      aria-modal={isOpen}
-      accessibilityViewIsModal={isOpen}
-      onAccessibilityEscape={closeQuickLog}
-    >
-      <Pressable style={styles.scrim} accessible={false} tabIndex={-1} onPress={closeQuickLog} />
-      <Animated.View style={[StyleSheet.absoluteFill, rise]} pointerEvents="box-none">
-        <Panel />
-      </Animated.View>
-    </View>
-  );
 };
 
 const useStyles = themedStyles((colors) => ({
-  cover: { position: "absolute", inset: 0, overflow: "hidden" },
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   background: { backgroundColor: colors.card, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   handle: {
     alignSelf: "center",
