@@ -1,9 +1,7 @@
 import { loadAsync as loadFonts } from "expo-font";
 import { hideAsync as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 
 import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
@@ -32,23 +30,19 @@ export const App = () => {
   // The dark splash stays until the preferences are known, so no bright frame can slip through.
   if (!outcome) return null;
   return (
-    <GestureHandlerRootView style={styles.root} onLayout={() => void hideSplash()}>
-      <SafeAreaProvider>
-        <LookProvider>
-          {/* Keyed, so that no screen keeps what it read from a file that was set aside. */}
-          <CrashGuard key={outcome.attempt}>
-            {outcome.fault ? (
-              <UnopenedDiary cause={outcome.fault} onRetry={launchAgain} />
-            ) : (
-              <DialogHost>
-                <AppNavigator />
-              </DialogHost>
-            )}
-          </CrashGuard>
-        </LookProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} onLayout={() => void hideSplash()}>
+      <LookProvider>
+        {/* Keyed, so that no screen keeps what it read from a file that was set aside. */}
+        <CrashGuard key={outcome.attempt}>
+          {outcome.fault ? (
+            <UnopenedDiary cause={outcome.fault} onRetry={launchAgain} />
+          ) : (
+            <DialogHost>
+              <AppNavigator />
+            </DialogHost>
+          )}
+        </CrashGuard>
+      </LookProvider>
+    </SafeAreaProvider>
   );
 };
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { App } from "./App";
+import { openEarly } from "./store/launch";
 
 registerRootComponent(App);
+openEarly();

@@ -2,21 +2,23 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 
-import { AttackDetail } from "@/screens/AttackDetail";
-import { Onboarding } from "@/screens/Onboarding";
-import { Periods } from "@/screens/Periods";
-import { PeriodDetail } from "@/screens/Periods/PeriodDetail";
-import { Reports } from "@/screens/Reports";
 import { usePreferences } from "@/store/preferences";
 import { useLook } from "@/theme/look";
 import type { StackRoutes } from "@/types/routes";
 
+import { laterScreen } from "./laterScreen";
 import { linking } from "./linking";
-import { SettingsStack } from "./SettingsStack";
 import { TabNavigator } from "./TabNavigator";
 import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const Onboarding = laterScreen("Onboarding");
+const AttackDetail = laterScreen("Attack");
+const Periods = laterScreen("Periods");
+const PeriodDetail = laterScreen("Period");
+const Reports = laterScreen("Reports");
+const SettingsStack = laterScreen("Settings");
 
 export const AppNavigator = () => {
   const { colors, scheme } = useLook();
@@ -43,13 +45,13 @@ export const AppNavigator = () => {
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={options}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Attack" getComponent={() => AttackDetail} />
-        <Stack.Screen name="Reports" getComponent={() => Reports} />
-        <Stack.Screen name="Settings" getComponent={() => SettingsStack} />
+        <Stack.Screen name="Attack" component={AttackDetail} />
+        <Stack.Screen name="Reports" component={Reports} />
+        <Stack.Screen name="Settings" component={SettingsStack} />
         {tracksCycle && (
           <>
-            <Stack.Screen name="Periods" getComponent={() => Periods} />
-            <Stack.Screen name="Period" getComponent={() => PeriodDetail} />
+            <Stack.Screen name="Periods" component={Periods} />
+            <Stack.Screen name="Period" component={PeriodDetail} />
           </>
         )}
       </Stack.Navigator>

@@ -30,6 +30,9 @@ export const startNewDiaryFile = async () => {
   launchAgain();
 };
 
+/** SQLite starts on its own thread while React loads. `launch` meets any failure again, and shows it. */
+export const openEarly = () => void openOnDevice().catch(() => undefined);
+
 /** All that the first screen needs. Never rejects, and never wipes a database that will not open. */
 export const launch = async (): Promise<Launch> => {
   const preferences = usePreferences.persist.rehydrate();

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -46,9 +47,12 @@ const NewAttack = ({ startAt, severity }: { startAt?: string; severity?: string 
   return <AttackForm id={null} initial={initial} stored={null} isHandedOver={!!severity} />;
 };
 
-export const AttackDetail = ({ route: { params }, navigation }: Props) =>
-  params?.id ? (
-    <StoredAttack key={params.id} id={params.id} onLeave={navigation.goBack} />
-  ) : (
-    <NewAttack {...params} />
-  );
+export const AttackDetail = ({ route: { params }, navigation }: Props) => (
+  <GestureHandlerRootView>
+    {params?.id ? (
+      <StoredAttack key={params.id} id={params.id} onLeave={navigation.goBack} />
+    ) : (
+      <NewAttack {...params} />
+    )}
+  </GestureHandlerRootView>
+);

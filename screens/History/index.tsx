@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { MonthBar } from "@/components/diary/MonthBar";
 import { Page } from "@/components/ui/Page";
@@ -55,30 +55,32 @@ export const History = ({ route }: Props) => {
     [wantedDay ?? today, today].find((day) => includesDay(range, day)) ?? range.from;
 
   return (
-    <Page
-      header={<MonthBar month={shownMonth} onStep={step} />}
-      lead={
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <View collapsable={false}>
-            {shown && (
-              <Calendar
-                month={range}
-                attacks={shown.attacks}
-                chosenDay={chosenDay}
-                onChoose={setWantedDay}
-              />
-            )}
-            <CalendarLegend />
-          </View>
-        </GestureDetector>
-      }
-    >
-      {shown && (
-        <DayList
-          day={chosenDay}
-          attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
-        />
-      )}
-    </Page>
+    <GestureHandlerRootView>
+      <Page
+        header={<MonthBar month={shownMonth} onStep={step} />}
+        lead={
+          <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View collapsable={false}>
+              {shown && (
+                <Calendar
+                  month={range}
+                  attacks={shown.attacks}
+                  chosenDay={chosenDay}
+                  onChoose={setWantedDay}
+                />
+              )}
+              <CalendarLegend />
+            </View>
+          </GestureDetector>
+        }
+      >
+        {shown && (
+          <DayList
+            day={chosenDay}
+            attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
+          />
+        )}
+      </Page>
+    </GestureHandlerRootView>
   );
 };

@@ -1,9 +1,10 @@
 import { WithSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 
-import type { BarsProps } from "./BarCanvas";
+import BarCanvas, { type BarsProps } from "./BarCanvas";
 
 const CANVAS_KIT = { locateFile: (file: string) => `/${file}` };
-const loadCanvas = () => import("./BarCanvas");
+// Skia's modules need the engine when they run, which is when BarCanvas is first used.
+const loadCanvas = async () => ({ default: BarCanvas });
 
 /** The chart engine is 8 MB, so it is fetched only when a chart is shown. */
 export const Bars = (props: BarsProps) => (
