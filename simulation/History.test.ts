@@ -20,6 +20,7 @@ test.each([
   ["a pulled tombstone of a dose is taken back in a new diary", 530371954],
   ["Delete all takes a dose that cannot be fetched, after its attack", 664278204],
   ["an edit made after Delete all is still merged by field", 664274461],
+  ["such an edit is not merged with the version that she deleted", 183203525],
 ])("the oracle accepts a history in which %s", async (_, seed) => {
   await expect(new History(seed).run()).resolves.toBeInstanceOf(Set);
 });

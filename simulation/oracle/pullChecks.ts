@@ -27,6 +27,9 @@ const judgeErasure = (pull: Pull) => {
     memory.claims.add(fact.id);
     if (!had.has(fact.id)) ledger.reached.add("Delete all reached an unseen record");
     const [was, is] = [had.get(fact.id), after.facts.get(fact.id)];
+    // What she has made since is never merged with the version that she deleted.
+    const began = memory.began.get(fact.id);
+    if (began) began.stamp = Math.max(began.stamp, fact.stamp + 1);
     if (after.unfetched.has(fact.id)) continue;
     const isGone = is && is.stamp > fact.stamp && isDeepStrictEqual(is.fields, was?.fields ?? null);
     demand(isGone || (was?.fields && !is?.fields), "Delete all left a record", fact, is);

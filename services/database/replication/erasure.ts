@@ -15,7 +15,14 @@ const RECORDS_PER_STEP = 100;
 
 /** A row that she has made or imported since the delete stays, and replaces iCloud's. */
 const erased = (local: Row | undefined, remote: Pulled | Unreadable, erasedAt: number): Row => {
-  if (local?.data) return { ...local, queued: true, updatedAt: nextStamp(remote, local.updatedAt) };
+  if (local?.data) {
+    // With its base above the deleted version, none of that version can be merged into it later.
+    const base = local.base && {
+      ...local.base,
+      updatedAt: nextStamp(remote, local.base.updatedAt),
+    };
+    return { ...local, queued: true, base, updatedAt: nextStamp(remote, local.updatedAt) };
+  }
   return {
     ...tombstoneOf(remote, Math.max(erasedAt, local?.updatedAt ?? 0)),
     // An unreadable version names no kind, and a dose must still be sent after its attack.
