@@ -36,6 +36,7 @@ export class FakeConnection {
   readonly calls: { call: PipeCall; request: WireRequest }[] = [];
   /** Asked before each call. */
   mishap: (call: PipeCall, request: WireRequest) => Mishap | undefined | void = () => undefined;
+  onAnswer: (call: PipeCall, answer: Partial<WireAnswer>) => void = () => undefined;
 
   private readonly listeners = new Set<() => void>();
 
@@ -69,6 +70,7 @@ export class FakeConnection {
         if (!isAlive()) return never;
         const answer = await this.send(call, JSON.parse(json));
         if (!answer || !isAlive()) return never;
+        this.onAnswer(call, answer);
         return JSON.stringify({ failures: [], records: [], deletedIds: [], ...answer });
       },
     ]);
