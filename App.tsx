@@ -5,6 +5,7 @@ import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-c
 
 import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
+import { loadTodaysCode } from "./navigation/loadTodaysCode";
 import { UnopenedDiary } from "./screens/Fault";
 import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { launch, launchAgain, startChores, useLaunchAttempt, type Launch } from "./store/launch";
@@ -21,6 +22,7 @@ export const App = () => {
   useEffect(() => {
     const fonts = loadFonts(FONT_FILES).catch((error: unknown) => reportFault("fonts", error));
     const launching = launch();
+    loadTodaysCode();
     void Promise.all([launching, fonts]).then(([launched]) => setOutcome({ ...launched, attempt }));
     return () => void launching.then(({ stop }) => stop());
   }, [attempt]);
