@@ -1,3 +1,5 @@
+// It sets a global that Skia's views need. Skia imports it as a value, which the build drops as unused.
+import "@shopify/react-native-skia/lib/module/specs/NativeSkiaModule";
 import { WithSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 
 import BarCanvas, { type BarsProps } from "./BarCanvas";
