@@ -6,12 +6,8 @@ import { END_ASKED_DAYS } from "@/domain/limits";
 import { joinPeriods, type PeriodSpan } from "@/domain/periods";
 import type { Attack, Dose } from "@/domain/records";
 import { listTags, type TagList } from "@/domain/tags";
-import {
-  readAttacksWithDosesFrom,
-  readDosePairs,
-  readPeriods,
-  readTags,
-} from "@/services/database/diary/queries";
+import { readDosePairs } from "@/services/database/diary/dosePairs";
+import { readAttacksWithDosesFrom, readPeriods, readTags } from "@/services/database/diary/queries";
 import type { DiaryDatabase, Mirror, Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { changedFields } from "@/utils/fields";

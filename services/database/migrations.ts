@@ -103,7 +103,7 @@ export const MIGRATIONS: readonly string[] = [
       SELECT 1 FROM json_each(changed) WHERE version -> value IS NOT new.data -> value));
   END
   `,
-  // The usual doses are found from this alone, without reading a dose.
+  // The usual doses are found through this, without reading every dose.
   `CREATE INDEX dose_pairs
     ON records (data ->> 'medicationId', data ->> 'dose', unixepoch(data ->> 'takenAt'))
     WHERE kind = 'dose' AND data IS NOT NULL`,

@@ -7,13 +7,9 @@ import { DOSE, attackOn, logAttack } from "@/testing/cloudKit/scenario";
 import { Device, makeWorld } from "@/testing/Device";
 
 import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attackWrites";
+import { readDosePairs } from "./dosePairs";
 import { deleteDose, takeDose } from "./doseWrites";
-import {
-  readAttackWithDoses,
-  readDosePairs,
-  readOpenAttacks,
-  readAttacksWithDosesFrom,
-} from "./queries";
+import { readAttackWithDoses, readOpenAttacks, readAttacksWithDosesFrom } from "./queries";
 
 const PILL = { medicationId: "pill", dose: "50 mg" };
 

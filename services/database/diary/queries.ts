@@ -1,6 +1,5 @@
 import { byStart, type AttackTimes } from "@/domain/attacks";
 import { dateOf, dayOf, instantOf, type Day, type DayRange, type PlainDate } from "@/domain/days";
-import type { DosePair } from "@/domain/doses";
 import { MAX_ATTACK_DAYS } from "@/domain/limits";
 import {
   RECORD_KINDS,
@@ -120,17 +119,6 @@ export const readAttackWithDoses = async (sql: Sql, id: string) => {
 /** The attacks that may reach `day` or a later one, and their doses. */
 export const readAttacksWithDosesFrom = (sql: Sql, day: Day) =>
   selectWithDoses(sql, `${live("attack")} AND day >= ?`, [dateOf(day - LONGEST_REACH_DAYS)]);
-
-/** Each medicine with each amount of it that was ever taken, the most recent first. */
-export const readDosePairs = (sql: Sql) =>
-  selectObjects<DosePair>(
-    sql,
-    { medicationId: "medicine", dose: "amount" },
-    `(SELECT data ->> 'medicationId' AS medicine, data ->> 'dose' AS amount,
-        max(unixepoch(data ->> 'takenAt')) AS latest
-      FROM records INDEXED BY dose_pairs WHERE ${live("dose")} GROUP BY 1, 2)
-      ORDER BY latest DESC`,
-  );
 
 /** The day of the earliest attack, and that of the earliest attack, dose or period. */
 export const readFirstDays = async (sql: Sql) => {
