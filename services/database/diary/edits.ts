@@ -1,4 +1,4 @@
-import { type FieldsOf, type OpenFields, type RecordKind, schemaOf } from "@/domain/records";
+import { type FieldsOf, type RecordKind, schemaOf } from "@/domain/records";
 import { starterWithId } from "@/domain/tags";
 import type { Transaction } from "@/services/database/DiaryDatabase";
 import {
@@ -35,15 +35,20 @@ const withItsAttack = (row: Row, stored: readonly Row[]) => {
 
 type Changes<Kind extends RecordKind> = Partial<FieldsOf[Kind]>;
 
-/** Validates, stamps and queues. `stored` holds the record's row and its attack's, where they exist. */
-const storeFields = async (
+/**
+ * Validates, stamps and queues what `fieldsFrom` makes of the record's present fields, if anything.
+ * `stored` holds the record's row and its attack's, where they exist.
+ */
+const storeFields = async <Kind extends RecordKind>(
   transaction: Transaction,
-  { kind, id }: { kind: RecordKind; id: string },
-  fields: OpenFields,
+  { kind, id }: { kind: Kind; id: string },
   stored: readonly Row[],
+  fieldsFrom: (current: FieldsOf[Kind] | null) => FieldsOf[Kind] | undefined,
 ) => {
   const previous = stored.find((row) => row.id === id);
   const current = liveFields(id, previous);
+  const fields = fieldsFrom(current as FieldsOf[Kind] | null);
+  if (!fields) return;
   const parsed = schemaOf(kind).safeParse(fields);
   if (!parsed.success) throw new Refusal(parsed.error.issues[0]?.message);
   // The schema drops the fields that it does not know; a newer release's are put back.
@@ -70,12 +75,10 @@ export const writeFields = async <Kind extends RecordKind>(
 ) => {
   const attackId = attackIdOf({ kind, data: whole ?? null }) ?? id;
   const stored = await selectRows(transaction.sql, RECORD_AND_ITS_ATTACK, [id, attackId, id]);
-  const previous = stored.find((row) => row.id === id);
-  const current = liveFields(id, previous) as FieldsOf[Kind] | null;
-  const fields = current
-    ? { ...current, ...(typeof changes === "function" ? changes(current) : changes) }
-    : whole;
-  if (fields) await storeFields(transaction, { kind, id }, fields, stored);
+  await storeFields(transaction, { kind, id }, stored, (current) => {
+    if (!current) return whole;
+    return { ...current, ...(typeof changes === "function" ? changes(current) : changes) };
+  });
 };
 
 export const createRecord = async <Kind extends RecordKind>(
@@ -86,7 +89,7 @@ export const createRecord = async <Kind extends RecordKind>(
   const id = transaction.newId();
   const attackId = attackIdOf({ kind, data: fields });
   const stored = attackId ? await selectRows(transaction.sql, "id = ?", [attackId]) : [];
-  await storeFields(transaction, { kind, id }, fields, stored);
+  await storeFields(transaction, { kind, id }, stored, () => fields);
   return id;
 };
 
