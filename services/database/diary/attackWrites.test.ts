@@ -5,6 +5,7 @@ import { MINUTE_MS } from "@/domain/days";
 import { at, attack } from "@/domain/examples.test.support";
 import { DOSE, attackOn, logAttack } from "@/testing/cloudKit/scenario";
 import { Device, makeWorld } from "@/testing/Device";
+import { queryPlans } from "@/testing/queryPlans";
 
 import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attackWrites";
 import { readDosePairs } from "./dosePairs";
@@ -107,15 +108,7 @@ test.each([
   ["the pairs", readDosePairs],
 ])("reading %s is one statement that passes over no whole table", async (_, read) => {
   const { database } = await withOngoing();
-  const plans = [];
-  await database.read((sql) =>
-    read({
-      getAllAsync: async (source, params) => {
-        plans.push(await sql.getAllAsync(`EXPLAIN QUERY PLAN ${source}`, params));
-        return [];
-      },
-    }),
-  );
+  const plans = await queryPlans(database, read);
   expect(plans).toHaveLength(1);
-  expect(plans[0].map(({ detail }) => detail)).not.toContain("SCAN records");
+  expect(plans[0]).not.toContain("SCAN records");
 });

@@ -5,6 +5,7 @@ import { MINUTE_MS, timestampAfter } from "@/domain/days";
 import { at, attack } from "@/domain/examples.test.support";
 import { DOSE, logAttack } from "@/testing/cloudKit/scenario";
 import { Device, makeWorld } from "@/testing/Device";
+import { queryPlans } from "@/testing/queryPlans";
 
 import { deleteAttack } from "./attackWrites";
 import { readDosePairs } from "./dosePairs";
@@ -36,16 +37,8 @@ test("every pair ever taken is found once, the most recent first", async () => {
 
 test("each hop is a search of the index, however many doses lie between", async () => {
   const { database } = await Device.install(makeWorld());
-  let plan;
-  await database.read((sql) =>
-    readDosePairs({
-      getAllAsync: async (source) => {
-        plan = await sql.getAllAsync(`EXPLAIN QUERY PLAN ${source}`, []);
-        return [];
-      },
-    }),
-  );
-  expect(plan.map(({ detail }) => detail)).toEqual(
+  const [plan] = await queryPlans(database, readDosePairs);
+  expect(plan).toEqual(
     expect.arrayContaining([
       expect.stringContaining("dose_pairs (<expr>=? AND <expr><?)"),
       expect.stringContaining("dose_pairs (<expr><?)"),

@@ -1,6 +1,8 @@
 import type { DosePair } from "@/domain/doses";
 import { selectObjects, type Sql } from "@/services/database/sql";
 
+import { live } from "./queries";
+
 // The three columns of the index `dose_pairs`, in its order.
 const MEDICINE = "data ->> 'medicationId'";
 const AMOUNT = "data ->> 'dose'";
@@ -8,7 +10,7 @@ const TIME = "unixepoch(data ->> 'takenAt')";
 
 const lastInIndex = (where: string) => `(
   SELECT rowid FROM records INDEXED BY dose_pairs
-  WHERE kind = 'dose' AND data IS NOT NULL AND ${where}
+  WHERE ${live("dose")} AND ${where}
   ORDER BY ${MEDICINE} DESC, ${AMOUNT} DESC, ${TIME} DESC LIMIT 1)`;
 
 /**

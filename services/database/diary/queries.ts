@@ -18,7 +18,7 @@ import { IN_LIST, selectObjects, type Sql, type SqlValue } from "@/services/data
 /** A change of time zone can add two dates to an attack's longest span. */
 const LONGEST_REACH_DAYS = MAX_ATTACK_DAYS + 2;
 
-const live = (kind: RecordKind) => `kind = '${kind}' AND data IS NOT NULL`;
+export const live = (kind: RecordKind) => `kind = '${kind}' AND data IS NOT NULL`;
 
 const RECORD_COLUMNS = { id: "id", updatedAt: "updated_at", data: { json: "data" } };
 
