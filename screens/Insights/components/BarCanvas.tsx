@@ -15,7 +15,7 @@ const NO_AXIS = { lineWidth: 0, tickCount: 0 };
 const FAINT_OPACITY = 0.45;
 
 /** Bars alone. Their labels are ordinary text beside the canvas, so they scale and can be read out. */
-const BarCanvas = ({ direction, bars, span, max, thickness }: BarsProps) => {
+const Chart = ({ direction, bars, span, max, thickness }: BarsProps) => {
   const radius = Math.min(6, thickness / 2);
   const isVertical = direction === "vertical";
   const OneBar = isVertical ? Bar : HorizontalBar;
@@ -57,4 +57,4 @@ const BarCanvas = ({ direction, bars, span, max, thickness }: BarsProps) => {
   );
 };
 
-export default memo(BarCanvas, equal);
+export const BarCanvas = memo(Chart, equal);

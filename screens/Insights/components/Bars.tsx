@@ -1,1 +1,1 @@
-export { default as Bars } from "./BarCanvas";
+export { BarCanvas as Bars } from "./BarCanvas";

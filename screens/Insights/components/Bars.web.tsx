@@ -2,7 +2,7 @@
 import "@shopify/react-native-skia/lib/module/specs/NativeSkiaModule";
 import { WithSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 
-import BarCanvas, { type BarsProps } from "./BarCanvas";
+import { BarCanvas, type BarsProps } from "./BarCanvas";
 
 const CANVAS_KIT = { locateFile: (file: string) => `/${file}` };
 // Skia's modules need the engine when they run, which is when BarCanvas is first used.
