@@ -1,14 +1,16 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Glyph } from "@/components/ui/Glyph";
 import { HistoryIcon, InsightsIcon, TodayIcon } from "@/components/ui/icons";
 import { Tappable } from "@/components/ui/Tappable";
 import { themedStyles } from "@/theme/look";
-import { TAB_ROLE } from "@/theme/system";
 import type { TabRoutes } from "@/types/routes";
 
 const ICONS = { Today: TodayIcon, History: HistoryIcon, Insights: InsightsIcon };
+
+/** As in React Navigation's own bar, where the role "tab" was found not to work on iOS. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** The library's own bar draws each icon twice and measures itself, which slowed every launch. */
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {

@@ -7,8 +7,6 @@ const textScale =
 /** A transparent element would still take the keyboard's focus. */
 export const UNSEEN = { visibility: "hidden" } as typeof Phone.UNSEEN;
 
-export const TAB_ROLE: typeof Phone.TAB_ROLE = "tab";
-
 export const useSystemTextScale: typeof Phone.useSystemTextScale = () => textScale;
 
 export const darkenSystemParts: typeof Phone.darkenSystemParts = (isForced) => {
