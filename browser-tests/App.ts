@@ -31,6 +31,16 @@ export class App {
     await this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   }
 
+  /** For a test that aims by coordinates, which shift while the sheet is rising. */
+  async openSheetToRest() {
+    await this.id("log-migraine").click();
+    const gapBelowSave = async () => {
+      const { y, height } = await this.id("save-attack").boundingBox();
+      return Math.round(this.page.viewportSize().height - y - height);
+    };
+    await expect.poll(gapBelowSave).toBe(16);
+  }
+
   async quickLog(severity) {
     await this.id("log-migraine").click();
     await this.id(`severity-${severity}`).click();

@@ -279,7 +279,7 @@ test("an ongoing attack ends where a new one began, also one that is edited into
 });
 
 test("a mouse drag on the slider stays where it ends", async ({ app }) => {
-  await app.id("log-migraine").click();
+  await app.openSheetToRest();
   await app.id("severity-2").hover();
   const { x, y } = await app.id("severity-9").boundingBox();
   await app.page.mouse.down();
@@ -295,7 +295,7 @@ test("in Calm Mode, Finish appears exactly where Save was, and stays there", asy
   await app.open("/settings");
   await app.id("calm-mode").click();
   await app.open("/");
-  await app.id("log-migraine").click();
+  await app.openSheetToRest();
   await app.id("save-attack").hover();
   const { y } = await app.id("save-attack").boundingBox();
   const tops = await app.id("save-attack").evaluate(async (save) => {

@@ -13,7 +13,7 @@ test("a sheet that is dragged shut is out of reach, and opens with a new entry",
   app,
 }) => {
   const { page } = app;
-  await app.id("log-migraine").click();
+  await app.openSheetToRest();
   await app.id("severity-9").click();
   const { x, y } = await app.button("Close").boundingBox();
   await page.mouse.move(x / 2, y - 12);
