@@ -10,6 +10,7 @@ import { queryPlans } from "@/testing/queryPlans";
 import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attackWrites";
 import { readDosePairs } from "./dosePairs";
 import { deleteDose, takeDose } from "./doseWrites";
+import { editRecords } from "./edits";
 import { readAttackWithDoses, readOpenAttacks, readAttacksWithDosesFrom } from "./queries";
 
 const PILL = { medicationId: "pill", dose: "50 mg" };
@@ -111,4 +112,25 @@ test.each([
   const plans = await queryPlans(database, read);
   expect(plans).toHaveLength(1);
   expect(plans[0]).not.toContain("SCAN records");
+});
+
+test("an attack's edit and all its doses' are one read and one write", async () => {
+  const { device, database, id, doses } = await withOngoing();
+  for (const dose of ["a", "b"]) await takeDose(database, id, { ...PILL, dose });
+  const base = draftOf(await attackOn(device, id), await doses());
+  const added = { ...DOSE, id: "added", takenAt: at("05-31 22:00") };
+  const relieved = base.doses.map((dose) => ({ ...dose, relief: 2 }));
+
+  const verbs = [];
+  device.onStatement = (source) => verbs.push(source.split(" ")[0]);
+  await updateAttack(database, id, base, { ...base, severity: 9, doses: [...relieved, added] });
+  expect(verbs).toEqual(["BEGIN", "SELECT", "INSERT", "COMMIT"]);
+  expect((await attackOn(device, id)).severity).toBe(9);
+  expect(await doses()).toMatchObject([added, ...relieved]);
+});
+
+test("the rows for an edit are found without passing over the whole table", async () => {
+  const { database, id } = await withOngoing();
+  const [plan] = await queryPlans(database, (sql) => editRecords({ sql }, [id], () => undefined));
+  expect(plan.filter((step) => step.startsWith("SCAN records"))).toEqual([]);
 });

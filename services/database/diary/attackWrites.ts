@@ -6,8 +6,8 @@ import type { Attack } from "@/domain/records";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
 
-import { createRecord, deleteRecords, writeFields } from "./edits";
-import { readAttack, readOpenAttacks } from "./queries";
+import { deleteRecords, editRecords, writeFields } from "./edits";
+import { readOpenAttacks } from "./queries";
 
 /** Raised in place of opening a second attack, so that the screen can ask about the first. */
 export class AnotherIsOpen extends Refusal {
@@ -44,9 +44,11 @@ export const addAttack = (
   database.write(async (transaction) => {
     if (first) await end(transaction, first);
     else await refuseSecondOpen(transaction, fields);
-    const attackId = await createRecord(transaction, "attack", fields);
-    for (const dose of doses) await createRecord(transaction, "dose", { ...dose, attackId });
-    return attackId;
+    return editRecords(transaction, [], (editor) => {
+      const attackId = editor.create("attack", fields);
+      for (const dose of doses) editor.create("dose", { ...dose, attackId });
+      return attackId;
+    });
   });
 
 /** Writes what changed from `base` to `draft`. An attack deleted meanwhile is made again whole. */
@@ -58,18 +60,22 @@ export const updateAttack = (
   first?: Ending,
 ) =>
   database.write(async (transaction) => {
-    const stored = await readAttack(transaction.sql, attackId);
-    const edits = editsOf(stored ? base : { ...base, doses: [] }, draft);
     if (first) await end(transaction, first);
-    else if (!stored) await refuseSecondOpen(transaction, draft);
-    else if ("startAt" in edits.attack || "endAt" in edits.attack) {
-      await refuseSecondOpen(transaction, { ...stored, ...edits.attack }, attackId);
-    }
-    await writeFields(transaction, "attack", attackId, edits.attack, draft);
-    for (const { dose, changes } of edits.doses) {
-      await writeFields(transaction, "dose", dose.id, changes, { ...dose, attackId });
-    }
-    await deleteRecords(transaction, edits.removedDoseIds);
+    const ids = [attackId, ...draft.doses.map(({ id }) => id)];
+    const { removedDoseIds } = await editRecords(transaction, ids, async (editor) => {
+      const stored = editor.records("attack").find(({ id }) => id === attackId);
+      const edits = editsOf(stored ? base : { ...base, doses: [] }, draft);
+      const hasNewTimes = !stored || "startAt" in edits.attack || "endAt" in edits.attack;
+      if (hasNewTimes && !first) {
+        await refuseSecondOpen(transaction, { ...(stored ?? draft), ...edits.attack }, attackId);
+      }
+      editor.write("attack", attackId, edits.attack, draft);
+      for (const { dose, changes } of edits.doses) {
+        editor.write("dose", dose.id, changes, { ...dose, attackId });
+      }
+      return edits;
+    });
+    await deleteRecords(transaction, removedDoseIds);
   });
 
 /** Counts from the stored value, so that quick taps add up. */

@@ -9,19 +9,21 @@ import {
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
 
-import { createRecord, deleteRecords } from "./edits";
-import { readAttackWithDoses } from "./queries";
+import { deleteRecords, editRecords } from "./edits";
 
 /** Records a dose as taken now, and returns its id. A second tap finds the first one's dose. */
 export const takeDose = (database: DiaryDatabase, attackId: string, pair: DosePair) =>
-  database.write(async (transaction) => {
-    const now = timestampAt(transaction.now());
-    const { attack, doses } = await readAttackWithDoses(transaction.sql, attackId);
-    if (!attack) throw new Refusal("This attack has been deleted.");
-    if (!isNearAttack(now, attack, now)) throw new Refusal(DOSE_TOO_FAR);
-    const dose = { ...pair, attackId, takenAt: afterOthersInMinute(now, doses), relief: null };
-    return repeatedDose(doses, dose)?.id ?? createRecord(transaction, "dose", dose);
-  });
+  database.write((transaction) =>
+    editRecords(transaction, [attackId], (editor) => {
+      const now = timestampAt(transaction.now());
+      const [attack] = editor.records("attack");
+      const doses = editor.records("dose");
+      if (!attack) throw new Refusal("This attack has been deleted.");
+      if (!isNearAttack(now, attack, now)) throw new Refusal(DOSE_TOO_FAR);
+      const dose = { ...pair, attackId, takenAt: afterOthersInMinute(now, doses), relief: null };
+      return repeatedDose(doses, dose)?.id ?? editor.create("dose", dose);
+    }),
+  );
 
 export const deleteDose = (database: DiaryDatabase, id: string) =>
   database.write((transaction) => deleteRecords(transaction, [id]));

@@ -1,7 +1,7 @@
 import type { PeriodFields } from "@/domain/records";
 import type { DiaryDatabase } from "@/services/database/DiaryDatabase";
 
-import { createRecord, deleteRecords, writeFields } from "./edits";
+import { createRecord, deleteRecords, editRecords } from "./edits";
 
 export const addPeriod = (database: DiaryDatabase, fields: PeriodFields) =>
   database.write((transaction) => createRecord(transaction, "period", fields));
@@ -13,12 +13,12 @@ export const updatePeriod = (
   fields: PeriodFields,
   changes: Partial<PeriodFields> = fields,
 ) =>
-  database.write(async (transaction) => {
-    for (const id of ids) {
+  database.write((transaction) =>
+    editRecords(transaction, ids, (editor) => {
       // Members differ from one another, so only a lone row can take part of the dates.
-      await writeFields(transaction, "period", id, ids.length > 1 ? fields : changes, fields);
-    }
-  });
+      for (const id of ids) editor.write("period", id, ids.length > 1 ? fields : changes, fields);
+    }),
+  );
 
 export const deletePeriod = (database: DiaryDatabase, ids: readonly string[]) =>
   database.write((transaction) => deleteRecords(transaction, ids));

@@ -4,7 +4,7 @@ import { type TagKind, listTags, tagKey, type ListedTag } from "@/domain/tags";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
 
-import { createRecord, writeFields } from "./edits";
+import { createRecord, editRecords } from "./edits";
 import { readTags } from "./queries";
 
 /** The tag that has this name already. A name that shows nothing is refused. */
@@ -14,13 +14,8 @@ const findEnteredName = async ({ sql }: Transaction, kind: TagKind, name: string
   return listTags(await readTags(sql)).byKey.get(tagKey(kind, name));
 };
 
-const writeToAll = async (
-  transaction: Transaction,
-  tag: ListedTag,
-  changes: Partial<TagFields>,
-) => {
-  for (const id of tag.ids) await writeFields(transaction, "tag", id, changes);
-};
+const writeToAll = (transaction: Transaction, { ids }: ListedTag, changes: Partial<TagFields>) =>
+  editRecords(transaction, ids, (editor) => ids.forEach((id) => editor.write("tag", id, changes)));
 
 /** Returns the tag's id. A name that is on the list already is used, and restored if archived. */
 export const addTag = (database: DiaryDatabase, kind: TagKind, name: string) =>
