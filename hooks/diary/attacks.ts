@@ -16,11 +16,17 @@ export { AnotherIsOpen, type Ending } from "@/services/database/diary/attackWrit
 
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
 
-export const useOpenAttacks = () =>
-  splitOpenAttacks(
-    useDiary(({ openAttacks }) => openAttacks),
-    useNow(),
-  );
+export const useOpenAttacks = () => {
+  const open = useDiary(({ openAttacks }) => openAttacks);
+  const now = useNow();
+  return splitOpenAttacks(open, now);
+};
+
+/** For what need not be drawn again with each dose or step of severity. */
+export const useOngoingId = () => {
+  const now = useNow();
+  return useDiary(({ openAttacks }) => splitOpenAttacks(openAttacks, now).ongoing?.id);
+};
 
 /** A recent attack is in memory already, so its form need not wait for a query. */
 export const useRecentAttack = (id: string) => {

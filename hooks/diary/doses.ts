@@ -7,7 +7,11 @@ import { useTags } from "./tags";
 
 const useDosePairs = () => useDiary(({ dosePairs }) => dosePairs);
 
-export const useUsualDoses = () => usualDoses(useDosePairs(), useTags());
+export const useUsualDoses = () => {
+  const pairs = useDosePairs();
+  const tags = useTags();
+  return usualDoses(pairs, tags);
+};
 
 /** Gives a dose another medicine, and the amount that goes with it. */
 export const useMedicineChange = () => {
@@ -17,8 +21,10 @@ export const useMedicineChange = () => {
 };
 
 /** The doses of a recent attack, in the order taken. */
-export const useRecentDoses = (attackId: string) =>
-  useDiary(({ recentDoses }) => recentDoses).filter((dose) => dose.attackId === attackId);
+export const useRecentDoses = (attackId: string) => {
+  const doses = useDiary(({ recentDoses }) => recentDoses);
+  return doses.filter((dose) => dose.attackId === attackId);
+};
 
 export const takeDose = onDiary(writes.takeDose);
 export const deleteDose = onDiary(writes.deleteDose);

@@ -8,9 +8,7 @@ import { ReportIcon, SettingsIcon } from "@/components/ui/icons";
 import { Page } from "@/components/ui/Page";
 import { TileCard } from "@/components/ui/TileCard";
 import { TitleBar } from "@/components/ui/TitleBar";
-import { monthOf, rangeOfMonths } from "@/domain/days";
 import { describeDay } from "@/domain/wording";
-import { useRecentAttacks } from "@/hooks/diary/calendar";
 import { useToday } from "@/store/clock";
 import { useTypicalLengths } from "@/store/preferences";
 import { LARGE_TEXT_SCALE, useLook } from "@/theme/look";
@@ -30,10 +28,6 @@ export const Today = () => {
   const typical = useTypicalLengths();
   const isCardInPage = useIsCardInPage();
 
-  const week = { from: today - 6, to: today };
-  const month = rangeOfMonths(monthOf(today));
-  const attacks = useRecentAttacks();
-
   const attackControls = (
     <>
       <OngoingCard />
@@ -51,7 +45,7 @@ export const Today = () => {
           }
         />
       }
-      lead={!isCalm && <LastWeek week={week} attacks={attacks} />}
+      lead={!isCalm && <LastWeek today={today} />}
       footer={!isCardInPage && attackControls}
     >
       {isCardInPage && attackControls}
@@ -60,7 +54,7 @@ export const Today = () => {
       <SyncQuestionCard />
       <ReplacedEdits />
       {typical && <CycleCard today={today} typical={typical} />}
-      <MonthCard month={month} attacks={attacks} />
+      <MonthCard today={today} />
       <InsightsCard />
       <TileCard
         icon={ReportIcon}

@@ -3,15 +3,17 @@ import { StyleSheet, View } from "react-native";
 
 import { DayCell } from "@/components/diary/DayCell";
 import { WeekdayNames } from "@/components/diary/WeekdayNames";
-import { calendarOf, dateOf, type Day, type DayRange } from "@/domain/days";
-import type { Attack } from "@/domain/records";
+import { calendarOf, dateOf, type Day } from "@/domain/days";
+import { useRecentAttacks } from "@/hooks/diary/calendar";
 import { useDayMarks } from "@/hooks/useDayMarks";
 
-type Props = { week: DayRange; attacks: Attack[] };
+type Props = { today: Day };
 
 /** The seven days up to today. Each opens that day in History. */
-export const LastWeek = ({ week, attacks }: Props) => {
+export const LastWeek = ({ today }: Props) => {
   const { navigate } = useNavigation();
+  const attacks = useRecentAttacks();
+  const week = { from: today - 6, to: today };
   const days = useDayMarks(week, attacks);
   const open = (day: Day) => navigate("Tabs", { screen: "History", params: { date: dateOf(day) } });
   return (

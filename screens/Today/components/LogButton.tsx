@@ -2,14 +2,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
 import { MoreIcon } from "@/components/ui/icons";
 import { Tappable } from "@/components/ui/Tappable";
-import { useOpenAttacks } from "@/hooks/diary/attacks";
+import { useOngoingId } from "@/hooks/diary/attacks";
 import { openQuickLog } from "@/store/quickLog";
 import { themedStyles } from "@/theme/look";
 
 /** During an attack it keeps its place but loses its fill, so that the eye goes to the card. */
 export const LogButton = () => {
   const styles = useStyles();
-  const isQuiet = useOpenAttacks().ongoing !== null;
+  const isQuiet = !!useOngoingId();
   const tone = isQuiet ? "accent" : "onAction";
   return (
     <Tappable

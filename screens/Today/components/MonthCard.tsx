@@ -2,22 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 
 import { HistoryIcon } from "@/components/ui/icons";
 import { TileCard } from "@/components/ui/TileCard";
-import type { DayRange } from "@/domain/days";
-import type { Attack } from "@/domain/records";
+import { monthOf, rangeOfMonths, type Day } from "@/domain/days";
 import { statisticsFor, type Statistics } from "@/domain/statistics";
 import { counted, describeMean, describeDay } from "@/domain/wording";
+import { useRecentAttacks } from "@/hooks/diary/calendar";
 import { useNow } from "@/store/clock";
 
-type Props = { month: DayRange; attacks: Attack[] };
+type Props = { today: Day };
 
 const describe = ({ attacks, meanSeverity }: Statistics) =>
   attacks === 0
     ? "No attacks this month"
     : `${counted(attacks, "attack")}, avg ${describeMean(meanSeverity)}`;
 
-export const MonthCard = ({ month, attacks }: Props) => {
+export const MonthCard = ({ today }: Props) => {
   const { navigate } = useNavigation();
   const now = useNow();
+  const attacks = useRecentAttacks();
+  const month = rangeOfMonths(monthOf(today));
   return (
     <TileCard
       icon={HistoryIcon}

@@ -14,7 +14,7 @@ import { dayOf } from "@/domain/days";
 import { MAX_SEVERITY } from "@/domain/limits";
 import type { Attack } from "@/domain/records";
 import { describeDuration, describeMomentFrom } from "@/domain/wording";
-import { endAttack, stepSeverity, useOpenAttacks } from "@/hooks/diary/attacks";
+import { endAttack, stepSeverity, useOngoingId, useOpenAttacks } from "@/hooks/diary/attacks";
 import { feelSaved, feelStep } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
 import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
@@ -33,8 +33,9 @@ export const useIsCardInPage = () => {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { textScale } = useLook();
-  const { ongoing } = useOpenAttacks();
-  return !!ongoing && (textScale >= LARGE_TEXT_SCALE || height - top - bottom < ROOM_AT_FOOT);
+  return (
+    !!useOngoingId() && (textScale >= LARGE_TEXT_SCALE || height - top - bottom < ROOM_AT_FOOT)
+  );
 };
 
 const Controls = ({ attack }: { attack: Attack }) => {
