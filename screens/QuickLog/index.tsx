@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useDeferredValue } from "react";
+import { useDeferredValue, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -46,14 +46,19 @@ const Cover = ({ isOpen }: { isOpen: boolean }) => {
   );
 };
 
-/** Each entry gets a new sheet, which is built just after the tabs have been drawn. */
+/**
+ * Each entry gets a new sheet, which is built just after the tabs have been drawn. An unused one
+ * stays while another screen is on top, but a used one is replaced only once the tabs are back.
+ */
 export const QuickLog = () => {
   const { isOpen, serial } = useQuickLog();
   const isFocused = useIsFocused();
-  const prepared = useDeferredValue(isFocused ? serial : null, null);
+  const [wanted, setWanted] = useState(isFocused ? serial : null);
+  if (isFocused && wanted !== serial) setWanted(serial);
+  const prepared = useDeferredValue(wanted === serial ? serial : null, null);
   useHardwareBack(isOpen && isFocused ? closeQuickLog : undefined);
   if (isOpen) return <Cover key={serial} isOpen />;
-  return isFocused && prepared !== null ? <Cover key={prepared} isOpen={false} /> : null;
+  return prepared === null ? null : <Cover key={prepared} isOpen={false} />;
 };
 
 const useStyles = themedStyles((colors) => ({
