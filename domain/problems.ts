@@ -13,6 +13,9 @@ import { visibleName } from "./tags";
 /** A message for each field that has a fault. */
 export type Problems = Record<string, string>;
 
+/** Always the same object, so that a form without faults is not drawn again for them. */
+export const NO_PROBLEMS: Readonly<Problems> = {};
+
 /** The faults of a report's first and last day. */
 export const rangeProblems = (dates: { from: PlainDate; to: PlainDate }, today: Day): Problems => {
   for (const [field, date] of Object.entries(dates)) {

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useForm, useStore } from "@tanstack/react-form";
+import equal from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import { createStore, useStore as useZustand } from "zustand";
 
@@ -15,7 +16,7 @@ import {
 } from "@/domain/attackDraft";
 import { LENGTH_MISSING, type LengthAnswer } from "@/domain/attackLength";
 import { endingNow, type AttackTimes } from "@/domain/attacks";
-import type { Problems } from "@/domain/problems";
+import { NO_PROBLEMS } from "@/domain/problems";
 import { addAttack, updateAttack, type Ending } from "@/hooks/diary/attacks";
 import { feelSaved } from "@/hooks/haptics";
 import { useAction } from "@/hooks/useAction";
@@ -46,8 +47,6 @@ type Companion = {
 
 export type AttackEditor = ReturnType<typeof useAttackForm>;
 export type AttackFormApi = AttackEditor["form"];
-
-const NO_PROBLEMS: Problems = {};
 
 export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
   const { id, initial, stored, isHandedOver = false } = source;
@@ -105,7 +104,7 @@ export const useAttackForm = (source: AttackSource, onEnded: () => void) => {
   const leave = useLeaveGuard(isEdited || isHandedOver);
 
   useEffect(() => {
-    if (!stored) return;
+    if (!stored || equal(stored, companion.getState().base)) return;
     const { values } = form.state;
     const changes = changedFields(values, rebaseDraft(companion.getState().base, values, stored));
     companion.setState({ base: stored });

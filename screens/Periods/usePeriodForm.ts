@@ -6,6 +6,7 @@ import { savePeriodOrAsk } from "@/components/diary/savePeriodOrAsk";
 import type { PlainDate } from "@/domain/days";
 import { othersThan, periodProblems } from "@/domain/periodEntry";
 import { fieldsOfSpan, type PeriodDays, type PeriodSpan } from "@/domain/periods";
+import { NO_PROBLEMS } from "@/domain/problems";
 import { currentPeriods } from "@/hooks/diary/periods";
 import { useAction } from "@/hooks/useAction";
 import { currentTime } from "@/store/clock";
@@ -79,7 +80,7 @@ export const usePeriodForm = (span: PeriodSpan | null) => {
     /** What was last saved, until she begins the next entry. */
     saved: hasChanges ? undefined : saves.at(-1),
     saveCount: saves.length,
-    problems: useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? {},
+    problems: useStore(form.store, ({ errorMap }) => errorMap.onChange) ?? NO_PROBLEMS,
     failure: action.problem,
     save: () => action.run(() => form.handleSubmit()),
   };

@@ -14,7 +14,8 @@ import { Page, type PageHandle } from "@/components/ui/Page";
 import { Problem } from "@/components/ui/Problem";
 import { BackBar } from "@/components/ui/TitleBar";
 import { MAX_NOTES_LENGTH } from "@/domain/limits";
-import { useOpenAttacks, deleteAttack } from "@/hooks/diary/attacks";
+import { NO_PROBLEMS } from "@/domain/problems";
+import { deleteAttack, useOngoingId } from "@/hooks/diary/attacks";
 import { showDialog } from "@/store/dialog";
 
 import { useAttackForm, type AttackSource } from "../useAttackForm";
@@ -34,7 +35,7 @@ export const AttackForm = (source: AttackSource) => {
   const { form, base, length, moves, problems, refusedSaves, failure } = editor;
   const { setTimes, save, end, leave } = editor;
   const wasRefused = refusedSaves > 0;
-  const isOngoing = useOpenAttacks().ongoing?.id === id;
+  const isOngoing = useOngoingId() === id;
   const hasEnd = useStore(form.store, ({ values }) => values.endAt !== null);
 
   const askToDelete = (attackId: string) =>
@@ -75,9 +76,11 @@ export const AttackForm = (source: AttackSource) => {
 
   const severity = (
     <Card title="Severity">
-      <form.Field name="severity">
-        {(field) => <SeveritySlider value={field.state.value} onChange={field.handleChange} />}
-      </form.Field>
+      <form.Subscribe selector={({ values }) => values.severity}>
+        {(value) => (
+          <SeveritySlider value={value} onChange={(next) => form.setFieldValue("severity", next)} />
+        )}
+      </form.Subscribe>
     </Card>
   );
 
@@ -85,7 +88,7 @@ export const AttackForm = (source: AttackSource) => {
     <Doses
       form={form}
       storedDoses={base.doses}
-      problems={wasRefused ? problems : {}}
+      problems={wasRefused ? problems : NO_PROBLEMS}
       awaitsLength={!id && length !== "noEnd"}
     />
   );
@@ -120,31 +123,31 @@ export const AttackForm = (source: AttackSource) => {
         {id ? severity : doses}
         {TAG_FIELDS.map(({ name, kind, title }) => (
           <Card key={name} title={title}>
-            <form.Field name={name}>
-              {(field) => (
+            <form.Subscribe selector={({ values }) => values[name]}>
+              {(ids) => (
                 <TagChips
                   kind={kind}
-                  chosenIds={field.state.value}
+                  chosenIds={ids}
                   keptIds={initial[name]}
-                  onChange={field.handleChange}
+                  onChange={(update) => form.setFieldValue(name, update)}
                 />
               )}
-            </form.Field>
+            </form.Subscribe>
           </Card>
         ))}
         <Card>
-          <form.Field name="notes">
-            {(field) => (
+          <form.Subscribe selector={({ values }) => values.notes}>
+            {(notes) => (
               <TextField
                 label="Notes"
                 multiline
                 limit={MAX_NOTES_LENGTH}
-                value={field.state.value}
+                value={notes}
                 problem={problems.notes}
-                onChangeText={field.handleChange}
+                onChangeText={(text) => form.setFieldValue("notes", text)}
               />
             )}
-          </form.Field>
+          </form.Subscribe>
         </Card>
         {id && stored && (
           <Button label="Delete attack" kind="caution" onPress={() => askToDelete(id)} />

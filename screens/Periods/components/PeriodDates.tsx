@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useStore } from "@tanstack/react-form";
+import { Fragment, type ReactNode } from "react";
 
 import { MomentField } from "@/components/fields/MomentField";
 import { Card } from "@/components/ui/Card";
@@ -16,34 +17,29 @@ type Props = {
   children?: ReactNode;
 };
 
-export const PeriodDates = ({ saveCount, form, problems, heading, children }: Props) => (
-  <Card>
-    {heading}
-    <form.Field name="startDate">
-      {(field) => (
+export const PeriodDates = ({ saveCount, form, problems, heading, children }: Props) => {
+  const { startDate, endDate } = useStore(form.store, ({ values }) => values);
+  return (
+    <Card>
+      {heading}
+      <Fragment key={saveCount}>
         <MomentField
-          key={saveCount}
           dateOnly
           label="First day"
-          value={field.state.value}
+          value={startDate}
           problem={problems.startDate}
-          onChange={field.handleChange}
+          onChange={(date) => form.setFieldValue("startDate", date)}
         />
-      )}
-    </form.Field>
-    <form.Field name="endDate">
-      {(field) => (
         <MomentField
-          key={saveCount}
           dateOnly
           label="Last day"
-          value={field.state.value}
-          suggest={() => form.state.values.startDate || currentTime()}
+          value={endDate}
+          suggest={() => startDate || currentTime()}
           problem={problems.endDate}
-          onChange={field.handleChange}
+          onChange={(date) => form.setFieldValue("endDate", date)}
         />
-      )}
-    </form.Field>
-    {children}
-  </Card>
-);
+      </Fragment>
+      {children}
+    </Card>
+  );
+};
