@@ -1,13 +1,13 @@
 import { create } from "zustand";
 
-import { dayOf } from "@/domain/days";
+import { dayOf, type Day, type DayRange } from "@/domain/days";
 import type { DosePair } from "@/domain/doses";
 import { END_ASKED_DAYS } from "@/domain/limits";
 import { joinPeriods, type PeriodSpan } from "@/domain/periods";
 import type { Attack, Dose } from "@/domain/records";
 import { listTags, type TagList } from "@/domain/tags";
 import { readDosePairs } from "@/services/database/diary/dosePairs";
-import { readAttacksWithDosesFrom, readPeriods, readTags } from "@/services/database/diary/queries";
+import { readAttacksWithDosesNear, readPeriods, readTags } from "@/services/database/diary/queries";
 import type { DiaryDatabase, Mirror, Topic } from "@/services/database/DiaryDatabase";
 import type { Sql } from "@/services/database/sql";
 import { changedFields } from "@/utils/fields";
@@ -43,15 +43,19 @@ export const diaryDatabase = () => {
   return opened;
 };
 
-/** On the last day of a month, Today counts from this many days back. */
-const MONTH_REACH_DAYS = 30;
-const RECENT_DAYS = Math.max(MONTH_REACH_DAYS, END_ASKED_DAYS);
+/** A day of Today's week can lie in a month that began this many days back. */
+const MONTH_REACH_DAYS = 36;
+/** Another device's clock may be ahead by any amount. */
+const LAST_DAY = dayOf("9999-12-31");
+
+/** The days whose attacks are all in memory. */
+export const recentDays = (today: Day): DayRange => ({
+  from: today - Math.max(MONTH_REACH_DAYS, END_ASKED_DAYS),
+  to: LAST_DAY,
+});
 
 const readRecent = async (sql: Sql) => {
-  const { attacks, doses } = await readAttacksWithDosesFrom(
-    sql,
-    dayOf(currentTime()) - RECENT_DAYS,
-  );
+  const { attacks, doses } = await readAttacksWithDosesNear(sql, recentDays(dayOf(currentTime())));
   const openAttacks = attacks.filter(({ endAt }) => endAt === null);
   return { recentAttacks: attacks, recentDoses: doses, openAttacks };
 };

@@ -1,13 +1,12 @@
-import { useCallback, useDeferredValue } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 
-import { rangeOfMonths, type DayRange, type Month } from "@/domain/days";
-import { readAttacksNear, readAttacksWithMedicines } from "@/services/database/diary/queries";
+import { includesDay, rangeOfMonths, type DayRange, type Month } from "@/domain/days";
+import { readAttacksNear, readAttacksWithDosesNear } from "@/services/database/diary/queries";
 import type { Sql } from "@/services/database/sql";
-import { useDiary } from "@/store/diary";
+import { useToday } from "@/store/clock";
+import { recentDays, useDiary } from "@/store/diary";
 
 import { useDiaryQuery } from "./useDiaryQuery";
-
-export type { AttackWithMedicines } from "@/services/database/diary/queries";
 
 const ATTACKS = ["attack"] as const;
 const ATTACKS_AND_DOSES = ["attack", "dose"] as const;
@@ -32,15 +31,23 @@ export const useAttacksNear = ({ from, to }: DayRange) =>
     ATTACKS,
   );
 
-/** The same for a month of History, whose rows name the medicines. */
-export const useMonthOfAttacks = (month: Month) =>
-  useDiaryQuery(
+/** The same for a month of History, with their doses. A recent month opens from memory. */
+export const useMonthOfAttacks = (month: Month) => {
+  const today = useToday();
+  const [inMemory] = useState(() => {
+    const { recentAttacks: attacks, recentDoses: doses } = useDiary.getState();
+    const isRecent = includesDay(recentDays(today), rangeOfMonths(month).from);
+    return isRecent ? { month, attacks, doses } : undefined;
+  });
+  const stored = useDiaryQuery(
     useCallback(
       async (sql: Sql) => ({
         month,
-        attacks: await readAttacksWithMedicines(sql, rangeOfMonths(month)),
+        ...(await readAttacksWithDosesNear(sql, rangeOfMonths(month))),
       }),
       [month],
     ),
     ATTACKS_AND_DOSES,
   );
+  return stored ?? inMemory;
+};

@@ -78,6 +78,7 @@ export const History = ({ route }: Props) => {
           <DayList
             day={chosenDay}
             attacks={attacksTouching(shown.attacks, { from: chosenDay, to: chosenDay }, now)}
+            doses={shown.doses}
           />
         )}
       </Page>

@@ -11,7 +11,7 @@ import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attac
 import { readDosePairs } from "./dosePairs";
 import { deleteDose, takeDose } from "./doseWrites";
 import { editRecords } from "./edits";
-import { readAttackWithDoses, readOpenAttacks, readAttacksWithDosesFrom } from "./queries";
+import { readAttackWithDoses, readOpenAttacks, readAttacksWithDosesNear } from "./queries";
 
 const PILL = { medicationId: "pill", dose: "50 mg" };
 
@@ -105,7 +105,7 @@ test("pairs come latest first by their instants, once each, and go with an undon
 
 test.each([
   ["an attack with its doses", (sql) => readAttackWithDoses(sql, "any")],
-  ["the recent attacks with theirs", (sql) => readAttacksWithDosesFrom(sql, 0)],
+  ["the recent attacks with theirs", (sql) => readAttacksWithDosesNear(sql, { from: 0, to: 1 })],
   ["the pairs", readDosePairs],
 ])("reading %s is one statement that passes over no whole table", async (_, read) => {
   const { database } = await withOngoing();

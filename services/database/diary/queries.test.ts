@@ -10,7 +10,7 @@ import { addPeriod } from "./periodWrites";
 import {
   readAttackTimes,
   readAttacksNear,
-  readAttacksWithMedicines,
+  readAttacksWithDosesNear,
   readDosesOf,
   readEntries,
   readFirstDays,
@@ -93,10 +93,14 @@ test("a month's attacks come with their own medicines, in the order taken", asyn
     { ...DOSE, id: "a", medicationId: "later", takenAt: at("03-31 20:00", "-07:00") },
     { ...DOSE, id: "b", medicationId: "earlier", takenAt: at("04-01 01:00", "+02:00") },
   ];
-  await logAttack(device, attack(at("03-31 20:00"), at("04-01 06:00"), { doses }));
-  await logAttack(device, attack(at("04-10 08:00"), at("04-10 09:00")));
-  const attacks = await device.database.read((sql) => readAttacksWithMedicines(sql, APRIL));
-  expect(attacks.map(({ medicationIds }) => medicationIds)).toEqual([["earlier", "later"], []]);
+  const second = await logAttack(device, attack(at("04-10 08:00"), at("04-10 09:00")));
+  const first = await logAttack(device, attack(at("03-31 20:00"), at("04-01 06:00"), { doses }));
+  await logAttack(device, attack(at("05-01"), at("05-02"), { doses: dosesAt(at("05-01")) }));
+  const april = await device.database.read((sql) => readAttacksWithDosesNear(sql, APRIL));
+  expect(april).toMatchObject({
+    attacks: [{ id: first }, { id: second }],
+    doses: ["earlier", "later"].map((medicationId) => ({ attackId: first, medicationId })),
+  });
 });
 
 test("attacks and doses come in the order of their instants, not of their clocks", async () => {

@@ -1,11 +1,10 @@
 import { byStart, type AttackTimes } from "@/domain/attacks";
-import { dateOf, dayOf, instantOf, type Day, type DayRange, type PlainDate } from "@/domain/days";
+import { dateOf, dayOf, instantOf, type DayRange, type PlainDate } from "@/domain/days";
 import { MAX_ATTACK_DAYS } from "@/domain/limits";
 import {
   RECORD_KINDS,
   RECORD_TABLE,
   type Attack,
-  type AttackFields,
   type Diary,
   type Dose,
   type FieldsOf,
@@ -55,25 +54,6 @@ export const readOpenAttacks = (sql: Sql) => select<"attack">(sql, "is_open = 1"
 export const readAttacksNear = async (sql: Sql, { from, to }: DayRange) =>
   (await selectBetween(sql, "attack", { from: from - LONGEST_REACH_DAYS, to })).sort(byStart);
 
-export type AttackWithMedicines = Attack & { medicationIds: string[] };
-
-const MEDICATION_IDS = `(SELECT json_group_array(medicine) FROM (
-  SELECT dose.data ->> 'medicationId' AS medicine FROM records AS dose
-  WHERE dose.attack_id = records.id ORDER BY unixepoch(dose.data ->> 'takenAt')))`;
-
-/** As `readAttacksNear`, with the medicine of each dose, in the same trip to the database. */
-export const readAttacksWithMedicines = async (sql: Sql, { from, to }: DayRange) => {
-  const rows = await selectObjects<
-    Omit<AttackWithMedicines, keyof AttackFields> & { data: AttackFields }
-  >(
-    sql,
-    { ...RECORD_COLUMNS, medicationIds: { json: MEDICATION_IDS } },
-    `records WHERE ${live("attack")} AND day BETWEEN ? AND ?`,
-    [dateOf(from - LONGEST_REACH_DAYS), dateOf(to)],
-  );
-  return rows.map(({ data, ...rest }): AttackWithMedicines => ({ ...data, ...rest })).sort(byStart);
-};
-
 /** All that the figures of a range are counted from. */
 export const readEntries = async (sql: Sql, range: DayRange) => ({
   attacks: await readAttacksNear(sql, range),
@@ -97,7 +77,7 @@ export const readAttack = async (sql: Sql, id: string) => {
   return attack ?? null;
 };
 
-/** The attacks that `where` picks, and their doses, in one trip to the database. */
+/** The attacks that `where` picks, and their doses, each in order and in one trip to the database. */
 const selectWithDoses = async (sql: Sql, where: string, params: SqlValue[] = []) => {
   const records = await select<"attack" | "dose">(
     sql,
@@ -106,7 +86,7 @@ const selectWithDoses = async (sql: Sql, where: string, params: SqlValue[] = [])
     params,
   );
   return {
-    attacks: records.filter((record): record is Attack => !("attackId" in record)),
+    attacks: records.filter((record): record is Attack => !("attackId" in record)).sort(byStart),
     doses: records.filter((record): record is Dose => "attackId" in record).sort(byTimeTaken),
   };
 };
@@ -116,9 +96,12 @@ export const readAttackWithDoses = async (sql: Sql, id: string) => {
   return { attack: attacks[0] ?? null, doses };
 };
 
-/** The attacks that may reach `day` or a later one, and their doses. */
-export const readAttacksWithDosesFrom = (sql: Sql, day: Day) =>
-  selectWithDoses(sql, `${live("attack")} AND day >= ?`, [dateOf(day - LONGEST_REACH_DAYS)]);
+/** The attacks that may reach into the range, and their doses. */
+export const readAttacksWithDosesNear = (sql: Sql, { from, to }: DayRange) =>
+  selectWithDoses(sql, `${live("attack")} AND day BETWEEN ? AND ?`, [
+    dateOf(from - LONGEST_REACH_DAYS),
+    dateOf(to),
+  ]);
 
 /** The day of the earliest attack, and that of the earliest attack, dose or period. */
 export const readFirstDays = async (sql: Sql) => {
