@@ -1,4 +1,3 @@
-import { loadAsync as loadFonts } from "expo-font";
 import { hideAsync as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
@@ -9,8 +8,8 @@ import { loadTodaysCode } from "./navigation/loadTodaysCode";
 import { UnopenedDiary } from "./screens/Fault";
 import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { launch, launchAgain, startChores, useLaunchAttempt, type Launch } from "./store/launch";
+import { loadFonts } from "./theme/loadFonts";
 import { LookProvider } from "./theme/LookProvider";
-import { FONT_FILES } from "./theme/typeScale";
 import { reportFault } from "./utils/reportFault";
 
 void preventAutoHideAsync();
@@ -20,7 +19,7 @@ export const App = () => {
   const attempt = useLaunchAttempt();
 
   useEffect(() => {
-    const fonts = loadFonts(FONT_FILES).catch((error: unknown) => reportFault("fonts", error));
+    const fonts = loadFonts().catch((error: unknown) => reportFault("fonts", error));
     const launching = launch();
     loadTodaysCode();
     void Promise.all([launching, fonts]).then(([launched]) => setOutcome({ ...launched, attempt }));
