@@ -1,6 +1,6 @@
 import { hideAsync as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DialogHost } from "./components/dialogs/DialogHost";
 import { AppNavigator } from "./navigation/AppNavigator";
@@ -10,6 +10,7 @@ import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { launch, launchAgain, startChores, useLaunchAttempt, type Launch } from "./store/launch";
 import { loadFonts } from "./theme/loadFonts";
 import { LookProvider } from "./theme/LookProvider";
+import { FIRST_WINDOW_METRICS } from "./theme/system";
 import { reportFault } from "./utils/reportFault";
 
 void preventAutoHideAsync();
@@ -31,7 +32,7 @@ export const App = () => {
   // The dark splash stays until the preferences are known, so no bright frame can slip through.
   if (!outcome) return null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} onLayout={() => void hideSplash()}>
+    <SafeAreaProvider initialMetrics={FIRST_WINDOW_METRICS} onLayout={() => void hideSplash()}>
       <LookProvider>
         {/* Keyed, so that no screen keeps what it read from a file that was set aside. */}
         <CrashGuard key={outcome.attempt}>

@@ -1,4 +1,5 @@
 import { BottomTabView } from "@react-navigation/bottom-tabs";
+import { SafeAreaProviderCompat } from "@react-navigation/elements";
 import { NavigationContainer, useNavigationBuilder } from "@react-navigation/native";
 import { NativeStackView } from "@react-navigation/native-stack";
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, Text, View } from "react-native";
@@ -10,6 +11,7 @@ import { useDeviceCalendar } from "@/hooks/useDeviceCalendar";
 import { whenIdle } from "@/utils/whenIdle";
 
 import { AppNavigator } from "./AppNavigator";
+import { useLaterScreens } from "./useLaterScreens";
 
 /** The slowest modules on the way to Today. A module runs when one of its exports is first read. */
 const MODULES = [
@@ -23,11 +25,13 @@ const MODULES = [
   () => Svg,
   () => NavigationContainer,
   () => useNavigationBuilder,
+  () => SafeAreaProviderCompat,
   () => NativeStackView,
   () => BottomTabView,
   () => AppNavigator,
   () => TodayIcon,
   () => useDeviceCalendar,
+  () => useLaterScreens,
 ];
 
 /** Uses the wait while SQLite opens on its own thread. One at a time, so that its answers get in. */

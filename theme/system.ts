@@ -1,4 +1,8 @@
 import { Appearance, useWindowDimensions, type ViewStyle } from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+
+/** Without them, nothing is drawn until the window has been measured. */
+export const FIRST_WINDOW_METRICS = initialWindowMetrics;
 
 /** Laid out, but neither seen nor touched. */
 export const UNSEEN: ViewStyle = { opacity: 0, pointerEvents: "none" };
