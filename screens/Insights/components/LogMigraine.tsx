@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { Button } from "@/components/ui/Button";
+import { useTabNavigation } from "@/hooks/useTabNavigation";
 import { openQuickLog } from "@/store/quickLog";
 
 export const LogMigraine = () => {
-  const { navigate } = useNavigation();
+  const { navigate } = useTabNavigation();
   const log = () => {
-    navigate("Tabs", { screen: "Today" });
+    navigate("Today");
     openQuickLog();
   };
   return <Button label="Log migraine" kind="soft" onPress={log} />;

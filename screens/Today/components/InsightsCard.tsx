@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useWindowDimensions } from "react-native";
 
 import { InsightsIcon } from "@/components/ui/icons";
@@ -7,6 +6,7 @@ import { TileCard } from "@/components/ui/TileCard";
 import type { PhaseComparison } from "@/domain/phaseComparison";
 import { describeAnswer, progressToAnswer } from "@/domain/phaseWording";
 import { useComparisonWhenIdle } from "@/hooks/diary/insights";
+import { useTabNavigation } from "@/hooks/useTabNavigation";
 import { usePreferences } from "@/store/preferences";
 import { CONTENT_WIDTH, LARGE_TEXT_SCALE, useLook } from "@/theme/look";
 import { typeStyle } from "@/theme/typeScale";
@@ -33,16 +33,12 @@ const useSentenceHeight = () => {
 };
 
 export const InsightsCard = () => {
-  const { navigate } = useNavigation();
+  const { navigate } = useTabNavigation();
   const tracksCycle = usePreferences(({ cycleTracking }) => cycleTracking);
   const comparison = useComparisonWhenIdle();
   const minHeight = useSentenceHeight();
   return (
-    <TileCard
-      icon={InsightsIcon}
-      title="Insights"
-      onPress={() => navigate("Tabs", { screen: "Insights" })}
-    >
+    <TileCard icon={InsightsIcon} title="Insights" onPress={() => navigate("Insights")}>
       {tracksCycle && (
         <Note testID="cycle-answer" style={{ minHeight }}>
           {comparison && describe(comparison)}

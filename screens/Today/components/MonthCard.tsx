@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { HistoryIcon } from "@/components/ui/icons";
 import { TileCard } from "@/components/ui/TileCard";
 import { monthOf, rangeOfMonths, type Day } from "@/domain/days";
 import { statisticsFor, type Statistics } from "@/domain/statistics";
 import { counted, describeMean, describeDay } from "@/domain/wording";
 import { useRecentAttacks } from "@/hooks/diary/calendar";
+import { useTabNavigation } from "@/hooks/useTabNavigation";
 import { useNow } from "@/store/clock";
 
 type Props = { today: Day };
@@ -16,7 +15,7 @@ const describe = ({ attacks, meanSeverity }: Statistics) =>
     : `${counted(attacks, "attack")}, avg ${describeMean(meanSeverity)}`;
 
 export const MonthCard = ({ today }: Props) => {
-  const { navigate } = useNavigation();
+  const { navigate } = useTabNavigation();
   const now = useNow();
   const attacks = useRecentAttacks();
   const month = rangeOfMonths(monthOf(today));
@@ -26,7 +25,7 @@ export const MonthCard = ({ today }: Props) => {
       title={`${describeDay(month.from, "MMMM")} so far`}
       detail={describe(statisticsFor({ attacks, doses: [] }, month, now))}
       detailID="month-line"
-      onPress={() => navigate("Tabs", { screen: "History", params: {} })}
+      onPress={() => navigate("History", {})}
     />
   );
 };
