@@ -55,18 +55,19 @@ const Face = ({ number, band, isPeriod, isToday, isChosen }: FaceProps) => {
   const styles = useStyles();
   return (
     <>
-      <View
-        style={[
-          styles.circle,
-          isPeriod && styles.period,
-          isChosen && (isPeriod ? styles.chosenPeriod : styles.chosen),
-          isToday && styles.today,
-        ]}
-      >
-        <AppText type="cell" tone={isChosen ? "page" : "ink"}>
-          {number}
-        </AppText>
-      </View>
+      {(isPeriod || isChosen || isToday) && (
+        <View
+          style={[
+            styles.circle,
+            isPeriod && styles.period,
+            isChosen && (isPeriod ? styles.chosenPeriod : styles.chosen),
+            isToday && styles.today,
+          ]}
+        />
+      )}
+      <AppText type="cell" tone={isChosen ? "page" : "ink"}>
+        {number}
+      </AppText>
       {band && (
         <View style={styles.dotPlace}>
           <SeverityDot band={band} />
@@ -76,20 +77,30 @@ const Face = ({ number, band, isPeriod, isToday, isChosen }: FaceProps) => {
   );
 };
 
+const TOP_GAP = 4;
 const CIRCLE_SIZE = 36;
+const DOT_ROOM = 14;
 
 const useStyles = themedStyles((colors) => ({
-  place: { width: `${COLUMN_PERCENT}%`, height: 54, paddingTop: 4, alignItems: "center" },
-  circle: {
-    width: CIRCLE_SIZE,
-    height: CIRCLE_SIZE,
+  place: {
+    width: `${COLUMN_PERCENT}%`,
+    height: TOP_GAP + CIRCLE_SIZE + DOT_ROOM,
+    paddingTop: TOP_GAP,
+    paddingBottom: DOT_ROOM,
     alignItems: "center",
     justifyContent: "center",
+  },
+  // It lies behind the number, so that a plain day needs none.
+  circle: {
+    position: "absolute",
+    top: TOP_GAP,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: CIRCLE_SIZE / 2,
   },
   period: { backgroundColor: colors.periodWash },
   chosen: { backgroundColor: colors.accent },
   chosenPeriod: { backgroundColor: colors.period },
   today: { borderWidth: 2, borderColor: colors.accent },
-  dotPlace: { height: 14, justifyContent: "center" },
+  dotPlace: { position: "absolute", bottom: 0, height: DOT_ROOM, justifyContent: "center" },
 }));
