@@ -291,6 +291,24 @@ test("a mouse drag on the slider stays where it ends", async ({ app }) => {
   await expect(app.id("save-attack")).toHaveText("Save severity 2");
 });
 
+test("a quick drag reaches the stop where it ends, and past an end takes that end", async ({
+  app,
+}) => {
+  await app.openSheetToRest();
+  const { x, y } = await app.id("severity-8").boundingBox();
+  for (const [to, severity] of [
+    [x + 12, 8],
+    [389, 10],
+    [1, 0],
+  ]) {
+    await app.id("severity-4").hover();
+    await app.page.mouse.down();
+    await app.page.mouse.move(to, y + 30, { steps: 2 });
+    await app.page.mouse.up();
+    await expect(app.id("save-attack")).toHaveText(`Save severity ${severity}`);
+  }
+});
+
 test("in Calm Mode, Finish appears exactly where Save was, and stays there", async ({ app }) => {
   await app.open("/settings");
   await app.id("calm-mode").click();

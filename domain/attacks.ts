@@ -22,6 +22,8 @@ export const SEVERITY_BANDS: Record<SeverityBand, { name: string; min: number; m
   strong: { name: "Strong", min: 7, max: MAX_SEVERITY },
 };
 
+export const nearestSeverity = (value: number) => Math.min(MAX_SEVERITY, Math.max(0, value));
+
 export const bandOf = (severity: number): SeverityBand =>
   severity >= SEVERITY_BANDS.strong.min
     ? "strong"

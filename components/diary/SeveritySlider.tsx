@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { LessIcon, MoreIcon } from "@/components/ui/icons";
 import { Tappable } from "@/components/ui/Tappable";
-import { SEVERITY_BANDS, bandOf } from "@/domain/attacks";
+import { SEVERITY_BANDS, bandOf, nearestSeverity } from "@/domain/attacks";
 import { MAX_SEVERITY } from "@/domain/limits";
 import { feelStep } from "@/hooks/haptics";
 import { themedStyles } from "@/theme/look";
@@ -25,17 +25,22 @@ export const SeveritySlider = ({ value, onChange }: Props) => {
     onChange(stop);
   };
 
+  /** A quick drag skips stops, so anywhere past an end counts as that end. */
+  const follow = ({ x }: { x: number }) => {
+    if (width > 0) onChange(nearestSeverity(Math.floor((x / width) * STOPS.length)));
+  };
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-8, 8])
     .failOffsetY([-16, 16])
     .onStart(() => setIsDragging(true))
-    .onUpdate(({ x }) => {
-      const stop = Math.floor((x / width) * STOPS.length);
-      if (STOPS.includes(stop)) onChange(stop);
-    })
-    // A browser follows a mouse drag with a click on the stop where it began. That must pass first.
-    .onEnd(() => setTimeout(() => setIsDragging(false)));
+    .onUpdate(follow)
+    .onEnd((place, isComplete) => {
+      if (isComplete) follow(place);
+      // A browser follows a mouse drag with a click on the stop where it began. That must pass first.
+      setTimeout(() => setIsDragging(false));
+    });
 
   return (
     <View style={styles.slider}>

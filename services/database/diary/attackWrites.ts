@@ -1,7 +1,12 @@
 import { editsOf, type AttackDraft } from "@/domain/attackDraft";
-import { endingNow, mayBeOngoing, splitOpenAttacks, type AttackTimes } from "@/domain/attacks";
+import {
+  endingNow,
+  mayBeOngoing,
+  nearestSeverity,
+  splitOpenAttacks,
+  type AttackTimes,
+} from "@/domain/attacks";
 import { timestampAt, type Timestamp } from "@/domain/days";
-import { MAX_SEVERITY } from "@/domain/limits";
 import type { Attack } from "@/domain/records";
 import type { DiaryDatabase, Transaction } from "@/services/database/DiaryDatabase";
 import { Refusal } from "@/utils/Refusal";
@@ -82,7 +87,7 @@ export const updateAttack = (
 export const stepSeverity = (database: DiaryDatabase, id: string, step: number) =>
   database.write((transaction) =>
     writeFields(transaction, "attack", id, ({ severity }) => ({
-      severity: Math.min(MAX_SEVERITY, Math.max(0, severity + step)),
+      severity: nearestSeverity(severity + step),
     })),
   );
 
