@@ -34,6 +34,32 @@ test("a sheet that is dragged shut is out of reach, and opens with a new entry",
   await expect(app.field("Start")).toHaveValue("2026-04-08T18:30");
 });
 
+test("the sheet opens whole after other screens, and after a launch into one", async ({ app }) => {
+  const leaveToday = [
+    () => app.button("Settings").click(),
+    () => app.id("log-period").click(),
+    () => app.open("/reports"),
+  ];
+  for (const [round, leave] of leaveToday.entries()) {
+    await expect(app.page.getByTestId("save-attack")).toBeAttached();
+    await leave();
+    await app.page.setViewportSize({ width: 390, height: 700 + 50 * round });
+    await app.back();
+    await app.openSheetToRest();
+    await expect(app.button("Close")).toBeInViewport({ ratio: 1 });
+    await app.button("Close").click();
+  }
+});
+
+test("a failed download of the other screens is shown, and can be tried again", async ({ app }) => {
+  await app.page.route("**/laterScreens-*", (route) => route.abort());
+  await app.open("/history");
+  await expect(app.text("This screen could not be shown")).toBeVisible();
+  await app.page.unrouteAll();
+  await app.button("Try again").click();
+  await expect(app.id("day-2026-04-08")).toBeVisible();
+});
+
 test("the empty Insights screen leads straight into the sheet", async ({ app }) => {
   await app.open("/insights");
   await app.button("Log migraine").click();
