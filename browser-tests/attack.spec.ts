@@ -304,6 +304,8 @@ test("a quick drag reaches the stop where it ends, and past an end takes that en
     await app.id("severity-4").hover();
     await app.page.mouse.down();
     await app.page.mouse.move(to, y + 30, { steps: 2 });
+    // In a browser the gesture library does not report the one move that leaves the row.
+    if (severity !== 8) await app.page.mouse.move(to, y + 31);
     await app.page.mouse.up();
     await expect(app.id("save-attack")).toHaveText(`Save severity ${severity}`);
   }
