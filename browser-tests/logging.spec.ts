@@ -36,8 +36,11 @@ test("a sheet that is dragged shut is out of reach, and opens with a new entry",
 
 test("the sheet opens whole after other screens, and after a launch into one", async ({ app }) => {
   const leaveToday = [
-    () => app.button("Settings").click(),
     () => app.id("log-period").click(),
+    async () => {
+      await app.button("Settings").click();
+      await app.id("calm-mode").click();
+    },
     () => app.open("/reports"),
   ];
   for (const [round, leave] of leaveToday.entries()) {
