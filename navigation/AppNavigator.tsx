@@ -6,6 +6,7 @@ import { usePreferences } from "@/store/preferences";
 import { useLook } from "@/theme/look";
 import type { StackRoutes } from "@/types/routes";
 
+import { screenLayout } from "./covering";
 import { laterScreen } from "./laterScreen";
 import { linking } from "./linking";
 import { TabNavigator } from "./TabNavigator";
@@ -43,7 +44,7 @@ export const AppNavigator = () => {
   if (!onboarded) return <Onboarding />;
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={options}>
+      <Stack.Navigator screenOptions={options} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Attack" component={AttackDetail} />
         <Stack.Screen name="Reports" component={Reports} />

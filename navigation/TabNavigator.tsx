@@ -5,6 +5,7 @@ import { Today } from "@/screens/Today";
 import { useQuickLog } from "@/store/quickLog";
 import type { TabRoutes } from "@/types/routes";
 
+import { screenLayout } from "./covering";
 import { laterScreen } from "./laterScreen";
 import { TabBar } from "./TabBar";
 
@@ -22,7 +23,11 @@ export const TabNavigator = () => {
   return (
     <>
       <View style={StyleSheet.absoluteFill} aria-hidden={isCovered} collapsable={false}>
-        <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={drawTabBar}>
+        <Tabs.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={screenLayout}
+          tabBar={drawTabBar}
+        >
           <Tabs.Screen name="Today" component={Today} />
           <Tabs.Screen name="History" component={History} />
           <Tabs.Screen name="Insights" component={Insights} />
