@@ -56,6 +56,45 @@ test("overlapping writes run in turn, and those that fail leave nothing", async 
   expect((await device.diary()).attacks).toHaveLength(1);
 });
 
+/** Saves an attack on a new device while its first sync is at the statement with this number. */
+const saveDuringSync = async (place) => {
+  const world = makeWorld();
+  const [owner, joiner] = [await Device.install(world), await Device.install(world)];
+  await addAttack(owner.database, {
+    ...OPEN,
+    startAt: at("05-01 08:00"),
+    endAt: at("05-01 12:00"),
+  });
+  owner.sync.turnOn();
+  await world.clock.advance(0);
+
+  const statements = [];
+  joiner.onStatement = (source) => {
+    if (statements.push(source) === place) void addAttack(joiner.database, OPEN);
+  };
+  joiner.sync.turnOn();
+  await world.clock.advance(0);
+  joiner.onStatement = undefined;
+  await world.clock.advance(60_000);
+  return { statements, diaries: [await owner.diary(), await joiner.diary()] };
+};
+
+test("a save waits for no further statement of sync's transaction, and both diaries end whole", async () => {
+  const isBound = (source) => ["BEGIN", "COMMIT", "ROLLBACK"].includes(source);
+  const { statements: undisturbed } = await saveDuringSync(0);
+  const places = undisturbed
+    .map((_, index) => index + 1)
+    .filter((place) => undisturbed.slice(0, place).findLast(isBound) === "BEGIN");
+  expect(places.length).toBeGreaterThan(15);
+
+  for (const place of places) {
+    const { statements, diaries } = await saveDuringSync(place);
+    expect(["COMMIT", "ROLLBACK"]).toContain(statements[place]);
+    expect(diaries[0].attacks).toHaveLength(2);
+    expect(diaries[1]).toEqual(diaries[0]);
+  }
+});
+
 test("a form writes only what it changed", async () => {
   const device = await install();
   const id = await addAttack(device.database, OPEN);

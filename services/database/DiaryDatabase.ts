@@ -14,8 +14,6 @@ export type Transaction = Host & {
   sql: Sql;
   /** What has been written, for the listeners. */
   touched: Set<Topic>;
-  /** In background work: rolls back and starts again later if the user is waiting. */
-  rollBackIfUserWaits(): void;
 };
 
 export type Commit = { topics: ReadonlySet<Topic>; origin: "user" | "sync" };
@@ -80,7 +78,10 @@ export class DiaryDatabase {
     return this.transact(work, "user", false);
   }
 
-  /** Sync's writes. They may be run more than once, so they must not change anything in memory. */
+  /**
+   * Sync's writes. If the user is waiting, they roll back at their next statement and start again
+   * later, so they must not change anything in memory.
+   */
   async writeInBackground<Result>(work: (transaction: Transaction) => Promise<Result>) {
     for (let restarts = 0; ; restarts++) {
       try {
@@ -96,6 +97,18 @@ export class DiaryDatabase {
     return this.read((sql) => sql.execAsync("VACUUM"));
   }
 
+  private givingWay(sql: Sql): Sql {
+    const unlessUserWaits = () => {
+      if (this.waiting > 0) throw new UserIsWaiting();
+      return sql;
+    };
+    return {
+      execAsync: (source) => unlessUserWaits().execAsync(source),
+      runAsync: (source, params) => unlessUserWaits().runAsync(source, params),
+      getAllAsync: (source, params) => unlessUserWaits().getAllAsync(source, params),
+    };
+  }
+
   private transact<Result>(
     work: (transaction: Transaction) => Promise<Result>,
     origin: Commit["origin"],
@@ -103,13 +116,10 @@ export class DiaryDatabase {
   ) {
     return this.read(async (sql) => {
       const touched = new Set<Topic>();
-      const rollBackIfUserWaits = () => {
-        if (yields && this.waiting > 0) throw new UserIsWaiting();
-      };
       let result: Result;
       try {
         await sql.execAsync("BEGIN");
-        result = await work({ ...this.host, sql, touched, rollBackIfUserWaits });
+        result = await work({ ...this.host, sql: yields ? this.givingWay(sql) : sql, touched });
         await sql.execAsync("COMMIT");
       } catch (error) {
         // After some faults, a full disk among them, SQLite has rolled back already.

@@ -131,7 +131,6 @@ const noteTouched = ({ touched }: Transaction, rows: readonly Row[]) => {
 /** The one statement through which records are written: by forms, import and sync alike. */
 export const putRows = async (transaction: Transaction, rows: readonly Row[]) => {
   for (const batch of batches(rows, ROWS_PER_STATEMENT)) {
-    transaction.rollBackIfUserWaits();
     await transaction.sql.runAsync(PUT_ROWS, [JSON.stringify(batch.map(columnsOf))]);
   }
   noteTouched(transaction, rows);

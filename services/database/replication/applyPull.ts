@@ -27,7 +27,6 @@ const mergeVersions = async (transaction: Transaction, versions: Pulled[], rewri
   const outlived = new Map<string, number>();
   const revived = new Set<string>();
   for (const batch of batches(versions, VERSIONS_PER_STEP)) {
-    transaction.rollBackIfUserWaits();
     const ids = batch.map(({ id }) => id);
     const locals = await rowsWithIds(transaction.sql, ids);
     const rows: Row[] = [];
@@ -112,7 +111,6 @@ export const applyPull = (
     await linkDosesToAttacks(transaction, pull.versions);
     const rest = erasedAt === null ? pull : await eraseOlder(transaction, pull, erasedAt);
     const needsMore = await mergePull(transaction, rest);
-    transaction.rollBackIfUserWaits();
     if (touched.size > 0) await deleteOrphanDoses(transaction);
     if (importMark !== null) {
       // A record that could not be fetched may be a tombstone that its import has yet to meet.
@@ -121,7 +119,6 @@ export const applyPull = (
         [importMark],
       );
     }
-    transaction.rollBackIfUserWaits();
     await sql.runAsync("DELETE FROM inbox", []);
     await sql.runAsync("UPDATE binding SET token = ?, erased_at = NULL", [pull.token]);
     if (pull.marker) await noteMarker(transaction, pull.marker);

@@ -21,9 +21,8 @@ export const readKeptPage = async (sql: Sql, serial: number) => {
 };
 
 export const keepPage = (database: DiaryDatabase, binding: Binding, page: Page) =>
-  database.writeInBackground(async ({ sql, rollBackIfUserWaits }) => {
+  database.writeInBackground(async ({ sql }) => {
     await expectBinding(sql, binding);
-    rollBackIfUserWaits();
     await sql.runAsync("INSERT INTO inbox (token, page) VALUES (?, ?)", [
       page.token,
       JSON.stringify(page),

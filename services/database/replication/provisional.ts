@@ -33,7 +33,6 @@ type Identify = (fields: OpenFields) => string;
 const listStrangers = async (transaction: Transaction, pulled: Pulled[], identify: Identify) => {
   const strangers = new Map<string, string>();
   for (const batch of batches(pulled, ROWS_PER_STEP)) {
-    transaction.rollBackIfUserWaits();
     const ids = batch.map(({ id }) => id);
     const held = await rowsWithIds(transaction.sql, ids);
     for (const { id, data } of batch) if (data && !held.has(id)) strangers.set(identify(data), id);
@@ -57,7 +56,6 @@ async function* unsentRows(transaction: Transaction, kind: RecordKind) {
   const from = "records WHERE queued = 1 AND +kind = ? AND +data IS NOT NULL";
   const ids = await selectObjects<{ id: string }>(transaction.sql, { id: "id" }, from, [kind]);
   for (const batch of batches(ids, ROWS_PER_STEP)) {
-    transaction.rollBackIfUserWaits();
     yield selectRows(transaction.sql, `id ${IN_LIST}`, [JSON.stringify(batch.map(({ id }) => id))]);
   }
 }
