@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -32,14 +33,23 @@ export const useIsCardInPage = () => {
   );
 };
 
+/**
+ * Drawing the controls where she cannot reach them would only slow her taps. So they are left out
+ * under the sheet, and when the sheet gives way to the form, they are drawn after it.
+ */
+const useHasControls = () => {
+  const isUnderSheet = useQuickLog(({ isOpen }) => isOpen);
+  const wasUnderSheet = useDeferredValue(isUnderSheet);
+  return useIsFocused() ? !isUnderSheet : !wasUnderSheet;
+};
+
 const AttackCard = ({ attack }: { attack: Attack }) => {
   const { id, startAt, severity } = attack;
   const styles = useStyles();
   const { navigate } = useNavigation();
   const { uses24Hours } = useDeviceCalendar();
   const now = useNow();
-  // Drawing the controls where she cannot reach them would only slow the sheet's own taps.
-  const isUnderSheet = useQuickLog(({ isOpen }) => isOpen);
+  const hasControls = useHasControls();
   const open = () => navigate("Attack", { id });
 
   return (
@@ -51,7 +61,7 @@ const AttackCard = ({ attack }: { attack: Attack }) => {
         detail={`Since ${describeMomentFrom(dayOf(now), startAt, uses24Hours)}`}
         onPress={open}
       />
-      {!isUnderSheet && <OngoingControls id={id} severity={severity} onEnded={open} />}
+      {hasControls && <OngoingControls id={id} severity={severity} onEnded={open} />}
     </View>
   );
 };
