@@ -13,6 +13,10 @@
         margin: 0;
         background: #111512;
       }
+      /* The usual value, since changing it after the first drawing restyles the whole page. */
+      html {
+        color-scheme: light dark;
+      }
       body {
         overflow: hidden;
       }
