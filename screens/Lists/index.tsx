@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
 
 import { NameDialog, askForNewTag } from "@/components/dialogs/NameDialog";
 import { ReplacedEdits } from "@/components/diary/ReplacedEdits";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { CardList } from "@/components/ui/CardList";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { CalmIcon } from "@/components/ui/icons";
 import { OptionLine } from "@/components/ui/OptionLine";
-import { Page, panelLayout } from "@/components/ui/Page";
+import { Page } from "@/components/ui/Page";
 import { BackBar } from "@/components/ui/TitleBar";
 import { TAG_KINDS, type TagKind, type ListedTag } from "@/domain/tags";
 import { renameTag, setTagArchived, useTags } from "@/hooks/diary/tags";
@@ -41,15 +41,12 @@ export const Lists = () => {
       header={<BackBar title="Lists" />}
       footer={<Button label={`Add a ${kind}`} onPress={() => askForNewTag(kind)} />}
       list={
-        <FlatList
+        <CardList
           data={[
             ...tags.filter(({ archived }) => !archived),
             ...tags.filter(({ archived }) => archived),
           ]}
-          keyExtractor={({ id }) => id}
           windowSize={3}
-          contentContainerStyle={[panelLayout.column, panelLayout.cards]}
-          ListHeaderComponentStyle={{ gap: panelLayout.cards.gap }}
           ListHeaderComponent={
             <>
               <ChipRow role="radiogroup" aria-label="List">

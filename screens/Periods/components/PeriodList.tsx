@@ -1,9 +1,8 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { FlatList } from "react-native";
 
+import { CardList } from "@/components/ui/CardList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PeriodIcon } from "@/components/ui/icons";
-import { panelLayout } from "@/components/ui/Page";
 import type { PeriodSpan } from "@/domain/periods";
 import { usePeriods } from "@/hooks/diary/periods";
 
@@ -16,13 +15,11 @@ export const PeriodList = ({ header }: Props) => {
   const periods = useDeferredValue<PeriodSpan[] | null>(usePeriods(), null);
   const latestFirst = [...(periods ?? [])].reverse();
   return (
-    <FlatList
+    <CardList
       data={latestFirst}
-      keyExtractor={({ ids }) => ids.join()}
       initialNumToRender={4}
       windowSize={2}
       tabIndex={0}
-      contentContainerStyle={[panelLayout.column, panelLayout.cards]}
       ListHeaderComponent={header}
       ListEmptyComponent={
         periods && (
