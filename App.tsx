@@ -10,6 +10,7 @@ import { CrashGuard } from "./screens/Fault/CrashGuard";
 import { launch, launchAgain, startChores, useLaunchAttempt, type Launch } from "./store/launch";
 import { loadFonts } from "./theme/loadFonts";
 import { LookProvider } from "./theme/LookProvider";
+import { readReduceMotion } from "./theme/reduceMotion";
 import { FIRST_WINDOW_METRICS } from "./theme/system";
 import { reportFault } from "./utils/reportFault";
 
@@ -21,9 +22,12 @@ export const App = () => {
 
   useEffect(() => {
     const fonts = loadFonts().catch((error: unknown) => reportFault("fonts", error));
+    const motion = readReduceMotion().catch((error: unknown) => reportFault("motion", error));
     const launching = launch();
     loadTodaysCode();
-    void Promise.all([launching, fonts]).then(([launched]) => setOutcome({ ...launched, attempt }));
+    void Promise.all([launching, fonts, motion]).then(([launched]) =>
+      setOutcome({ ...launched, attempt }),
+    );
     return () => void launching.then(({ stop }) => stop());
   }, [attempt]);
 

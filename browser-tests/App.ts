@@ -41,6 +41,31 @@ export class App {
     await expect.poll(gapBelowSave).toBe(16);
   }
 
+  /** Each height at which the sheet is seen during and after an action, and "animation" if any ran. */
+  async watchSheet(action) {
+    const watch = await this.page.evaluateHandle(() => {
+      const watch = { framesLeft: Infinity };
+      const look = async () => {
+        const seen = new Set();
+        while (watch.framesLeft-- > 0) {
+          const close = document.querySelector('[aria-label="Close"]');
+          const top = close?.checkVisibility({ visibilityProperty: true })
+            ? close.getBoundingClientRect().top
+            : Infinity;
+          if (top < innerHeight) seen.add(top);
+          if (document.getAnimations().length > 0) seen.add("animation");
+          await new Promise(requestAnimationFrame);
+        }
+        return [...seen];
+      };
+      return Object.assign(watch, { seen: look() });
+    });
+    await action();
+    return watch.evaluate((watch) => Object.assign(watch, { framesLeft: 60 }).seen);
+  }
+
+  watchSheetOpen = () => this.watchSheet(() => this.id("log-migraine").dispatchEvent("click"));
+
   async quickLog(severity) {
     await this.id("log-migraine").click();
     await this.id(`severity-${severity}`).click();

@@ -119,21 +119,7 @@ test("check 7, Calm Mode: new palette, nothing moves, and it survives a restart"
   expect(await background(app)).toBe("rgb(22, 27, 23)");
 
   await app.back();
-  const places = await app.id("log-migraine").evaluate(async (button) => {
-    const seen = new Set();
-    button.click();
-    for (let frame = 0; frame < 60; frame++) {
-      await new Promise(requestAnimationFrame);
-      const close = document.querySelector('[aria-label="Close"]');
-      const top = close?.checkVisibility({ visibilityProperty: true })
-        ? close.getBoundingClientRect().top
-        : Infinity;
-      if (top < innerHeight) seen.add(top);
-      if (document.getAnimations().length > 0) seen.add("animation");
-    }
-    return [...seen];
-  });
-  expect(places).toEqual([expect.any(Number)]);
+  expect(await app.watchSheetOpen()).toEqual([expect.any(Number)]);
 });
 
 test("check 8, PDF: five attacks, no notes, and the disclaimer", async ({ app }) => {

@@ -1,26 +1,17 @@
 import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
-import { AccessibilityInfo, useColorScheme } from "react-native";
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
 
 import { usePreferences } from "@/store/preferences";
 
 import { LookContext, type Look } from "./look";
 import { CALM_PALETTE, DAY_PALETTE, NIGHT_PALETTE } from "./palettes";
+import { followReduceMotion, useReduceMotion } from "./reduceMotion";
 import { darkenSystemParts, useSystemTextScale } from "./system";
 import { CALM_TEXT_SCALE } from "./typeScale";
 
 type Props = { children: ReactNode };
-
-const useReduceMotion = () => {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsReduced);
-    return () => subscription.remove();
-  }, []);
-  return isReduced;
-};
 
 export const LookProvider = ({ children }: Props) => {
   const isCalm = usePreferences(({ calmMode }) => calmMode);
@@ -28,6 +19,7 @@ export const LookProvider = ({ children }: Props) => {
   const systemScale = useSystemTextScale();
   const isStill = useReduceMotion() || isCalm;
 
+  useEffect(() => followReduceMotion(), []);
   useLayoutEffect(() => darkenSystemParts(isCalm), [isCalm]);
 
   const look = useMemo(

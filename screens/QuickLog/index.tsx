@@ -21,6 +21,9 @@ const RISE = 64;
 const Cover = ({ isOpen }: { isOpen: boolean }) => {
   const styles = useStyles();
   const { isStill } = useLook();
+  // The library goes on moving as it was built to. An open sheet is kept, since it holds her entry.
+  const [isBuiltStill, setIsBuiltStill] = useState(isStill);
+  if (!isOpen && isBuiltStill !== isStill) setIsBuiltStill(isStill);
   const rise = useAnimatedStyle(
     () => ({ transform: [{ translateY: isStill ? 0 : withTiming(isOpen ? 0 : RISE, SLIDE) }] }),
     [isOpen, isStill],
@@ -39,7 +42,7 @@ const Cover = ({ isOpen }: { isOpen: boolean }) => {
       <GestureHandlerRootView>
         <Pressable style={styles.scrim} accessible={false} tabIndex={-1} onPress={closeQuickLog} />
         <Animated.View style={[StyleSheet.absoluteFill, rise]} pointerEvents="box-none">
-          <Sheet />
+          <Sheet key={isBuiltStill ? "still" : "moving"} />
         </Animated.View>
       </GestureHandlerRootView>
     </View>
