@@ -123,16 +123,7 @@ export const AttackForm = (source: AttackSource) => {
         {id ? severity : doses}
         {TAG_FIELDS.map(({ name, kind, title }) => (
           <Card key={name} title={title}>
-            <form.Subscribe selector={({ values }) => values[name]}>
-              {(ids) => (
-                <TagChips
-                  kind={kind}
-                  chosenIds={ids}
-                  keptIds={initial[name]}
-                  onChange={(update) => form.setFieldValue(name, update)}
-                />
-              )}
-            </form.Subscribe>
+            <TagChips form={form} name={name} kind={kind} keptIds={initial[name]} />
           </Card>
         ))}
         <Card>
