@@ -1,13 +1,13 @@
 import { expect, test } from "@jest/globals";
 
 import { draftOf } from "@/domain/attackDraft";
-import { MINUTE_MS } from "@/domain/days";
+import { HOUR_MS, MINUTE_MS, timestampAt } from "@/domain/days";
 import { at, attack } from "@/domain/examples.test.support";
 import { DOSE, attackOn, logAttack } from "@/testing/cloudKit/scenario";
 import { Device, makeWorld } from "@/testing/Device";
 import { queryPlans } from "@/testing/queryPlans";
 
-import { AnotherIsOpen, deleteAttack, stepSeverity, updateAttack } from "./attackWrites";
+import { AnotherIsOpen, deleteAttack, endAttack, stepSeverity, updateAttack } from "./attackWrites";
 import { readDosePairs } from "./dosePairs";
 import { deleteDose, takeDose } from "./doseWrites";
 import { editRecords } from "./edits";
@@ -73,6 +73,20 @@ test("a double tap is one dose, even across a minute, and a later tap is another
   await clock.advance(MINUTE_MS);
   await takeDose(database, id, PILL);
   expect(await doses()).toHaveLength(2);
+});
+
+test("a dose and an end have the time of their tap, even if the phone sleeps before they are stored", async () => {
+  const { device, database, id, doses } = await withOngoing();
+  const tappedAt = timestampAt(device.now());
+  const taps = [
+    takeDose(database, id, PILL),
+    takeDose(database, id, PILL),
+    endAttack(database, { id }),
+  ];
+  device.onStatement = (source) => source === "COMMIT" && (device.clockSkewMs += 5 * HOUR_MS);
+  await Promise.all(taps);
+  expect(await doses()).toMatchObject([{ takenAt: tappedAt }]);
+  expect((await device.diary()).attacks).toMatchObject([{ endAt: tappedAt }]);
 });
 
 test("doses of one minute keep their order", async () => {

@@ -32,13 +32,15 @@ const refuseSecondOpen = async (transaction: Transaction, times: AttackTimes, id
 /** Without `endAt`, it ends now. An attack that has meanwhile ended keeps the end that it has. */
 export type Ending = { id: string; endAt?: Timestamp };
 
-const end = (transaction: Transaction, { id, endAt }: Ending) =>
+const end = (transaction: Transaction, { id, endAt }: Ending, tappedAt = transaction.now()) =>
   writeFields(transaction, "attack", id, (attack) => ({
-    endAt: attack.endAt ?? endAt ?? endingNow(attack.startAt, timestampAt(transaction.now())),
+    endAt: attack.endAt ?? endAt ?? endingNow(attack.startAt, timestampAt(tappedAt)),
   }));
 
-export const endAttack = (database: DiaryDatabase, ending: Ending) =>
-  database.write((transaction) => end(transaction, ending));
+export const endAttack = (database: DiaryDatabase, ending: Ending) => {
+  const tappedAt = database.host.now();
+  return database.write((transaction) => end(transaction, ending, tappedAt));
+};
 
 /** Returns the new attack's id. `first` is an open attack to end in the same transaction. */
 export const addAttack = (

@@ -12,10 +12,11 @@ import { Refusal } from "@/utils/Refusal";
 import { deleteRecords, editRecords } from "./edits";
 
 /** Records a dose as taken now, and returns its id. A second tap finds the first one's dose. */
-export const takeDose = (database: DiaryDatabase, attackId: string, pair: DosePair) =>
-  database.write((transaction) =>
+export const takeDose = (database: DiaryDatabase, attackId: string, pair: DosePair) => {
+  // Read before the wait in the queue, during which the phone may go to sleep.
+  const now = timestampAt(database.host.now());
+  return database.write((transaction) =>
     editRecords(transaction, [attackId], (editor) => {
-      const now = timestampAt(transaction.now());
       const [attack] = editor.records("attack");
       const doses = editor.records("dose");
       if (!attack) throw new Refusal("This attack has been deleted.");
@@ -24,6 +25,7 @@ export const takeDose = (database: DiaryDatabase, attackId: string, pair: DosePa
       return repeatedDose(doses, dose)?.id ?? editor.create("dose", dose);
     }),
   );
+};
 
 export const deleteDose = (database: DiaryDatabase, id: string) =>
   database.write((transaction) => deleteRecords(transaction, [id]));
